@@ -1,0 +1,3 @@
+export * from './audience';
+export * from './identifiers';
+export * from './records';

@@ -1,0 +1,1 @@
+export const AGENDA_REASONS = [] as const;

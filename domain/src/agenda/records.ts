@@ -1,0 +1,1 @@
+export type AgendaCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AnnouncementsCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export const ASSIGNMENTS_REASONS = [] as const;

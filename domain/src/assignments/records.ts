@@ -1,0 +1,1 @@
+export type AssignmentsCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export const ATTENDANCE_REASONS = [] as const;

@@ -1,0 +1,1 @@
+export type AttendanceCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export const CLUBS_REASONS = [] as const;

@@ -1,0 +1,10 @@
+export * from './days';
+export * from './issues';
+export * from './lists';
+export * from './marks';
+export * from './media';
+export * from './problem';
+export type * from './records';
+export * from './rounding';
+export * from './search';
+export * from './wording';

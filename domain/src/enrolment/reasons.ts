@@ -1,0 +1,1 @@
+export const ENROLMENT_REASONS = [] as const;

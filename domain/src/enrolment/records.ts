@@ -1,0 +1,1 @@
+export type EnrolmentCollections = Record<never, never>;

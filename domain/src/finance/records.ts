@@ -1,0 +1,1 @@
+export type FinanceCollections = Record<never, never>;

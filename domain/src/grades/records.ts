@@ -1,0 +1,1 @@
+export type GradesCollections = Record<never, never>;

@@ -1,0 +1,20 @@
+// Schemas stay out of this entry so that the app starts without building them: import `<topic>/commands`.
+export type * from './collections';
+export type { CheckedInput, CommandInput, CommandName, CommandResult } from './commands';
+export * from './core';
+export * from './reasons';
+export * from './accounts';
+export * from './agenda';
+export * from './announcements';
+export * from './assignments';
+export * from './attendance';
+export * from './calendar';
+export * from './clubs';
+export * from './documents';
+export * from './enrolment';
+export * from './finance';
+export * from './grades';
+export * from './memorization';
+export * from './notifications';
+export * from './records';
+export * from './school';

@@ -1,0 +1,1 @@
+export const MEMORIZATION_REASONS = [] as const;

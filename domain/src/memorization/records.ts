@@ -1,0 +1,1 @@
+export type MemorizationCollections = Record<never, never>;

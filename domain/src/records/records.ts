@@ -1,0 +1,1 @@
+export type RecordsCollections = Record<never, never>;

@@ -1,0 +1,5 @@
+export type * from './records';
+export * from './rosters';
+export * from './settings';
+export * from './terms';
+export * from './timetable';

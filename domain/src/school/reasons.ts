@@ -1,0 +1,1 @@
+export const SCHOOL_REASONS = [] as const;
