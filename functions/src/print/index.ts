@@ -1,0 +1,5 @@
+export * from './blocks';
+export * from './pdf';
+export * from './spreadsheet';
+export * from './table';
+export * from './text';
