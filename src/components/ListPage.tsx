@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useWords } from '../hooks/useWords';
+import { SPACE } from '../theme';
+import type { Loadable } from '../utils/loadable';
+import { Button } from './Button';
+import { Stack } from './layout';
+import { PageFrame, usePageScrolling, type PageProps } from './Page';
+import { Blank, Loaded, type BlankProps } from './states';
+
+interface Props<Item> extends PageProps {
+  read: Loadable<readonly Item[]>;
+  row: (item: Item, index: number) => ReactElement | null;
+  empty: BlankProps;
+  /** Scrolls with the list, above its first row. */
+  above?: ReactNode;
+  /** Rows touch, as on a roster. */
+  dense?: boolean;
+}
+
+const Spacer = () => <View style={styles.spacer} />;
+
+/** A page that is one list. It draws only the rows in view, and fetches the next page near the end. */
+export function ListPage<Item extends { id: string }>({ read, row, empty, above, dense, ...frame }: Props<Item>) {
+  const { t } = useWords('common');
+  return (
+    <PageFrame {...frame}>
+      <FlatList
+        {...usePageScrolling(frame.wide)}
+        data={read.data}
+        renderItem={({ item, index }) => row(item, index)}
+        keyExtractor={(item) => item.id}
+        initialNumToRender={dense ? 13 : 8}
+        windowSize={7}
+        onEndReached={read.loadMore}
+        ItemSeparatorComponent={dense ? null : Spacer}
+        ListHeaderComponent={
+          above ? (
+            <Stack gap="lg" style={styles.above}>
+              {above}
+            </Stack>
+          ) : null
+        }
+        ListEmptyComponent={
+          <View>
+            <Loaded read={read}>{() => !read.loadMore && <Blank {...empty} />}</Loaded>
+          </View>
+        }
+        ListFooterComponent={read.loadMore ? <Button kind="quiet" label={t('more')} onPress={read.loadMore} /> : null}
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ spacer: { height: 10 }, above: { paddingBottom: SPACE.md } });

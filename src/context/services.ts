@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+import type { Services } from '../services/ports';
+import { useProvided } from './useProvided';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const useServices = () => useProvided(ServicesContext);

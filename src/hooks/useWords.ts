@@ -1,0 +1,57 @@
+import {
+  dayText,
+  fullDayText,
+  monthText,
+  numberText,
+  rupiahText,
+  schoolDate,
+  schoolTime,
+  shortDayText,
+  termText,
+  timeText,
+  weekdayText,
+  type Day,
+  type Instant,
+  type Language,
+  type Month,
+  type ProblemData,
+  type Term,
+  type TimeOfDay,
+  type Zone,
+} from '@rehal/domain';
+import { useContext, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SchoolContext } from '../context/school';
+import { explain, type Topic } from '../locales';
+
+function formats(language: Language, zone: Zone) {
+  const clock = (at: Instant) => timeText(schoolTime(new Date(at), zone), language);
+  return {
+    day: (day: Day) => dayText(day, language),
+    shortDay: (day: Day) => shortDayText(day, language),
+    fullDay: (day: Day) => fullDayText(day, language),
+    month: (month: Month) => monthText(month, language),
+    weekday: (weekday: number) => weekdayText(weekday, language),
+    time: (time: TimeOfDay) => timeText(time, language),
+    hours: ({ start, end }: { start: TimeOfDay; end: TimeOfDay }) =>
+      `${timeText(start, language)}–${timeText(end, language)}`,
+    /** An instant's time on the school's clock. */
+    clock,
+    /** An instant's date and time on the school's clock. */
+    instant: (at: Instant) => `${dayText(schoolDate(new Date(at), zone), language)}, ${clock(at)}`,
+    number: (value: number, decimals?: number) => numberText(value, language, decimals),
+    percent: (value: number) => `${numberText(value, language, 1)}%`,
+    rupiah: rupiahText,
+    term: (term: Term) => termText(term, language),
+    problem: (problem: ProblemData) => explain(problem),
+  };
+}
+
+/** A topic's strings, the shared ones as `common:…`, and dates and numbers in the user's language. */
+export function useWords<Name extends Topic>(topic: Name) {
+  const { t, i18n } = useTranslation(useMemo(() => [topic, 'common'] as const, [topic]));
+  const language = i18n.language as Language;
+  // Sign-in has no school yet, and shows no times.
+  const zone = useContext(SchoolContext)?.zone ?? 'WIB';
+  return { t, language, show: useMemo(() => formats(language, zone), [language, zone]) };
+}

@@ -1,0 +1,9 @@
+const id = {
+  errors: {},
+};
+
+const en: typeof id = {
+  errors: {},
+};
+
+export const grades = { id, en };

@@ -1,0 +1,74 @@
+import type { Role } from '@rehal/domain';
+
+type RouteName = string;
+
+interface RoleMenu {
+  /** The middle tab. */
+  main: RouteName;
+  tiles: RouteName[];
+  groups?: { label: 'learning' | 'finance' | 'office' | 'setup'; rows: RouteName[] }[];
+}
+
+const CHILD_MODULES: RouteName[] = [
+  'ChildAttendance',
+  'ChildMemorization',
+  'ChildGrades',
+  'ChildAssignments',
+  'ChildClubs',
+  'Bills',
+  'ChildDocuments',
+  'ChildRecord',
+];
+
+/** What each role sees. */
+export const ROLE_MENUS: Record<Role, RoleMenu> = {
+  teacher: {
+    main: 'Lessons',
+    tiles: [
+      'Agenda',
+      'Circles',
+      'Clubs',
+      'Gradebook',
+      'Assignments',
+      'ClassAttendance',
+      'StudentRecords',
+      'ClassClubResults',
+    ],
+  },
+  staff: {
+    main: 'ProofQueue',
+    tiles: ['SchoolToday', 'Billing', 'Announcements', 'Accounts'],
+    groups: [
+      { label: 'finance', rows: ['Arrears', 'Payments'] },
+      {
+        label: 'learning',
+        rows: [
+          'ClassAttendance',
+          'TeacherAttendance',
+          'AllAgenda',
+          'Gradebook',
+          'Assignments',
+          'Circles',
+          'Clubs',
+          'ClassClubResults',
+        ],
+      },
+      { label: 'office', rows: ['StudentRecords', 'Documents'] },
+      {
+        label: 'setup',
+        rows: [
+          'Students',
+          'Classes',
+          'TimetableEditor',
+          'Subjects',
+          'ImportStudents',
+          'SignInSlips',
+          'NewTerm',
+          'SchoolSettings',
+        ],
+      },
+    ],
+  },
+  parent: { main: 'Bills', tiles: CHILD_MODULES },
+  student: { main: 'ChildAssignments', tiles: CHILD_MODULES },
+};

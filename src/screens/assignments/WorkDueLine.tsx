@@ -1,0 +1,1 @@
+export const WorkDueLine = (_props: { studentId: string }) => null;

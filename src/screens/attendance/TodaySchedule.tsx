@@ -1,0 +1,2 @@
+export const TeacherSchedule = () => null;
+export const ClassSchedule = (_props: { studentId: string }) => null;

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/types';
+
+export type EnrolmentRoutes = Record<never, never>;
+
+export const routes: RouteTable<EnrolmentRoutes> = {};

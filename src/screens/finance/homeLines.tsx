@@ -1,0 +1,2 @@
+export const ProofsWaitingLine = () => null;
+export const BillsDueLine = (_props: { studentId: string }) => null;

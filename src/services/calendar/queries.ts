@@ -1,0 +1,3 @@
+import { listOf } from '@rehal/domain';
+
+export const eventsOfMonth = listOf('events', { where: { months: 'array-contains' } });

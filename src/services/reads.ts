@@ -1,0 +1,145 @@
+import {
+  Problem,
+  type CollectionName,
+  type Collections,
+  type ListItem,
+  type ListShape,
+  type ListValues,
+} from '@rehal/domain';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useServices } from '../context/services';
+import { useRefreshWhenShown } from '../hooks/useRefreshWhenShown';
+import type { Loadable } from '../utils/loadable';
+import { asUser } from './calls';
+import type { Firebase } from './firebase';
+import { fetchCount, fetchList, fetchRecord } from './firestoreReads';
+
+const SLOW_TO_CHANGE: CollectionName[] = ['school', 'classes', 'sessions', 'students', 'events'];
+
+/** How long a reply is trusted before coming back to its screen reads it again. Pulling down always does. */
+const freshFor = (name: CollectionName) => (SLOW_TO_CHANGE.includes(name) ? 10 * 60_000 : 20_000);
+
+// Every key starts with its collection, which is how a command refreshes what it changed.
+const recordOptions = <Name extends CollectionName>(firebase: Firebase, name: Name, id: string) =>
+  queryOptions({
+    queryKey: [name, id] as QueryKey,
+    queryFn: () => asUser(firebase, () => fetchRecord(firebase.firestore, name, id)),
+    staleTime: freshFor(name),
+  });
+
+const listOptions = <Shape extends ListShape>(firebase: Firebase, shape: Shape, values: ListValues<Shape>) =>
+  queryOptions({
+    queryKey: [shape.collection, shape, values] as QueryKey,
+    queryFn: () => asUser(firebase, () => fetchList(firebase.firestore, shape, values)),
+    staleTime: freshFor(shape.collection),
+  });
+
+function useRefetch(queryKey: QueryKey) {
+  const client = useQueryClient();
+  const refetch = (onlyIfStale: boolean) =>
+    client.refetchQueries({ queryKey, exact: true, stale: onlyIfStale || undefined }, { cancelRefetch: false });
+  useRefreshWhenShown(refetch);
+  return () => refetch(false);
+}
+
+export function useRead<T>(options: UseQueryOptions<T>): Loadable<T> {
+  const { data, error } = useQuery(options);
+  return { data, error, refetch: useRefetch(options.queryKey) };
+}
+
+/** Gives null for a document that does not exist. With no id, it waits. */
+export function useOptionalRecord<Name extends CollectionName>(name: Name, id: string | null | undefined) {
+  const { firebase } = useServices();
+  return useRead<Collections[Name] | null>({ ...recordOptions(firebase, name, id ?? ''), enabled: Boolean(id) });
+}
+
+export function useRecord<Name extends CollectionName>(
+  name: Name,
+  id: string | null | undefined,
+): Loadable<Collections[Name]> {
+  const { data, error, refetch } = useOptionalRecord(name, id);
+  return data === null ? { data: undefined, error: new Problem('not-found'), refetch } : { data, error, refetch };
+}
+
+/** A list that its key or limit bounds, such as a class or a month. With null values, it waits. */
+export function useList<Shape extends ListShape>(shape: Shape, values: ListValues<Shape> | null) {
+  const { firebase } = useServices();
+  return useRead<ListItem<Shape>[]>({
+    ...listOptions(firebase, shape, values as ListValues<Shape>),
+    enabled: values !== null,
+  });
+}
+
+/** How many match, without reading them. */
+export function useCount<Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) {
+  const { firebase } = useServices();
+  return useRead({
+    queryKey: [shape.collection, shape, values, 'count'],
+    queryFn: () => asUser(firebase, () => fetchCount(firebase.firestore, shape, values)),
+    staleTime: freshFor(shape.collection),
+  });
+}
+
+/** A list that grows with time. Its shape needs `orderBy` and `limit`. */
+export function usePagedList<Shape extends ListShape>(
+  shape: Shape,
+  values: ListValues<Shape> | null,
+): Loadable<ListItem<Shape>[]> {
+  const { firebase } = useServices();
+  const queryKey = [shape.collection, shape, values, 'pages'];
+  const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) =>
+      asUser(firebase, () => fetchList(firebase.firestore, shape, values as ListValues<Shape>, pageParam)),
+    initialPageParam: null as object | null,
+    getNextPageParam: (page) => (page.length === shape.limit ? page.at(-1) : null),
+    staleTime: freshFor(shape.collection),
+    enabled: values !== null,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page), [data]),
+    error,
+    refetch: useRefetch(queryKey),
+    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}
+
+/** Reads ahead for the next screen, and shows what a command returned without reading it again. */
+export function useCache() {
+  const { firebase } = useServices();
+  const client = useQueryClient();
+  return useMemo(
+    () => ({
+      prefetchRecord: (name: CollectionName, id: string) =>
+        void client.prefetchQuery(recordOptions(firebase, name, id)),
+      prefetchList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
+        void client.prefetchQuery(listOptions(firebase, shape, values)),
+      putRecord<Name extends CollectionName>(name: Name, id: string, record: Collections[Name] | null) {
+        // A reply already on its way is older than this.
+        void client.cancelQueries({ queryKey: [name, id] });
+        client.setQueryData([name, id], record);
+      },
+      changeList<Shape extends ListShape>(
+        shape: Shape,
+        values: ListValues<Shape>,
+        change: (items: ListItem<Shape>[]) => ListItem<Shape>[],
+      ) {
+        client.setQueryData<ListItem<Shape>[]>([shape.collection, shape, values], (items) => items && change(items));
+      },
+      /** Reads these collections again, behind the screen. */
+      refresh: (...names: CollectionName[]) =>
+        names.forEach((name) => void client.invalidateQueries({ queryKey: [name] })),
+    }),
+    [client, firebase],
+  );
+}
+
+export type Cache = ReturnType<typeof useCache>;

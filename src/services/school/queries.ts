@@ -1,0 +1,12 @@
+import { listOf } from '@rehal/domain';
+
+export const classesOfYear = listOf('classes', { where: { academic_year: '==' } });
+export const studentsEverInClass = listOf('students', { where: { class_ids: 'array-contains' } });
+export const studentsById = listOf('students', { where: { id: 'in' } });
+export const studentsMatching = listOf('students', {
+  where: { search_keys: 'array-contains' },
+  orderBy: { name: 'asc' },
+  limit: 30,
+});
+export const lessonsOfClass = listOf('sessions', { where: { class_id: '==' } });
+export const lessonsOfTeacher = listOf('sessions', { where: { teacher_id: '==', academic_year: '==' } });
