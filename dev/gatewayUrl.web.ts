@@ -1,0 +1,1 @@
+export const gatewayUrl = () => new URL(location.origin);

@@ -1,0 +1,3 @@
+import type { History } from './history';
+
+export const agendaHistory: History = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { History } from './history';
+
+export const assignmentsHistory: History = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { History } from './history';
+
+export const calendarHistory: History = () => Promise.resolve();

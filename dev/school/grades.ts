@@ -1,0 +1,3 @@
+import type { History } from './history';
+
+export const gradesHistory: History = () => Promise.resolve();

@@ -1,0 +1,3 @@
+import type { History } from './history';
+
+export const memorizationHistory: History = () => Promise.resolve();

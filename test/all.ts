@@ -1,0 +1,11 @@
+import { runToEnd, script } from '../dev/stack/processes';
+import { chromiumOptions } from './support/chromium';
+import { buildWebApp, startTestEmulators } from './support/start';
+
+script(async (atEnd) => {
+  // Fail now if Chromium is missing, not after the other suites.
+  chromiumOptions();
+  await Promise.all([startTestEmulators(atEnd), buildWebApp()]);
+  await runToEnd('vitest', ['run', '--project', 'unit', '--project', 'server']);
+  await runToEnd('playwright', ['test', '--config', 'test/browser']);
+});

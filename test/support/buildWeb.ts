@@ -1,0 +1,4 @@
+import { script } from '../../dev/stack/processes';
+import { buildWebApp } from './start';
+
+script(buildWebApp);

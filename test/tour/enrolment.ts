@@ -1,0 +1,4 @@
+import type { EnrolmentRoutes } from '../../src/screens/enrolment/routes';
+import type { Tour } from './stop';
+
+export const enrolment: Tour<EnrolmentRoutes> = {};
