@@ -1,1 +1,6 @@
-export type * from './records';
+export * from './membership';
+export * from './records';
+export * from './register';
+export * from './results';
+export * from './schedule';
+export * from './wording';

@@ -1,1 +1,2 @@
-export type * from './records';
+export * from './points';
+export * from './records';
