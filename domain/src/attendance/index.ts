@@ -1,1 +1,5 @@
-export type * from './records';
+export * from './months';
+export * from './records';
+export * from './registers';
+export * from './schoolDay';
+export * from './sheets';

@@ -1,1 +1,6 @@
-export const ATTENDANCE_REASONS = [] as const;
+export const ATTENDANCE_REASONS = [
+  'attendance-locked',
+  'attendance-wrong-day',
+  'attendance-on-holiday',
+  'attendance-roster-changed',
+] as const;

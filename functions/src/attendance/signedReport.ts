@@ -1,0 +1,64 @@
+import { dayText, type GeneratedFile } from '@rehal/domain';
+import type { ServerContext } from '../core/context';
+import {
+  heading,
+  paragraph,
+  pdfFile,
+  PRINT_COLORS,
+  signatures,
+  spreadsheetFile,
+  subheading,
+  table,
+  type Table,
+} from '../print';
+
+interface Report {
+  title: string;
+  /** Whose and when, such as the class and the month. */
+  about: string;
+  /** The first is the one that is signed. */
+  tables: [main: Table & { name: string }, ...appendices: (Table & { name: string })[]];
+  key: string;
+  /** Signs beside the head of the madrasah. */
+  author: { office: string; name: string };
+}
+
+const MOST_UPRIGHT_COLUMNS = 10;
+
+/** The same signed tables as a PDF or as a spreadsheet. */
+export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', report: Report): Promise<GeneratedFile> {
+  const { school, today } = context;
+  const { title, about, key, author } = report;
+  const [main, ...appendices] = report.tables;
+  const fileTitle = `${title} ${about}`;
+  const head = {
+    above: ['Mengetahui,', 'Kepala Madrasah'],
+    name: school.head_name,
+    below: school.head_number && `NIP ${school.head_number}`,
+  };
+  const writer = {
+    above: [[school.city, dayText(today)].filter(Boolean).join(', '), author.office],
+    name: author.name,
+  };
+  const isWide = main.columns.length > MOST_UPRIGHT_COLUMNS;
+
+  if (format === 'pdf') {
+    return pdfFile(context, {
+      title: fileTitle,
+      landscape: isWide,
+      blocks: [
+        heading(title.toUpperCase(), about),
+        table(main, isWide ? 7.5 : 9),
+        paragraph(key, { size: 8.5, color: PRINT_COLORS.faint }),
+        signatures(head, writer),
+        ...appendices.flatMap((appendix) => [subheading(appendix.name), table(appendix, 9)]),
+      ],
+    });
+  }
+
+  const between = Array<null>(main.columns.length - (isWide ? 12 : 4)).fill(null);
+  const left = [...head.above, null, null, head.name, head.below];
+  const right = [...writer.above, null, null, writer.name];
+  const footer = [[key], [], ...left.map((line, index) => [null, line, ...between, right[index] ?? null])];
+  return spreadsheetFile(fileTitle, { ...main, titles: [school.name, title, about], footer }, ...appendices);
+}
