@@ -33,7 +33,11 @@ export function useAccountWatch(
       state = 'checking';
       reading = fetchOwnAccount(firebase, userId)
         .then((account) => state !== 'stopped' && found(account))
-        .catch((problem: Problem) => state !== 'stopped' && ENDS_SESSION.includes(problem.reason) && ended(problem))
+        .catch((problem: Problem) => {
+          if (state === 'stopped' || !ENDS_SESSION.includes(problem.reason)) return;
+          state = 'stopped';
+          ended(problem);
+        })
         .finally(() => state === 'checking' && (state = 'idle'));
     }
     check();
