@@ -1,1 +1,22 @@
-export const FINANCE_REASONS = [] as const;
+export const FINANCE_REASONS = [
+  'amount-zero',
+  'amount-fraction',
+  'amount-unreadable',
+  'amount-too-large',
+  'amount-below-paid',
+  'nobody-to-bill',
+  'no-bill-chosen',
+  'concession-too-high',
+  'bill-pending',
+  'bill-closed',
+  'bill-has-payments',
+  'share-too-high',
+  'split-mismatch',
+  'short-payment',
+  'excess-payment',
+  'amounts-changed',
+  'payment-already-sent',
+  'proof-reviewed',
+  'payment-not-approved',
+  'report-range-too-long',
+] as const;
