@@ -1,1 +1,3 @@
-export type * from './records';
+export * from './letters';
+export * from './records';
+export * from './standardLetters';

@@ -1,1 +1,1 @@
-export const DOCUMENTS_REASONS = [] as const;
+export const DOCUMENTS_REASONS = ['letter-fact-missing', 'letter-for-leaver', 'unknown-placeholder'] as const;

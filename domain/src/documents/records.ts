@@ -1,4 +1,4 @@
-import type { Instant } from '../core/days';
+import type { Day, Instant } from '../core/days';
 import type { Letterhead, Term } from '../school/records';
 
 /** Which layout draws the document's facts. */
@@ -23,6 +23,31 @@ export interface IssuedDocument<Facts = unknown> extends Term {
   facts: Facts;
 }
 
+export const LETTER_KINDS = ['enrolment', 'conduct'] as const;
+export type LetterKind = (typeof LETTER_KINDS)[number];
+
+export interface LetterTemplate {
+  id: LetterKind;
+  title: string;
+  /** The middle of a letter's number. */
+  code: string;
+  /** Text with placeholders such as `{nama}`. */
+  wording: string;
+  revision: number;
+}
+
+/** A paragraph or, with a label, one row of aligned facts. */
+export interface LetterLine {
+  label: string | null;
+  text: string;
+}
+
+export interface LetterContent {
+  lines: LetterLine[];
+  issued_on: Day;
+}
+
 export interface DocumentsCollections {
   documents: IssuedDocument;
+  letter_templates: LetterTemplate;
 }

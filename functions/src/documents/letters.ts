@@ -1,0 +1,73 @@
+import {
+  composeLetter,
+  letterNumber,
+  Problem,
+  STANDARD_LETTERS,
+  type LetterContent,
+  type LetterKind,
+} from '@rehal/domain';
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { openCounter } from '../core/counters';
+import { need, read, type Database } from '../core/database';
+import type { Handler } from '../core/topic';
+import { familyOf, notify } from '../notifications/notify';
+import { fileDocument } from './issue';
+
+const templateOf = async (db: Database, tx: Transaction, kind: LetterKind) =>
+  (await read(db.ref('letter_templates', kind), tx)) ?? STANDARD_LETTERS[kind];
+
+export const issueLetter: Handler<'issueLetter'> = ({ id, student_id, kind, purpose }, context) => {
+  const { db, school, today } = context;
+  return db.transaction(async (tx) => {
+    const [issued, student, template, nextSerial] = await Promise.all([
+      read(db.ref('documents', id), tx),
+      need(db.ref('students', student_id), tx),
+      templateOf(db, tx, kind),
+      openCounter(db, tx, `letters_${today.slice(0, 4)}`),
+    ]);
+    if (issued) return issued;
+    if (kind === 'enrolment' && !student.active) throw new Problem('letter-for-leaver');
+    const { lines, missing } = composeLetter(template.wording, { student, school, purpose });
+    if (missing.includes('keperluan')) throw new Problem('required', {}, 'purpose');
+    if (missing.length > 0)
+      throw new Problem('letter-fact-missing', { names: missing.join(', ').replaceAll('_', ' ') });
+
+    const letter = fileDocument<LetterContent>(context, tx, student, {
+      id,
+      layout: 'letter',
+      title: template.title,
+      number: letterNumber(nextSerial(), template.code, today),
+      facts: { lines, issued_on: today },
+    });
+    notify(context, tx, familyOf(student), {
+      key: `document_${id}`,
+      target: { type: 'document', id },
+      words: {
+        id: { title: 'Dokumen baru', body: `${letter.title} untuk ${student.name} sudah bisa diunduh.` },
+        en: { title: 'New document', body: `${letter.title} for ${student.name} is ready to download.` },
+      },
+    });
+    return letter;
+  });
+};
+
+/** The letter keeps its number, and is stamped as void from then on. */
+export const voidLetter: Handler<'voidLetter'> = ({ id, reason }, { db }) =>
+  db.transaction(async (tx) => {
+    const ref = db.ref('documents', id);
+    const document = await need(ref, tx);
+    // A receipt is voided with its payment.
+    if (document.layout !== 'letter') throw new Problem('not-found');
+    if (document.void_reason === null) tx.update(ref, { void_reason: reason });
+  });
+
+export const saveLetterTemplate: Handler<'saveLetterTemplate'> = (edited, { db }) =>
+  db.transaction(async (tx) => {
+    const current = await templateOf(db, tx, edited.id);
+    if (isEqual(current, { ...edited, revision: current.revision })) return current;
+    if (edited.revision !== current.revision) throw new Problem('stale');
+    const saved = { ...edited, revision: current.revision + 1 };
+    tx.set(db.ref('letter_templates', saved.id), saved);
+    return saved;
+  });

@@ -1,0 +1,70 @@
+import { LETTER_KINDS, letterFactNames, STANDARD_LETTERS, type LetterTemplate } from '@rehal/domain';
+import { documentsCommands } from '@rehal/domain/documents/commands';
+import { askUser, Button, Card, FormPage, Group, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
+import { useSavingForm } from '../../hooks/useSavingForm';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator, useParams } from '../../navigation/types';
+import { useLetterTemplate, useSaveLetterTemplate } from '../../services/documents/documents';
+
+function WordingForm({ template }: { template: LetterTemplate }) {
+  const { t } = useWords('documents');
+  const navigation = useNavigator();
+  const form = useSavingForm({
+    schema: documentsCommands.saveLetterTemplate.input,
+    initial: template,
+    save: useSaveLetterTemplate().run,
+    onSaved() {
+      toast(t('common:saved'));
+      navigation.goBack();
+    },
+  });
+
+  function startFrom(source: LetterTemplate) {
+    for (const name of ['title', 'code', 'wording'] as const) form.set(name, source[name]);
+  }
+  async function restore() {
+    const question = { title: t('template.restore'), body: t('template.restoreHint'), confirm: t('template.replace') };
+    if (await askUser(question)) startFrom(STANDARD_LETTERS[template.id]);
+  }
+  async function compare() {
+    const choices = { confirm: t('template.takeNewer'), cancel: t('template.keepMine') };
+    if (await askUser({ title: template.title, body: template.wording, ...choices })) startFrom(template);
+    form.set('revision', template.revision);
+  }
+
+  const isBehind = template.revision > form.values.revision && !form.saving && !form.isSaved();
+  return (
+    <FormPage
+      form={form}
+      title={t('template.edit')}
+      subtitle={t('template.scope')}
+      footer={isBehind && <Notice text={t('template.newer')} action={{ label: t('template.see'), onPress: compare }} />}
+    >
+      <TextField label={t('common:title')} {...form.field('title')} />
+      <TextField kind="code" label={t('template.code')} hint={t('template.codeHint')} {...form.field('code')} />
+      <TextField kind="paragraphs" label={t('template.wording')} hint={t('template.hint')} {...form.field('wording')} />
+      <Group label={t('template.placeholders')}>
+        <Card>
+          <Text selectable>
+            {letterFactNames()
+              .map((name) => `{${name}}`)
+              .join('   ')}
+          </Text>
+        </Card>
+      </Group>
+      <Button kind="quiet" label={t('template.restore')} onPress={restore} />
+    </FormPage>
+  );
+}
+
+export function LetterWordingPage() {
+  const { t } = useWords('documents');
+  const { kind } = useParams<'LetterWording'>();
+  const template = useLetterTemplate(LETTER_KINDS.find((known) => known === kind) ?? 'enrolment');
+  if (template.data) return <WordingForm template={template.data} />;
+  return (
+    <Page title={t('template.edit')}>
+      <Loaded read={template}>{() => null}</Loaded>
+    </Page>
+  );
+}
