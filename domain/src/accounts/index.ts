@@ -1,3 +1,4 @@
 export * from './audience';
 export * from './identifiers';
 export * from './records';
+export * from './search';

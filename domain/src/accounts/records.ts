@@ -3,11 +3,15 @@ import type { Language } from '../core/wording';
 export const EVERY_ROLE = ['staff', 'teacher', 'parent', 'student'] as const;
 export type Role = (typeof EVERY_ROLE)[number];
 
+/** One account may hold several of these. A student's holds no other role. */
+export const ADULT_ROLES = ['staff', 'teacher', 'parent'] as const;
+
 export interface Account {
   id: string;
   name: string;
   /** The identifier shown to its owner. `login_ids` may hold more for the same account. */
   login_id: string;
+  other_login_id: string | null;
   /** Where an account that signs in with a number gets its reset link. */
   contact_email: string | null;
   roles: Role[];

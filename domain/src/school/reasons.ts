@@ -1,1 +1,22 @@
-export const SCHOOL_REASONS = [] as const;
+export const SCHOOL_REASONS = [
+  'bad-account-number',
+  'day-has-lessons',
+  'subject-exists',
+  'subject-in-use',
+  'class-exists',
+  'class-has-students',
+  'class-closed',
+  'unknown-subject',
+  'not-a-teacher',
+  'not-a-school-day',
+  'class-clash',
+  'teacher-clash',
+  'lesson-changed',
+  'student-number-needed',
+  'bad-nisn',
+  'before-current-class',
+  'term-changed',
+  'term-began-today',
+  'classes-changed',
+  'year-unfinished',
+] as const;

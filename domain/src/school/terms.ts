@@ -37,3 +37,7 @@ export const termText = ({ academic_year, semester }: Term, language: Language =
   language === 'id'
     ? `Semester ${semester === 1 ? 'Ganjil' : 'Genap'} ${academic_year}`
     : `Semester ${semester}, ${academic_year}`;
+
+/** A switch to the second semester can be taken back until the day is over. */
+export const canUndoSemester = ({ terms }: Terms, today: Day): boolean =>
+  terms.at(-1)?.from === today && terms.at(-1)?.semester === 2 && terms.length > 1;

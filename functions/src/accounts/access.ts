@@ -1,5 +1,5 @@
 import { audienceKeys, clubAudienceKey, type Account, type Role, type Student } from '@rehal/domain';
-import { chunk, isEqual, pick, uniq } from 'es-toolkit';
+import { chunk, isEqual, pick, sortBy, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { listAmong, readMany, type Database } from '../core/database';
 
@@ -26,7 +26,9 @@ export function accessOf(
 ): Pick<Account, (typeof ACCESS_FIELDS)[number]> {
   const self = roles.includes('student') ? students.filter((student) => student.user_id === id) : [];
   const children = roles.includes('parent') ? students.filter((student) => student.parent_ids.includes(id)) : [];
-  const student_ids = uniq([...self, ...children].map((student) => student.id)).sort();
+  // The app opens on the first, so a leaver comes after their siblings.
+  const family = sortBy([...self, ...children], [(student) => Number(!student.active), 'id']);
+  const student_ids = uniq(family.map((student) => student.id));
   const class_ids = roles.includes('teacher') ? uniq(taughtClassIds).sort() : [];
 
   const classesOf = (some: Student[]) => some.filter((student) => student.active).map((student) => student.class_id);

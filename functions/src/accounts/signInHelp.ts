@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { loginKey, Problem, readInput, type Language, type LoginId, type ResetRoute } from '@rehal/domain';
+import { isEmail, loginKey, Problem, readInput, type Language, type LoginId, type ResetRoute } from '@rehal/domain';
 import { signInHelpInput } from '@rehal/domain/accounts/signIn';
 import { FieldValue } from 'firebase-admin/firestore';
 import { openContext, type ServerContext } from '../core/context';
@@ -34,11 +34,12 @@ async function startReset(context: ServerContext, login: LoginId, language: Lang
   const account = await need(context.db.ref('users', login.user_id));
   if (!account.active) return { by: 'office' };
   if (!isAlias(login.email)) return { by: 'firebase', email: login.email };
-  if (!account.contact_email) return { by: 'office' };
+  const to = [account.contact_email, account.login_id, account.other_login_id].find((each) => each && isEmail(each));
+  if (!to) return { by: 'office' };
 
   const countMail = await hourlyAllowance(context, `reset ${account.id}`, RESET_MAILS_PER_HOUR);
   const link = await context.auth.generatePasswordResetLink(login.email);
-  await context.mail.send({ to: account.contact_email, ...RESET_MAIL[language](account.name, link) });
+  await context.mail.send({ to, ...RESET_MAIL[language](account.name, link) });
   await countMail();
   return { by: 'mail' };
 }

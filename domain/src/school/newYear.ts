@@ -1,0 +1,60 @@
+import { classNameKey, gradeInClassName, nextClassName } from './classNames';
+import type { Classroom, Student } from './records';
+
+const LAST_GRADE = 12;
+
+export type YearFate = 'advances' | 'repeats' | 'leaves';
+
+export interface YearChoices {
+  /** `next_name` is null for a class that graduates. */
+  classes: { class_id: string; next_name: string | null }[];
+  exceptions: { student_id: string; fate: Exclude<YearFate, 'advances'> }[];
+}
+
+export interface NextClass extends Pick<Classroom, 'name' | 'grade_level'> {
+  key: string;
+  /** This year's class of the same name. */
+  namesake: Classroom | null;
+}
+
+export const shiftedYear = (academicYear: string, by: number): string =>
+  academicYear.replace(/\d{4}/g, (year) => String(Number(year) + by));
+
+/** Every class goes up one grade and the last graduates. A name with no grade in it is left for staff to fill. */
+export const usualYearChoices = (classes: readonly Classroom[]): YearChoices => ({
+  classes: classes.map(({ id, name, grade_level }) => ({
+    class_id: id,
+    next_name: grade_level >= LAST_GRADE ? null : (nextClassName(name) ?? ''),
+  })),
+  exceptions: [],
+});
+
+/** The one reading of staff's choices, for the preview and for the server. */
+export function planNewYear(classes: readonly Classroom[], choices: YearChoices) {
+  const next = new Map<string, NextClass>();
+  function classCalled(name: string, grade_level: number, namesake: Classroom | null = null) {
+    const key = classNameKey(name);
+    const room = next.get(key) ?? { key, name, grade_level, namesake };
+    next.set(key, room);
+    return room;
+  }
+  // Every name carries on, for repeaters and for the new intake.
+  const repeatsIn = new Map(classes.map((room) => [room.id, classCalled(room.name, room.grade_level, room)]));
+  const advancesTo = new Map(
+    classes.map((room) => {
+      const name = choices.classes.find((choice) => choice.class_id === room.id)?.next_name ?? null;
+      const usualGrade = Math.min(room.grade_level + 1, LAST_GRADE);
+      return [room.id, name === null ? null : classCalled(name, gradeInClassName(name) ?? usualGrade)];
+    }),
+  );
+  const exceptions = new Map(choices.exceptions.map(({ student_id, fate }) => [student_id, fate]));
+
+  function placeOf({ id, class_id }: Pick<Student, 'id' | 'class_id'>): { fate: YearFate; room: NextClass | null } {
+    const fate = exceptions.get(id) ?? 'advances';
+    const room = fate === 'leaves' ? null : (fate === 'repeats' ? repeatsIn : advancesTo).get(class_id);
+    return room ? { fate, room } : { fate: 'leaves', room: null };
+  }
+  return { nextClasses: [...next.values()], placeOf };
+}
+
+export type NewYearPlan = ReturnType<typeof planNewYear>;

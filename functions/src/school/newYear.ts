@@ -1,0 +1,177 @@
+import { createHash } from 'node:crypto';
+import {
+  leftAfter,
+  movedTo,
+  planNewYear,
+  plusDays,
+  Problem,
+  shiftedYear,
+  termKey,
+  termSpan,
+  termText,
+  type CheckedInput,
+  type Classroom,
+  type Day,
+  type Lesson,
+  type NewYearPlan,
+  type NextClass,
+  type Student,
+  type Term,
+} from '@rehal/domain';
+import { once } from 'es-toolkit';
+import { refreshAccess } from '../accounts/access';
+import { settleAuthUser } from '../accounts/authUsers';
+import { audit } from '../core/audit';
+import type { CommandContext } from '../core/context';
+import { list, readMany } from '../core/database';
+import { advanceRun } from '../core/runs';
+import type { Handler } from '../core/topic';
+import { planEnding } from './lessonEnding';
+import { openClassesOf } from './lookups';
+import { withTermBegun } from './semesters';
+import { changeSchool } from './settings';
+
+interface Year extends CheckedInput<'beginYear'> {
+  context: CommandContext;
+  term: Term;
+  oldClasses: Classroom[];
+  plan: NewYearPlan;
+}
+
+/** The same at every call, so that a resumed run makes nothing twice. */
+const idIn = ({ academic_year }: Year, source: string) =>
+  createHash('sha256').update(`${academic_year} ${source}`).digest('hex').slice(0, 24);
+
+function classroomOf(year: Year, { key, name, grade_level, namesake }: NextClass): Classroom {
+  const kept = year.keeps_timetable ? namesake : null;
+  return {
+    id: idIn(year, key),
+    name,
+    grade_level,
+    homeroom_teacher_id: kept?.homeroom_teacher_id ?? null,
+    homeroom_teacher_name: kept?.homeroom_teacher_name ?? null,
+    academic_year: year.academic_year,
+    archived: false,
+  };
+}
+
+async function checkYear({ context: { db, school, today, command }, term, classes, oldClasses }: Year) {
+  if (oldClasses.some((room) => !classes.some((choice) => choice.class_id === room.id)))
+    throw new Problem('classes-changed');
+  const unfinished = await list(db.all('runs').where('command', '==', command.name).where('finished', '==', false));
+  const isResumed = unfinished.some((run) => run.id.endsWith(termKey(term)));
+  if (isResumed && term.academic_year === school.academic_year) return;
+  if (term.academic_year !== shiftedYear(school.academic_year, 1)) throw new Problem('term-changed');
+  if (unfinished.length > 0 && !isResumed) throw new Problem('year-unfinished');
+  withTermBegun(school, term, today);
+}
+
+/** Makes the classes and turns the year before anyone moves, so that nobody joins an old class meanwhile. */
+async function openYear(year: Year): Promise<Day> {
+  const { context, term } = year;
+  const { db, today } = context;
+  const rooms = year.plan.nextClasses.map((room) => classroomOf(year, room));
+  const school = await changeSchool(context, async (current, tx) => {
+    const made = await readMany(
+      rooms.map(({ id }) => db.ref('classes', id)),
+      tx,
+    );
+    for (const room of rooms) if (!made.some(({ id }) => id === room.id)) tx.set(db.ref('classes', room.id), room);
+    if (current.academic_year === term.academic_year) return {};
+    audit(context, tx, { type: 'school', id: current.id }, { academic_year: term.academic_year });
+    return withTermBegun(current, term, today);
+  });
+  return termSpan(school, term).from;
+}
+
+async function carryStudents(year: Year, students: Student[], firstDay: Day) {
+  const { db } = year.context;
+  const refs = students.map(({ id }) => db.ref('students', id));
+  await db.transaction(async (tx) => {
+    for (const student of await readMany(refs, tx)) {
+      if (!student.active || !year.oldClasses.some(({ id }) => id === student.class_id)) continue;
+      const { room } = year.plan.placeOf(student);
+      const carried = room
+        ? movedTo(student, classroomOf(year, room), firstDay)
+        : leftAfter(student, plusDays(firstDay, -1));
+      tx.set(db.ref('students', student.id), carried);
+      if (!room) tx.update(db.ref('users', student.user_id), { active: false });
+    }
+  });
+  const leaving = students.filter((student) => !year.plan.placeOf(student).room);
+  const accounts = await readMany(leaving.map(({ user_id }) => db.ref('users', user_id)));
+  await Promise.all(accounts.filter(({ active }) => !active).map(({ id }) => settleAuthUser(year.context, id)));
+  await refreshAccess(
+    db,
+    students.flatMap(({ user_id, parent_ids }) => [user_id, ...parent_ids]),
+  );
+}
+
+async function carryLessons(year: Year, oldClassId: string, heir: Classroom) {
+  const { context } = year;
+  const { db } = context;
+  await db.transaction(async (tx) => {
+    const lessons = await list(db.all('sessions').where('class_id', '==', oldClassId).where('to', '==', null), tx);
+    const endings = await Promise.all(
+      lessons.map(async (lesson) => ({ lesson, ...(await planEnding(context, tx, lesson)) })),
+    );
+    for (const { lesson, write, successorFrom } of endings) {
+      write();
+      const copy: Lesson = {
+        ...lesson,
+        id: idIn(year, lesson.id),
+        class_id: heir.id,
+        academic_year: heir.academic_year,
+        from: successorFrom,
+      };
+      if (year.keeps_timetable) tx.set(db.ref('sessions', copy.id), copy);
+    }
+  });
+}
+
+async function carryClass(year: Year, heir: NextClass, firstDay: Day) {
+  if (!heir.namesake) return;
+  const { id } = heir.namesake;
+  await carryLessons(year, id, classroomOf(year, heir));
+  const students = await list(year.context.db.all('students').where('class_ids', 'array-contains', id));
+  await carryStudents(year, students, firstDay);
+}
+
+async function refreshEveryTeacher({ db }: CommandContext) {
+  const teachers = await list(db.all('users').where('roles', 'array-contains', 'teacher'));
+  await refreshAccess(
+    db,
+    teachers.map(({ id }) => id),
+  );
+}
+
+export const beginYear: Handler<'beginYear'> = async (input, context) => {
+  const term: Term = { academic_year: input.academic_year, semester: 1 };
+  const oldClasses = await openClassesOf(context.db, shiftedYear(input.academic_year, -1));
+  const year: Year = { ...input, context, term, oldClasses, plan: planNewYear(oldClasses, input) };
+  const opened = once(() => openYear(year));
+  const begun: Promise<void>[] = [];
+
+  // A step per class, and a last one for the teachers, whose lessons lie in many classes.
+  const steps = [
+    ...year.plan.nextClasses
+      .filter((room) => room.namesake)
+      .map((room) => ({
+        key: `class ${room.key}`,
+        run() {
+          const carried = opened().then((firstDay) => carryClass(year, room, firstDay));
+          begun.push(carried);
+          return carried;
+        },
+      })),
+    { key: 'teachers', run: () => Promise.all([opened(), ...begun]).then(() => refreshEveryTeacher(context)) },
+  ];
+  return advanceRun(context, {
+    id: termKey(term),
+    label: termText(term),
+    items: () => checkYear(year).then(() => steps),
+    keyOf: (step) => step.key,
+    chunkSize: 1,
+    work: async ([step]) => step?.run(),
+  });
+};
