@@ -1,0 +1,57 @@
+import { canUndoSemester, shiftedYear, termSpan, type Term } from '@rehal/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { askUser, Button, ItemCard, Page, toast } from '../../components';
+import { useSchool, useToday } from '../../context/school';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator } from '../../navigation/types';
+import { useSwitchSemester } from '../../services/school/manage';
+
+function SemesterSwitch({ to, way }: { to: Term; way: 'next' | 'back' }) {
+  const { t, show } = useWords('school');
+  const { run, busy } = useSwitchSemester();
+  const [label, body] = [t(`term.${way}`), t(`term.${way}Hint`)];
+  async function change() {
+    if (!(await askUser({ title: t('term.ask', { term: show.term(to) }), body, confirm: label }))) return;
+    await run(to);
+    toast(t('common:saved'));
+  }
+  return (
+    <ItemCard icon={CalendarSync} title={show.term(to)} facts={body}>
+      <Button kind={way === 'next' ? 'solid' : 'soft'} label={label} busy={busy} needsNetwork onPress={change} />
+    </ItemCard>
+  );
+}
+
+export function NewTermPage() {
+  const { t, show } = useWords('school');
+  const school = useSchool();
+  const today = useToday();
+  const navigation = useNavigator();
+  const { academic_year, semester } = school;
+  return (
+    <Page title={t('term.title')}>
+      <ItemCard
+        icon={CalendarCheck}
+        title={show.term(school)}
+        facts={t('students.since', { day: show.day(termSpan(school, school).from) })}
+        status={{ label: t('term.current'), tone: 'good' }}
+      />
+      {semester === 1 && <SemesterSwitch way="next" to={{ academic_year, semester: 2 }} />}
+      {canUndoSemester(school, today) && <SemesterSwitch way="back" to={{ academic_year, semester: 1 }} />}
+      <ItemCard
+        icon={GraduationCap}
+        title={t('year.named', { year: shiftedYear(academic_year, 1) })}
+        facts={t('year.hint')}
+      >
+        <Button
+          kind={semester === 2 ? 'solid' : 'soft'}
+          label={t('year.prepare')}
+          needsNetwork
+          onPress={() => navigation.navigate('NewYear')}
+        />
+      </ItemCard>
+    </Page>
+  );
+}

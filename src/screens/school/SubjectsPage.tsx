@@ -1,0 +1,117 @@
+import { byName } from '@rehal/domain';
+import { schoolCommands } from '@rehal/domain/school/commands';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Blank, Button, FormSheet, Group, Line, Page, RowItem, Rows, TextField } from '../../components';
+import { useSchool } from '../../context/school';
+import { useSavingForm } from '../../hooks/useSavingForm';
+import { useWords } from '../../hooks/useWords';
+import { useDropSubject, useSaveSubject } from '../../services/school/manage';
+import { RemoveButton } from './RemoveButton';
+
+const USUAL_SUBJECTS = [
+  "Al-Qur'an Hadis",
+  'Akidah Akhlak',
+  'Fikih',
+  'Sejarah Kebudayaan Islam',
+  'Bahasa Arab',
+  'Pendidikan Pancasila',
+  'Bahasa Indonesia',
+  'Bahasa Inggris',
+  'Matematika',
+  'Fisika',
+  'Kimia',
+  'Biologi',
+  'Sejarah',
+  'Ekonomi',
+  'Geografi',
+  'Sosiologi',
+  'Informatika',
+  'PJOK',
+  'Seni Budaya',
+];
+
+function SubjectSheet({ subject, onClose }: { subject: string | null; onClose: () => void }) {
+  const { t } = useWords('school');
+  const drop = useDropSubject();
+  const form = useSavingForm({
+    schema: schoolCommands.saveSubject.input,
+    initial: { name: subject ?? '', replaces: subject },
+    save: useSaveSubject().run,
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet title={t(subject ? 'subjects.edit' : 'subjects.add')} form={form} onClose={onClose}>
+      <TextField
+        label={t('subjects.name')}
+        hint={subject ? t('subjects.renameHint') : undefined}
+        kind="name"
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
+      {subject !== null && (
+        <RemoveButton
+          label={t('common:remove')}
+          question={t('subjects.dropTitle', { name: subject })}
+          body={t('subjects.dropBody')}
+          busy={drop.busy}
+          onAgreed={() => drop.run({ name: subject }).then(onClose)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+function UsualSubject({ name }: { name: string }) {
+  const { run, busy } = useSaveSubject();
+  return (
+    <Button
+      kind="soft"
+      size="compact"
+      round
+      icon={Plus}
+      label={name}
+      busy={busy}
+      needsNetwork
+      onPress={() => run({ name, replaces: null })}
+    />
+  );
+}
+
+export function SubjectsPage() {
+  const { t } = useWords('school');
+  const { subjects } = useSchool();
+  const [edited, setEdited] = useState<string | null>();
+  const offered = USUAL_SUBJECTS.filter((name) => !subjects.includes(name));
+  return (
+    <Page
+      title={t('common:subject')}
+      subtitle={t('subjects.subtitle')}
+      footer={<Button icon={Plus} label={t('subjects.add')} needsNetwork onPress={() => setEdited(null)} />}
+    >
+      {subjects.length === 0 ? (
+        <Blank icon={BookOpen} title={t('subjects.none')} hint={t('subjects.noneHint')} />
+      ) : (
+        <Rows>
+          {subjects
+            .map((name) => ({ name }))
+            .sort(byName)
+            .map(({ name }) => (
+              <RowItem key={name} icon={BookOpen} title={name} onPress={() => setEdited(name)} />
+            ))}
+        </Rows>
+      )}
+      {offered.length > 0 && (
+        <Group label={t('subjects.usual')}>
+          <Line wrap>
+            {offered.map((name) => (
+              <UsualSubject key={name} name={name} />
+            ))}
+          </Line>
+        </Group>
+      )}
+      {edited !== undefined && <SubjectSheet subject={edited} onClose={() => setEdited(undefined)} />}
+    </Page>
+  );
+}
