@@ -73,6 +73,7 @@ service cloud.firestore {
     match /student_attendance/{id} { allow read: if worksAtSchool() || familyReads(id); }
     match /attendance_months/{id} { allow read: if worksAtSchool() || familyReads(id); }
     match /discipline_entries/{id} { allow read: if worksAtSchool() || familyReads(id); }
+    match /discipline_totals/{id} { allow read: if worksAtSchool() || familyReads(id); }
     match /memorization_logs/{id} { allow read: if worksAtSchool() || familyReads(id); }
     match /memorization_progress/{id} { allow read: if worksAtSchool() || familyReads(id); }
     match /club_members/{id} { allow read: if worksAtSchool() || familyReads(id); }
@@ -91,7 +92,8 @@ service cloud.firestore {
 
     // By audience
     match /announcements/{id} {
-      allow read: if isStaff() || (isMember() && resource.data.audience_keys.hasAny(me().audience_keys));
+      allow read: if isStaff()
+        || (isMember() && (resource == null || resource.data.audience_keys.hasAny(me().audience_keys)));
     }
     match /club_meetings/{id} {
       allow read: if worksAtSchool() || (isMember() && ('club:' + resource.data.club_id) in me().audience_keys);
@@ -99,7 +101,10 @@ service cloud.firestore {
 
     // Teachers and staff
     match /attendance_sheets/{id} { allow read: if worksAtSchool(); }
+    match /attendance_registers/{id} { allow read: if worksAtSchool(); }
     match /circles/{id} { allow read: if worksAtSchool(); }
+    match /club_rosters/{id} { allow read: if worksAtSchool(); }
+    match /club_registers/{id} { allow read: if worksAtSchool(); }
     match /club_result_drafts/{id} { allow read: if worksAtSchool(); }
     match /teacher_attendance/{id} { allow read: if isStaff() || isUser(resource.data.teacher_id); }
 
@@ -107,9 +112,11 @@ service cloud.firestore {
     match /audit_entries/{id} { allow read: if isStaff(); }
     match /letter_templates/{id} { allow read: if isStaff(); }
     match /runs/{id} { allow read: if isStaff(); }
+    match /slip_prints/{id} { allow read: if isStaff(); }
 
     // The server alone
     match /counters/{id} { allow read: if false; }
+    match /import_parts/{id} { allow read: if false; }
     match /login_ids/{id} { allow read: if false; }
     match /media_files/{id} { allow read: if false; }
 
@@ -121,7 +128,73 @@ service cloud.firestore {
     }
 
     match /agenda_entries/{id} {
+      function entry() {
+        return request.resource.data;
+      }
+
+      function lessonFields() {
+        return ['teacher_id', 'teacher_name', 'class_id', 'class_name', 'subject', 'start', 'end'];
+      }
+
+      function agreesWith(other, fields) {
+        return entry().diff(other).unchangedKeys().hasAll(fields);
+      }
+
+      function isText(value, most) {
+        return value is string && value.size() <= most;
+      }
+
+      function photoBelongs(index) {
+        return entry().photo_urls.size() <= index
+          || entry().photo_urls[index].matches('agenda_entries/' + id + '/[\\w-]{1,128}/[\\w-]{1,120}[.](jpg|png)');
+      }
+
+      function isWellFormed() {
+        let sent = entry();
+        return sent.keys().hasOnly(lessonFields().concat([
+            'id', 'session_id', 'date', 'taught_at', 'topic', 'material', 'notes', 'photo_urls', 'status',
+            'updated_at', 'revision', 'base_revision', 'draft_id', 'corrected_by_name'
+          ]))
+          && sent.id == id && id == sent.session_id + '_' + sent.date
+          && sent.taught_at == sent.date + 'T' + sent.start
+          && isText(sent.topic, 200) && sent.topic.trim() != ''
+          && isText(sent.material, 5000) && isText(sent.notes, 2000)
+          && sent.photo_urls is list && sent.photo_urls.size() <= 5
+          && photoBelongs(0) && photoBelongs(1) && photoBelongs(2) && photoBelongs(3) && photoBelongs(4)
+          && sent.status == 'submitted' && sent.corrected_by_name == null
+          && sent.updated_at.matches('\\d{4}-\\d\\d-\\d\\dT[\\d:.]{12}Z')
+          && isText(sent.draft_id, 64)
+          && sent.base_revision is int && sent.revision is int
+          && sent.base_revision < sent.revision && sent.revision < 1000000;
+      }
+
+      function isByOwner() {
+        return holds('teacher') && !me().must_change_password && entry().teacher_id == request.auth.uid;
+      }
+
+      // The lesson is on the timetable that day, and the day has begun at the school.
+      function tookPlace(lesson, date) {
+        let day = timestamp.date(int(date[0:4]), int(date[5:7]), int(date[8:10]));
+        let hoursAhead = {'WIB': 7, 'WITA': 8, 'WIT': 9}[stored('school', 'main').zone];
+        return date.matches('\\d{4}-\\d\\d-\\d\\d')
+          && day.dayOfWeek() == lesson.weekday
+          && lesson.from <= date && (lesson.to == null || date <= lesson.to)
+          && day <= request.time + duration.value(hoursAhead, 'h');
+      }
+
+      // A draft may also replace what it sent itself, since that reply may have been lost.
+      function follows(before) {
+        return entry().revision > before.revision
+          && (entry().base_revision == before.revision || entry().draft_id == before.draft_id);
+      }
+
       allow read: if worksAtSchool();
+      allow create: if isByOwner() && isWellFormed() && entry().base_revision == 0
+        && agreesWith(stored('sessions', entry().session_id), lessonFields())
+        && tookPlace(stored('sessions', entry().session_id), entry().date);
+      allow update: if isByOwner() && isWellFormed()
+        && agreesWith(resource.data, lessonFields().concat(['session_id', 'date']))
+        && (entry() == resource.data || follows(resource.data));
     }
   }
 }

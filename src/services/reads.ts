@@ -127,6 +127,11 @@ export function useCache() {
         void client.cancelQueries({ queryKey: [name, id] });
         client.setQueryData([name, id], record);
       },
+      /** Shows a list's copy at once, also offline, and reads the record again behind it. */
+      previewRecord<Name extends CollectionName>(name: Name, record: Collections[Name] & { id: string }) {
+        client.setQueryData([name, record.id], record);
+        void client.invalidateQueries({ queryKey: [name, record.id] });
+      },
       changeList<Shape extends ListShape>(
         shape: Shape,
         values: ListValues<Shape>,

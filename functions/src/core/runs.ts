@@ -1,7 +1,7 @@
-import type { Run, RunProgress } from '@rehal/domain';
+import type { CommandName, Run, RunProgress } from '@rehal/domain';
 import { chunk, sortBy } from 'es-toolkit';
 import type { CommandContext } from './context';
-import { read } from './database';
+import { read, type Database } from './database';
 
 // Well inside the app's 15 s limit for a call, so that progress is reported and a cut costs little.
 const REPLY_AFTER_MS = 4000;
@@ -20,13 +20,15 @@ interface RunPlan<Item> {
   work: (items: Item[]) => Promise<void>;
 }
 
+export const runRef = (db: Database, command: CommandName, id: string) => db.ref('runs', `${command}_${id}`);
+
 const progressOf = ({ done, total, finished }: Run): RunProgress => ({ done, total, finished });
 
 /** Does a few seconds of a long job. The app sends the same command until `finished`; nothing runs after a reply. */
 export async function advanceRun<Item>(context: CommandContext, plan: RunPlan<Item>): Promise<RunProgress> {
   const { db, command, caller, now } = context;
   const replyAt = performance.now() + REPLY_AFTER_MS;
-  const ref = db.ref('runs', `${command.name}_${plan.id}`);
+  const ref = runRef(db, command.name, plan.id);
   const stored = await read(ref);
   if (stored?.finished) return progressOf(stored);
 
