@@ -1,1 +1,1 @@
-export type * from './records';
+export * from './records';

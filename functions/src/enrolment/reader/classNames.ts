@@ -1,0 +1,81 @@
+import { codeText, type Cell } from './cells';
+
+export interface ListedClass {
+  /** The same for every spelling of one class. */
+  key: string;
+  name: string;
+  grade_level: number;
+  /** What follows the grade, such as `IPA` and `2`. */
+  label: string[];
+}
+
+const GRADES: Record<string, number> = { X: 10, XI: 11, XII: 12, 10: 10, 11: 11, 12: 12 };
+// Streams that start with I are told from the numeral first: `XIPA` is X IPA, and `XIIPA` is XI IPA.
+const JOINED_GRADE = /^(XI{0,2}?)(I(?:PA|PS|IS|IK|BB)|[A-HJ-UW-Z][A-Z]*)$/i;
+
+function wordsOf(text: string): string[] {
+  const words = codeText(text)
+    .replace(/\((?:sepuluh|sebelas|dua ?belas)\)/i, '')
+    .match(/[\p{L}'’]+|\d+/gu);
+  return (words ?? [])
+    .filter((word) => !/^(?:kelas|kls|rombel|tingkat|class|grade)$/i.test(word))
+    .flatMap((word) => JOINED_GRADE.exec(word)?.slice(1) ?? [word.replace(/^0+(?=\d)/, '')]);
+}
+
+const gradeOf = (word = '') => GRADES[word.toUpperCase()];
+
+function classOf(grade_level: number, words: string[]): ListedClass {
+  // `Kelas 10 - X MIA` repeats its grade, but `X-10` is the tenth class.
+  const repeatsGrade = gradeOf(words[0]) === grade_level && (words.length > 1 || !/\d/.test(words[0] ?? ''));
+  const label = words
+    .slice(repeatsGrade ? 1 : 0)
+    .map((word) => (/^[a-z]{1,4}$/.test(word) ? word.toUpperCase() : word));
+  const numeral = `X${'I'.repeat(Math.max(0, grade_level - 10))}`;
+  const isShort = label.length === 1 && /^(\d+|.)$/.test(label[0] ?? '');
+  return {
+    key: [grade_level, ...label].join(' ').toUpperCase().replace(/['’]/g, ''),
+    name: [numeral, ...label].join(isShort ? '-' : ' '),
+    grade_level,
+    label,
+  };
+}
+
+/** `X-1`, `x.1`, `10 1` and `Kelas 10 - 01` give one class. Null unless it starts with a grade. */
+export function parseClass(text: string): ListedClass | null {
+  const [first, ...rest] = wordsOf(text);
+  const grade = gradeOf(first);
+  return grade ? classOf(grade, rest) : null;
+}
+
+/** The key of a stored class, whose name need not say its grade. */
+export const classKey = ({ name, grade_level }: { name: string; grade_level: number }): string =>
+  (parseClass(name) ?? classOf(grade_level, wordsOf(name))).key;
+
+/** Joins columns such as Tingkat `11`, Jurusan `IPA` and Rombel `2`, unless one of them names the whole class. */
+export function joinClass(pieces: string[], stream: string, titled: ListedClass | null): ListedClass | null {
+  const parsed = pieces.map(parseClass);
+  const named = parsed.findLast((each) => each?.label.length) ?? parsed.find(Boolean) ?? titled;
+  if (!named) return null;
+  const others = pieces.filter((_, index) => !parsed[index]);
+  const said = named.key.split(' ');
+  const words = wordsOf([named.label.length > 0 ? '' : stream, ...others].join(' '));
+  const added = new Set(words.filter((word) => !said.includes(word.toUpperCase())));
+  return classOf(named.grade_level, [...named.label, ...added]);
+}
+
+const AFTER_CLASS =
+  /\b(?:tahun|thn?|t\.? ?[ap]|tapel|semester|smt|ganjil|genap|wali|jumlah|mata|mapel|bulan|ma[ns]?|sma|madrasah|csv)\b|\b20\d\d|\b2\d[/-]2\d\b|[,(]/i;
+
+/** The class that a title names, as in `DAFTAR SISWA KELAS XI IPA 2 TAHUN 2026/2027` or `Kelas : X-1`. */
+export function classInTitle(cells: Cell[]): ListedClass | null {
+  const line = cells
+    .map(codeText)
+    .filter(Boolean)
+    .join('|')
+    .replace(/_|\((?:sepuluh|sebelas|dua ?belas)\)/gi, ' ');
+  const named =
+    /(?<!wali )\b(?:kelas|kls|rombel)\b(?: ?\/ ?\w+)?[\s:.|]*((?:x|1[012])[^|]*)/i.exec(line)?.[1] ??
+    /^(?:(?:data|daftar|siswa|absensi?)[ -])*((?:x|1[012])[^|]*)$/i.exec(line)?.[1];
+  if (!named || /^\d+\W\w+\W\d{4}|^\w+\W+(?:dan |s\.?d\.? )?(?:xii?|1[12]\W+(?:dan )?12)\b/i.test(named)) return null;
+  return parseClass(named.split(AFTER_CLASS)[0]?.split(' / ')[0] ?? '');
+}
