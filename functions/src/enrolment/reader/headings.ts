@@ -1,6 +1,6 @@
 import { lettersOf } from './cells';
 
-const STUDENT = '(?:siswai?|siswi|pesertadidik|peserta|murid|santri(?:wati)?|anak|students?|pd)';
+const STUDENT = '(?:siswai?|siswi|pesertadidik|peserta|murid|santri(?:wati)?|anak|students?|(?<!ni)pd)';
 const NUMBER = '(?:no|nomor|nomer|number)';
 const NAME = '(?:nama|nm|name)(?:lengkap)?';
 const DATE = '(?:tanggal|tgl)';
