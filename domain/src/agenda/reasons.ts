@@ -1,1 +1,7 @@
-export const AGENDA_REASONS = [] as const;
+export const AGENDA_REASONS = [
+  'agenda-interrupted',
+  'agenda-incomplete',
+  'agenda-lesson-gone',
+  'agenda-too-early',
+  'agenda-month-empty',
+] as const;

@@ -1,5 +1,23 @@
-import type { RouteTable } from '../../navigation/types';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import { i18n } from '../../locales';
+import { EMPLOYEES, STAFF, TEACHERS, type RouteTable } from '../../navigation/types';
+import { AgendaCorrectionPage } from './AgendaCorrectionPage';
+import { AllAgendaPage } from './AllAgendaPage';
+import { LessonAgendaPage } from './LessonAgendaPage';
+import { OwnAgendaPage } from './OwnAgendaPage';
 
-export type AgendaRoutes = Record<never, never>;
+export type AgendaRoutes = {
+  Agenda: undefined;
+  AllAgenda: undefined;
+  AgendaForLesson: { session: string; date: string };
+  AgendaCorrection: { id: string };
+};
 
-export const routes: RouteTable<AgendaRoutes> = {};
+const tile = { icon: BookOpenText, label: () => i18n.t('agenda:title') };
+
+export const routes: RouteTable<AgendaRoutes> = {
+  Agenda: { path: 'agenda', roles: TEACHERS, screen: () => OwnAgendaPage, tile },
+  AllAgenda: { path: 'agenda-guru', roles: STAFF, screen: () => AllAgendaPage, tile },
+  AgendaForLesson: { path: 'agenda/:session/:date', roles: EMPLOYEES, screen: () => LessonAgendaPage },
+  AgendaCorrection: { path: 'agenda-guru/:id', roles: STAFF, screen: () => AgendaCorrectionPage },
+};
