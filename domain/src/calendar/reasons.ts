@@ -1,1 +1,1 @@
-export const CALENDAR_REASONS = [] as const;
+export const CALENDAR_REASONS = ['event-too-long'] as const;

@@ -1,7 +1,14 @@
-import type { InboxTargets, RouteTable } from '../../navigation/types';
+import { ANYONE, type InboxTargets, type RouteTable } from '../../navigation/types';
+import { CalendarPage } from './CalendarPage';
 
-export type CalendarRoutes = Record<never, never>;
+export type CalendarRoutes = {
+  Calendar: { day?: string } | undefined;
+};
 
-export const routes: RouteTable<CalendarRoutes> = {};
+export const routes: RouteTable<CalendarRoutes> = {
+  Calendar: { path: 'kegiatan', roles: ANYONE, screen: () => CalendarPage },
+};
 
-export const inboxTargets: InboxTargets = {};
+export const inboxTargets: InboxTargets = {
+  calendar_day: ({ target_id }) => ['Calendar', { day: target_id }],
+};

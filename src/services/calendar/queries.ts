@@ -1,3 +1,4 @@
 import { listOf } from '@rehal/domain';
 
 export const eventsOfMonth = listOf('events', { where: { months: 'array-contains' } });
+export const classesOfEvents = listOf('classes', { where: { id: 'in' } });

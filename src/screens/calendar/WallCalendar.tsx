@@ -1,0 +1,96 @@
+import {
+  DAYS_OF_WEEK,
+  EVENT_KINDS,
+  eventCovers,
+  holidayOn,
+  monthOf,
+  weekdayOf,
+  weeksOfMonth,
+  type Day,
+  type Month,
+  type SchoolEvent,
+} from '@rehal/domain';
+import { View } from 'react-native';
+import { Card, Line, Text, Touch, type Ink } from '../../components';
+import { useSchool, useToday } from '../../context/school';
+import { useWords } from '../../hooks/useWords';
+import { CORNER, SPACE, themed, THUMB, usePalette } from '../../theme';
+import { EVENT_TONES } from './kinds';
+
+interface Props {
+  month: Month;
+  events: readonly SchoolEvent[];
+  chosen: Day | null;
+  onChoose: (day: Day) => void;
+}
+
+/** A month's days, with a dot for each kind of event and holidays in red. */
+export function WallCalendar({ month, events, chosen, onChoose }: Props) {
+  const styles = useStyles();
+  const { tones } = usePalette();
+  const { t, show } = useWords('common');
+  const { school_days } = useSchool();
+  const today = useToday();
+
+  function inkOf(day: Day): Ink {
+    if (day === chosen) return 'onSolid';
+    if (holidayOn(events, day, null)) return 'bad';
+    return school_days.includes(weekdayOf(day)) ? 'text' : 'muted';
+  }
+
+  function square(day: Day) {
+    if (monthOf(day) !== month) return <View key={day} style={styles.square} />;
+    const held = events.filter((event) => eventCovers(event, day));
+    const spoken = [show.fullDay(day), ...(day === today ? [t('today')] : []), ...held.map(({ title }) => title)];
+    return (
+      <Touch key={day} aria-label={spoken.join(', ')} onPress={() => onChoose(day)} style={styles.square}>
+        <View style={[styles.number, day === today && styles.today, day === chosen && styles.chosen]}>
+          <Text kind="label" ink={inkOf(day)} maxFontSizeMultiplier={1.4}>
+            {Number(day.slice(8))}
+          </Text>
+        </View>
+        <Line gap="none" style={styles.dots}>
+          {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
+            <View key={kind} style={[styles.dot, { backgroundColor: tones[EVENT_TONES[kind]].ink }]} />
+          ))}
+        </Line>
+      </Touch>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Line gap="none" aria-hidden style={styles.weekdays}>
+        {DAYS_OF_WEEK.map((weekday) => (
+          <Text key={weekday} kind="small" ink="muted" maxFontSizeMultiplier={1.2} center grow>
+            {show.weekday(weekday).replace(/^(...)..+/, '$1')}
+          </Text>
+        ))}
+      </Line>
+      {weeksOfMonth(month).map((week) => (
+        <Line key={week[0]} gap="none">
+          {week.map(square)}
+        </Line>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  // On the narrowest phones it reaches into the page's margins, so that each day stays a thumb wide.
+  card: {
+    width: '100%',
+    minWidth: 7 * THUMB,
+    alignSelf: 'center',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingBottom: SPACE.sm,
+  },
+  weekdays: { paddingBottom: SPACE.xs },
+  square: { flex: 1, minHeight: THUMB, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  number: { width: 32, height: 32, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+  today: { borderWidth: 2, borderColor: palette.accent, backgroundColor: palette.soft },
+  chosen: { backgroundColor: palette.solid },
+  dots: { height: 6, gap: 3 },
+  dot: { width: 6, height: 6, borderRadius: CORNER.pill },
+}));
