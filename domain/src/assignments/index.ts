@@ -1,1 +1,3 @@
-export type * from './records';
+export * from './deadlines';
+export * from './records';
+export * from './standing';

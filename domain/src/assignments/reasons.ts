@@ -1,1 +1,7 @@
-export const ASSIGNMENTS_REASONS = [] as const;
+export const ASSIGNMENTS_REASONS = [
+  'work-empty',
+  'work-graded',
+  'work-would-be-late',
+  'work-resubmitted',
+  'assignment-has-work',
+] as const;

@@ -1,1 +1,3 @@
+export * from './courses';
 export type * from './records';
+export * from './scores';

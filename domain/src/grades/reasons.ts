@@ -1,1 +1,1 @@
-export const GRADES_REASONS = [] as const;
+export const GRADES_REASONS = ['bad-score', 'bad-weight', 'not-in-this-class', 'class-of-another-year'] as const;

@@ -1,0 +1,3 @@
+import { listOf } from '@rehal/domain';
+
+export const assignmentsDueBetween = listOf('assignments', { where: { due_at: 'between' } });
