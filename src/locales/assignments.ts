@@ -40,7 +40,11 @@ const id = {
   comment: 'Komentar guru',
   saveScore: 'Simpan nilai',
   seenNewWork: 'Sudah dibaca',
-  remove: { action: 'Hapus tugas', title: 'Hapus tugas ini?', body: 'Tugas juga hilang dari kotak pesan siswa dan orang tua.' },
+  remove: {
+    action: 'Hapus tugas',
+    title: 'Hapus tugas ini?',
+    body: 'Tugas juga hilang dari kotak pesan siswa dan orang tua.',
+  },
   home: {
     label: 'Tugas terdekat',
     none: 'Tidak ada tugas yang menunggu',
@@ -49,7 +53,8 @@ const id = {
   errors: {
     'work-empty': 'Jawaban masih kosong. Tulis jawaban atau tambahkan berkas.',
     'work-graded': 'Tugas ini sudah dinilai, jadi jawabannya tidak bisa diubah. Hubungi gurunya.',
-    'work-would-be-late': 'Tenggat sudah lewat, jadi jawaban lama belum diganti. Kirim lagi jika tetap ingin menggantinya.',
+    'work-would-be-late':
+      'Tenggat sudah lewat, jadi jawaban lama belum diganti. Kirim lagi jika tetap ingin menggantinya.',
     'work-resubmitted': 'Siswa baru saja mengubah jawabannya. Baca jawaban terbaru sebelum menilai.',
     'assignment-has-work': 'Sudah ada jawaban siswa, jadi tugas ini tidak bisa dihapus. Ubah tugasnya saja.',
   },

@@ -6,7 +6,11 @@ import type { ClassAssignment, WorkSubmission } from './records';
 
 export type WorkStanding = 'open' | 'missed' | 'submitted' | 'late' | 'graded';
 
-export function workStanding(assignment: ClassAssignment, submission: WorkSubmission | null, now: Instant): WorkStanding {
+export function workStanding(
+  assignment: ClassAssignment,
+  submission: WorkSubmission | null,
+  now: Instant,
+): WorkStanding {
   if (!submission) return isPastDeadline(assignment, now) ? 'missed' : 'open';
   if (submission.score !== null) return 'graded';
   return submission.late ? 'late' : 'submitted';

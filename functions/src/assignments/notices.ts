@@ -48,7 +48,13 @@ const deadlineFacts = (assignment: ClassAssignment, zone: Zone) => (language: La
 };
 
 export const assignedNotice = (assignment: ClassAssignment, student: Student, zone: Zone): Notice =>
-  noticeOf('assigned', assignment.revision > 1 ? 'changed' : 'set', assignment, student, deadlineFacts(assignment, zone));
+  noticeOf(
+    'assigned',
+    assignment.revision > 1 ? 'changed' : 'set',
+    assignment,
+    student,
+    deadlineFacts(assignment, zone),
+  );
 
 /** Its key holds the day, so a deadline that is moved gets a reminder of its own. */
 export function dueNotice(assignment: ClassAssignment, student: Student, zone: Zone): Notice {
@@ -56,7 +62,11 @@ export function dueNotice(assignment: ClassAssignment, student: Student, zone: Z
   return noticeOf(key, 'due', assignment, student, deadlineFacts(assignment, zone));
 }
 
-export const gradedNotice = (assignment: ClassAssignment, student: Student, { score, comment }: WorkSubmission): Notice =>
+export const gradedNotice = (
+  assignment: ClassAssignment,
+  student: Student,
+  { score, comment }: WorkSubmission,
+): Notice =>
   noticeOf('work-graded', score === null ? 'returned' : 'graded', assignment, student, (language) => [
     score === null ? null : `${SCORE[language]} ${numberText(score, language)}`,
     comment,

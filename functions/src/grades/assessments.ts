@@ -19,7 +19,8 @@ export const defineAssessment: Handler<'defineAssessment'> = ({ id, revision, na
       weight,
       revision: revision + 1,
     };
-    if (stored) for (const grade of (await tx.get(gradesOf(context.db, id))).docs) tx.update(grade.ref, { name, weight });
+    if (stored)
+      for (const grade of (await tx.get(gradesOf(context.db, id))).docs) tx.update(grade.ref, { name, weight });
     tx.set(ref, assessment);
     return assessment;
   });

@@ -1,7 +1,27 @@
-import type { InboxTargets, RouteTable } from '../../navigation/types';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { i18n } from '../../locales';
+import { ANYONE, STAFF, type InboxTargets, type RouteTable } from '../../navigation/types';
+import { AnnouncementEditorPage } from './AnnouncementEditorPage';
+import { AnnouncementPage } from './AnnouncementPage';
+import { AnnouncementsPage } from './AnnouncementsPage';
 
-export type AnnouncementsRoutes = Record<never, never>;
+export type AnnouncementsRoutes = {
+  Announcements: undefined;
+  OneAnnouncement: { id: string };
+  AnnouncementEditor: { id?: string } | undefined;
+};
 
-export const routes: RouteTable<AnnouncementsRoutes> = {};
+export const routes: RouteTable<AnnouncementsRoutes> = {
+  Announcements: {
+    path: 'pengumuman',
+    roles: ANYONE,
+    screen: () => AnnouncementsPage,
+    tile: { icon: Megaphone, label: () => i18n.t('announcements:title') },
+  },
+  OneAnnouncement: { path: 'pengumuman/:id', roles: ANYONE, screen: () => AnnouncementPage },
+  AnnouncementEditor: { path: 'tulis-pengumuman/:id?', roles: STAFF, screen: () => AnnouncementEditorPage },
+};
 
-export const inboxTargets: InboxTargets = {};
+export const inboxTargets: InboxTargets = {
+  announcement: ({ target_id }) => ['OneAnnouncement', { id: target_id }],
+};

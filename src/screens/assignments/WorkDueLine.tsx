@@ -1,1 +1,31 @@
-export const WorkDueLine = (_props: { studentId: string }) => null;
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { dotted, HeaderLine } from '../../components';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator } from '../../navigation/types';
+import { useWorkDue } from '../../services/assignments/studying';
+import { useOpenChildWork } from './useOpenChildWork';
+
+export function WorkDueLine({ studentId }: { studentId: string }) {
+  const { t, show } = useWords('assignments');
+  const navigation = useNavigator();
+  const open = useOpenChildWork(studentId);
+  return (
+    <HeaderLine
+      icon={ClipboardList}
+      label={t('home.label')}
+      read={useWorkDue(studentId)}
+      content={([nearest, ...others]) =>
+        nearest
+          ? {
+              title: nearest.assignment.title,
+              facts: dotted(
+                t('due', { when: show.instant(nearest.assignment.due_at) }),
+                others.length > 0 && t('home.more', { count: others.length }),
+              ),
+              onPress: () => open(nearest),
+            }
+          : { title: t('home.none'), onPress: () => navigation.navigate('ChildAssignments') }
+      }
+    />
+  );
+}

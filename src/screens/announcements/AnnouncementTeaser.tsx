@@ -1,0 +1,34 @@
+import type { SchoolAnnouncement } from '@rehal/domain';
+import { Card, dotted, Line, Pill, Stack, Text } from '../../components';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator } from '../../navigation/types';
+import { useCache } from '../../services/reads';
+import { useAudienceText } from './useAudienceText';
+
+export function AnnouncementTeaser({ announcement }: { announcement: SchoolAnnouncement }) {
+  const { t, show } = useWords('announcements');
+  const audienceText = useAudienceText();
+  const navigation = useNavigator();
+  const cache = useCache();
+  const { id, title, body, pinned, published_at, attachment_url } = announcement;
+  function open() {
+    cache.previewRecord('announcements', announcement);
+    navigation.navigate('OneAnnouncement', { id });
+  }
+  return (
+    <Card onPress={open}>
+      <Stack gap="xs">
+        <Line>
+          <Text kind="strong" grow>
+            {title}
+          </Text>
+          {pinned && <Pill label={t('pinned')} tone="waiting" />}
+        </Line>
+        <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
+        <Text kind="small" ink="muted" numberOfLines={2}>
+          {dotted(show.instant(published_at), attachment_url && t('common:files.attachment'), audienceText(announcement))}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import { dotted, ItemCard, ListPage } from '../../components';
+import { useWords } from '../../hooks/useWords';
+import { useChildWork } from '../../services/assignments/studying';
+import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
+import { useOpenChildWork } from './useOpenChildWork';
+import { StandingPills } from './workParts';
+
+function WorkOf({ studentId }: { studentId: string }) {
+  const { t, show } = useWords('assignments');
+  const { student, work } = useChildWork(studentId);
+  const open = useOpenChildWork(studentId);
+  return (
+    <ListPage
+      title={t('title')}
+      subtitle={student?.name}
+      toolbar={<ChildPicker />}
+      read={work}
+      empty={{ icon: ClipboardList, title: t('empty'), hint: t('emptyForChild') }}
+      row={({ assignment, submission, standing }) => (
+        <ItemCard
+          title={assignment.title}
+          facts={dotted(assignment.subject, t('due', { when: show.instant(assignment.due_at) }))}
+          onPress={() => open({ assignment, submission })}
+        >
+          <StandingPills standing={standing} submission={submission} />
+        </ItemCard>
+      )}
+    />
+  );
+}
+
+export function ChildAssignmentsPage() {
+  const { t } = useWords('assignments');
+  return <ForChosenChild title={t('title')}>{(studentId) => <WorkOf studentId={studentId} />}</ForChosenChild>;
+}

@@ -1,0 +1,59 @@
+import { courseKey, courseworkRoster, type ClassAssignment, type CommandInput } from '@rehal/domain';
+import { useSchool } from '../../context/school';
+import { useSession } from '../../context/session';
+import { derive, together, type Loadable } from '../../utils/loadable';
+import { useCommand } from '../commands';
+import type { TaughtClass } from '../grades/courses';
+import { useCache, useList, usePagedList, useRecord } from '../reads';
+import { studentsEverInClass } from '../school/queries';
+import { assignmentsOfClasses, assignmentsOfCourses, everyAssignment, submissionsOfAssignment } from './queries';
+
+/** A teacher's assignments, or the school's for staff, in one class or in all. */
+export function useWorkSet(classes: Loadable<TaughtClass[]>, classId: string | null): Loadable<ClassAssignment[]> {
+  const isStaff = useSession().role === 'staff';
+  const course_key = classes.data
+    ?.filter(({ id }) => classId === null || id === classId)
+    .flatMap(({ id, subjects }) => subjects.map((subject) => courseKey({ class_id: id, subject })));
+  const own = usePagedList(assignmentsOfCourses, !isStaff && course_key ? { course_key } : null);
+  const ofClass = usePagedList(assignmentsOfClasses, isStaff && classId ? { class_id: [classId] } : null);
+  const all = usePagedList(everyAssignment, isStaff && !classId ? {} : null);
+  if (isStaff) return classId ? ofClass : all;
+  return course_key ? own : derive(classes, () => []);
+}
+
+/** An assignment and a row for each of its students, in one round trip. */
+export function useWorkRoster(classId: string, id: string) {
+  const school = useSchool();
+  const assignment = useRecord('assignments', id);
+  const parts = together({
+    work: assignment,
+    students: useList(studentsEverInClass, { class_ids: classId }),
+    submissions: useList(submissionsOfAssignment, { assignment_id: id, class_id: classId }),
+  });
+  const rows = derive(parts, ({ work, students, submissions }) => courseworkRoster(work, students, submissions, school));
+  return { assignment: assignment.data, rows };
+}
+
+export const useAssignWork = () =>
+  useCommand('assignWork', ['assignments', 'submissions'], (cache, saved) =>
+    cache.putRecord('assignments', saved.id, saved),
+  );
+
+export const useWithdrawAssignment = () => useCommand('withdrawAssignment', ['assignments']);
+
+/** The reply updates the roster, which is read again only after a failure and not after every student. */
+export function useGradeWork() {
+  const { refresh } = useCache();
+  const { run } = useCommand('gradeWork', ['assignments'], (cache, saved) => {
+    const { id, assignment_id, class_id } = saved;
+    cache.putRecord('submissions', id, saved);
+    cache.changeList(submissionsOfAssignment, { assignment_id, class_id }, (all) =>
+      all.map((each) => (each.id === id ? saved : each)),
+    );
+  });
+  return (input: CommandInput<'gradeWork'>) =>
+    run(input).catch((problem: unknown) => {
+      refresh('submissions');
+      throw problem;
+    });
+}
