@@ -72,7 +72,12 @@ function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
         }
       </Loaded>
       <TickField label={t('pin')} hint={t('pinHint')} {...form.field('pinned')} />
-      <OneFileField label={t('common:files.attachment')} collection="announcements" record={form.values.id} {...form.field('attachment_url')} />
+      <OneFileField
+        label={t('common:files.attachment')}
+        collection="announcements"
+        record={form.values.id}
+        {...form.field('attachment_url')}
+      />
     </FormPage>
   );
 }

@@ -25,8 +25,22 @@ function StaffActions({ id }: { id: string }) {
   }
   return (
     <Line>
-      <Button kind="danger" size="share" icon={Trash} label={t('common:remove')} busy={withdraw.busy} needsNetwork onPress={remove} />
-      <Button size="share" icon={Pencil} label={t('common:edit')} needsNetwork onPress={() => navigation.navigate('AnnouncementEditor', { id })} />
+      <Button
+        kind="danger"
+        size="share"
+        icon={Trash}
+        label={t('common:remove')}
+        busy={withdraw.busy}
+        needsNetwork
+        onPress={remove}
+      />
+      <Button
+        size="share"
+        icon={Pencil}
+        label={t('common:edit')}
+        needsNetwork
+        onPress={() => navigation.navigate('AnnouncementEditor', { id })}
+      />
     </Line>
   );
 }

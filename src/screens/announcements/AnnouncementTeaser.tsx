@@ -26,7 +26,11 @@ export function AnnouncementTeaser({ announcement }: { announcement: SchoolAnnou
         </Line>
         <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
         <Text kind="small" ink="muted" numberOfLines={2}>
-          {dotted(show.instant(published_at), attachment_url && t('common:files.attachment'), audienceText(announcement))}
+          {dotted(
+            show.instant(published_at),
+            attachment_url && t('common:files.attachment'),
+            audienceText(announcement),
+          )}
         </Text>
       </Stack>
     </Card>

@@ -20,7 +20,12 @@ export function AnnouncementsPage() {
       empty={{ icon: Megaphone, title: t('empty'), hint: t('emptyHint') }}
       footer={
         role === 'staff' && (
-          <Button icon={Plus} label={t('create')} needsNetwork onPress={() => navigation.navigate('AnnouncementEditor')} />
+          <Button
+            icon={Plus}
+            label={t('create')}
+            needsNetwork
+            onPress={() => navigation.navigate('AnnouncementEditor')}
+          />
         )
       }
     />

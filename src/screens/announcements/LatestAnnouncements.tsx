@@ -9,7 +9,10 @@ export function LatestAnnouncements() {
   const { t } = useWords('announcements');
   const navigation = useNavigator();
   return (
-    <Group label={t('latest')} link={{ label: t('common:seeAll'), onPress: () => navigation.navigate('Announcements') }}>
+    <Group
+      label={t('latest')}
+      link={{ label: t('common:seeAll'), onPress: () => navigation.navigate('Announcements') }}
+    >
       <Loaded read={useNewestAnnouncements()} small>
         {(newest) =>
           newest.length === 0 ? (

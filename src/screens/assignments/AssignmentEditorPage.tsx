@@ -1,7 +1,19 @@
 import { plusDays, schoolDate, schoolTime, type ClassAssignment } from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { Blank, ClockField, DayField, dotted, FormPage, Loaded, Notice, Page, PickerField, TextField, toast } from '../../components';
+import {
+  Blank,
+  ClockField,
+  DayField,
+  dotted,
+  FormPage,
+  Loaded,
+  Notice,
+  Page,
+  PickerField,
+  TextField,
+  toast,
+} from '../../components';
 import { useSchool, useTimeOfDay, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
@@ -70,8 +82,17 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
     >
       {!stored && (
         <>
-          <PickerField label={t('common:class')} choices={classes.map((room) => ({ value: room.id, label: room.name }))} {...form.field('class_id')} onChange={chooseClass} />
-          <PickerField label={t('common:subject')} choices={subjectsIn(class_id).map((value) => ({ value, label: value }))} {...form.field('subject')} />
+          <PickerField
+            label={t('common:class')}
+            choices={classes.map((room) => ({ value: room.id, label: room.name }))}
+            {...form.field('class_id')}
+            onChange={chooseClass}
+          />
+          <PickerField
+            label={t('common:subject')}
+            choices={subjectsIn(class_id).map((value) => ({ value, label: value }))}
+            {...form.field('subject')}
+          />
         </>
       )}
       <TextField label={t('common:title')} {...form.field('title')} />
@@ -79,7 +100,13 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
       <DayField label={t('dueDay')} {...form.field('due_day')} />
       <ClockField label={t('dueTime')} {...form.field('due_time')} />
       {due_day !== '' && due_day + due_time < today + timeNow && <Notice text={t('duePassed')} />}
-      <OneFileField label={t('common:files.attachment')} hint={t('filesHint')} collection="assignments" record={id} {...form.field('attachment_url')} />
+      <OneFileField
+        label={t('common:files.attachment')}
+        hint={t('filesHint')}
+        collection="assignments"
+        record={id}
+        {...form.field('attachment_url')}
+      />
     </FormPage>
   );
 }
@@ -89,7 +116,10 @@ export function AssignmentEditorPage() {
   const grades = useWords('grades');
   const { id, classId } = useParams<'AssignmentEditor'>() ?? {};
   const record = useRecord('assignments', id);
-  const read = together<Omit<Props, 'classId'>>({ stored: id ? record : ready(null), classes: useTaughtClasses(useSchool()) });
+  const read = together<Omit<Props, 'classId'>>({
+    stored: id ? record : ready(null),
+    classes: useTaughtClasses(useSchool()),
+  });
   if (read.data && (id || read.data.classes.length > 0)) return <AssignmentEditor {...read.data} classId={classId} />;
   return (
     <Page title={t(id ? 'edit' : 'create')}>

@@ -20,10 +20,16 @@ function WorkSetCard({ assignment }: { assignment: ClassAssignment }) {
     navigation.navigate('WorkRoster', { id, classId: class_id });
   }
   return (
-    <ItemCard title={title} facts={dotted(class_name, subject, t('due', { when: show.instant(due_at) }))} onPress={open}>
+    <ItemCard
+      title={title}
+      facts={dotted(class_name, subject, t('due', { when: show.instant(due_at) }))}
+      onPress={open}
+    >
       <Line gap="xs" wrap>
         <Pill label={t('handedIn', { count: submitted_count })} tone={submitted_count > 0 ? 'neutral' : 'plain'} />
-        {submitted_count > graded_count && <Pill label={t('toGrade', { count: submitted_count - graded_count })} tone="waiting" />}
+        {submitted_count > graded_count && (
+          <Pill label={t('toGrade', { count: submitted_count - graded_count })} tone="waiting" />
+        )}
       </Line>
     </ItemCard>
   );
@@ -41,13 +47,25 @@ export function AssignmentsPage() {
       subtitle={t('subtitle')}
       toolbar={
         choices.length > 1 && (
-          <FilterChips label={t('common:class')} choices={[{ value: null, label: t('common:all') }, ...choices]} value={classId} onChange={setClassId} />
+          <FilterChips
+            label={t('common:class')}
+            choices={[{ value: null, label: t('common:all') }, ...choices]}
+            value={classId}
+            onChange={setClassId}
+          />
         )
       }
       read={useWorkSet(classes, classId)}
       row={(assignment) => <WorkSetCard assignment={assignment} />}
       empty={{ icon: ClipboardList, title: t('empty'), hint: t('emptyHint') }}
-      footer={<Button icon={Plus} label={t('create')} needsNetwork onPress={() => navigation.navigate('AssignmentEditor', classId ? { classId } : undefined)} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('create')}
+          needsNetwork
+          onPress={() => navigation.navigate('AssignmentEditor', classId ? { classId } : undefined)}
+        />
+      }
     />
   );
 }

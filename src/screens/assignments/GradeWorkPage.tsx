@@ -37,7 +37,11 @@ function GradeWork({ assignment, submission }: { assignment: ClassAssignment; su
         isUnseen ? (
           <>
             {!form.problem && <Notice text={t('errors.work-resubmitted')} />}
-            <Button kind="soft" label={t('seenNewWork')} onPress={() => form.set('revision', submission.work_revision)} />
+            <Button
+              kind="soft"
+              label={t('seenNewWork')}
+              onPress={() => form.set('revision', submission.work_revision)}
+            />
           </>
         ) : (
           <StaleEdit form={form} latest={values} />

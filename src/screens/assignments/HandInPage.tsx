@@ -1,4 +1,10 @@
-import { courseworkEntryId, isPastDeadline, MOST_SUBMISSION_FILES, type CommandInput, type Problem } from '@rehal/domain';
+import {
+  courseworkEntryId,
+  isPastDeadline,
+  MOST_SUBMISSION_FILES,
+  type CommandInput,
+  type Problem,
+} from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
 import { askUser, FormPage, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
 import { useSession } from '../../context/session';
@@ -54,7 +60,14 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
       {isPastDeadline(assignment, now) && <Notice text={t('duePassed')} />}
       {assignment.instructions ? <Text ink="muted">{assignment.instructions}</Text> : null}
       <TextField kind="paragraphs" label={t('answer')} {...form.field('text')} />
-      <FilesField label={t('files')} hint={t('filesHint')} collection="submissions" record={record} most={MOST_SUBMISSION_FILES} {...form.field('file_urls')} />
+      <FilesField
+        label={t('files')}
+        hint={t('filesHint')}
+        collection="submissions"
+        record={record}
+        most={MOST_SUBMISSION_FILES}
+        {...form.field('file_urls')}
+      />
     </FormPage>
   );
 }

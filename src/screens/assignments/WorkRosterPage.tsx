@@ -44,8 +44,22 @@ export function WorkRosterPage() {
       actions={
         assignment && (
           <>
-            {handedIn === 0 && <RoundButton kind="danger" icon={Trash} label={t('remove.action')} busy={withdraw.busy} needsNetwork onPress={remove} />}
-            <RoundButton icon={Pencil} label={t('edit')} needsNetwork onPress={() => navigation.navigate('AssignmentEditor', { id })} />
+            {handedIn === 0 && (
+              <RoundButton
+                kind="danger"
+                icon={Trash}
+                label={t('remove.action')}
+                busy={withdraw.busy}
+                needsNetwork
+                onPress={remove}
+              />
+            )}
+            <RoundButton
+              icon={Pencil}
+              label={t('edit')}
+              needsNetwork
+              onPress={() => navigation.navigate('AssignmentEditor', { id })}
+            />
           </>
         )
       }

@@ -34,8 +34,18 @@ export function GradebookPage() {
         toolbar={
           room && (
             <>
-              <FilterChips label={t('common:class')} choices={all.map(({ id, name }) => ({ value: id, label: name }))} value={room.id} onChange={setChosenClass} />
-              <FilterChips label={t('common:subject')} choices={room.subjects.map((value) => ({ value, label: value }))} value={subject} onChange={setChosenSubject} />
+              <FilterChips
+                label={t('common:class')}
+                choices={all.map(({ id, name }) => ({ value: id, label: name }))}
+                value={room.id}
+                onChange={setChosenClass}
+              />
+              <FilterChips
+                label={t('common:subject')}
+                choices={room.subjects.map((value) => ({ value, label: value }))}
+                value={subject}
+                onChange={setChosenSubject}
+              />
             </>
           )
         }
@@ -60,7 +70,11 @@ export function GradebookPage() {
         footer={course && <Button icon={Plus} label={t('add')} needsNetwork onPress={() => setAdding(true)} />}
       />
       {isAdding && course && room && (
-        <AssessmentSheet course={{ ...course, ...term, class_name: room.name }} onSaved={open} onClose={() => setAdding(false)} />
+        <AssessmentSheet
+          course={{ ...course, ...term, class_name: room.name }}
+          onSaved={open}
+          onClose={() => setAdding(false)}
+        />
       )}
     </>
   );

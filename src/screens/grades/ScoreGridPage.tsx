@@ -2,7 +2,20 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { TextInput } from 'react-native';
-import { askUser, Blank, Button, dotted, FormPage, Loaded, Notice, Page, RoundButton, Stack, Text, toast } from '../../components';
+import {
+  askUser,
+  Blank,
+  Button,
+  dotted,
+  FormPage,
+  Loaded,
+  Notice,
+  Page,
+  RoundButton,
+  Stack,
+  Text,
+  toast,
+} from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useDiscardAssessment, useScoreSheet, type ScoreSheet } from '../../services/grades/grades';
@@ -33,7 +46,11 @@ function ScoreGrid({ sheet }: { sheet: ScoreSheet }) {
   return (
     <FormPage
       title={assessment.name}
-      subtitle={dotted(assessment.class_name, assessment.subject, t('weighs', { weight: show.number(assessment.weight) }))}
+      subtitle={dotted(
+        assessment.class_name,
+        assessment.subject,
+        t('weighs', { weight: show.number(assessment.weight) }),
+      )}
       actions={<RoundButton icon={Pencil} label={t('edit')} needsNetwork onPress={() => setEditing(true)} />}
       form={form}
       submitLabel={t('saveScores')}
@@ -52,7 +69,14 @@ function ScoreGrid({ sheet }: { sheet: ScoreSheet }) {
     >
       <Stack gap="none">
         {lines.map((line, position) => (
-          <ScoreLine key={line.id} {...line} position={position} readOnly={form.saving} inputs={inputs} onType={onType} />
+          <ScoreLine
+            key={line.id}
+            {...line}
+            position={position}
+            readOnly={form.saving}
+            inputs={inputs}
+            onType={onType}
+          />
         ))}
       </Stack>
       {lines.length === 0 && <Blank icon={Users} title={t('common:students.none')} hint={t('noStudentsHint')} />}

@@ -59,9 +59,16 @@ export function useScoreForm({ assessment, rows }: ScoreSheet) {
     forget,
     onType: useCallback((id: string, typed: string) => latestType.current(id, typed), []),
     hasConflict: overtaken.length > 0,
-    keepTheirs: () => form.set('cells', cells.filter(({ student_id }) => !overtaken.includes(student_id))),
+    keepTheirs: () =>
+      form.set(
+        'cells',
+        cells.filter(({ student_id }) => !overtaken.includes(student_id)),
+      ),
     keepMine() {
-      form.set('cells', cells.map((cell) => ({ ...cell, revision: revisionOf(cell.student_id) })));
+      form.set(
+        'cells',
+        cells.map((cell) => ({ ...cell, revision: revisionOf(cell.student_id) })),
+      );
       form.submit();
     },
   };

@@ -15,7 +15,10 @@ export function useChildWork(studentId: string) {
   const school = useSchool();
   const now = useThisMinute();
   const child = useChild(studentId);
-  const set = usePagedList(assignmentsOfClasses, child.data === undefined ? null : { class_id: child.data?.class_ids ?? [] });
+  const set = usePagedList(
+    assignmentsOfClasses,
+    child.data === undefined ? null : { class_id: child.data?.class_ids ?? [] },
+  );
   const sent = usePagedList(submissionsOfStudent, { student_id: studentId });
 
   const work = derive(together({ student: child, assignments: set, submissions: sent }), (parts) => {
@@ -41,7 +44,9 @@ export function useWorkDue(studentId: string) {
     submissions: useList(submissionsStillDue, { student_id: studentId, due_at }),
   });
   return derive(parts, ({ student, assignments, submissions }) =>
-    student ? workOfStudent(student, assignments, submissions, school, now).filter(({ standing }) => standing === 'open') : [],
+    student
+      ? workOfStudent(student, assignments, submissions, school, now).filter(({ standing }) => standing === 'open')
+      : [],
   );
 }
 

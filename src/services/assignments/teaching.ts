@@ -30,7 +30,9 @@ export function useWorkRoster(classId: string, id: string) {
     students: useList(studentsEverInClass, { class_ids: classId }),
     submissions: useList(submissionsOfAssignment, { assignment_id: id, class_id: classId }),
   });
-  const rows = derive(parts, ({ work, students, submissions }) => courseworkRoster(work, students, submissions, school));
+  const rows = derive(parts, ({ work, students, submissions }) =>
+    courseworkRoster(work, students, submissions, school),
+  );
   return { assignment: assignment.data, rows };
 }
 
