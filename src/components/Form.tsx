@@ -24,7 +24,10 @@ export function SubmitBar({ form, submitLabel, footer }: FormProps) {
   const label = WORTH_RETRYING.includes(form.problem?.reason) ? t('retry') : (submitLabel ?? t('save'));
   return (
     <>
-      <ProblemNotice problem={form.problem} />
+      <ProblemNotice
+        problem={form.problem}
+        action={form.overwrite && { label: t('overwrite'), onPress: form.overwrite }}
+      />
       {form.hasFieldErrors && <Notice tone="bad" text={t('checkFields')} />}
       {footer}
       <Button label={label} onPress={form.submit} busy={form.saving} needsNetwork={!form.problem} />

@@ -40,6 +40,8 @@ export interface SavingForm {
   hasFieldErrors: boolean;
   /** A failure that belongs to no field. */
   problem: Problem | null;
+  /** After a stale edit was refused: sends it again over the newer version. */
+  overwrite?: () => void;
 }
 
 const resolverFor =
@@ -100,6 +102,18 @@ export function useSavingForm<Values extends FieldValues, Result>({
     }
   }
 
+  function submit() {
+    if (isSubmitting) return;
+    setProblem(null);
+    void handleSubmit(send)();
+  }
+
+  const newer = problem?.reason === 'stale' && problem.facts.revision;
+  function overwrite() {
+    reset({ ...getValues(), revision: newer }, { keepDefaultValues: true });
+    submit();
+  }
+
   return {
     values,
     set,
@@ -112,11 +126,8 @@ export function useSavingForm<Values extends FieldValues, Result>({
         error: (get(errors, name) as { message?: string } | undefined)?.message,
       };
     },
-    submit() {
-      if (isSubmitting) return;
-      setProblem(null);
-      void handleSubmit(send)();
-    },
+    submit,
+    overwrite: typeof newer === 'number' && 'revision' in values ? overwrite : undefined,
     discard() {
       void kept?.clear();
       void discardFilesIn(getValues());

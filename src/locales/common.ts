@@ -1,6 +1,7 @@
 const id = {
   save: 'Simpan',
   saved: 'Tersimpan',
+  overwrite: 'Simpan versi saya',
   send: 'Kirim',
   cancel: 'Batal',
   close: 'Tutup',
@@ -114,6 +115,7 @@ const id = {
 const en: typeof id = {
   save: 'Save',
   saved: 'Saved',
+  overwrite: 'Save my version',
   send: 'Submit',
   cancel: 'Cancel',
   close: 'Close',

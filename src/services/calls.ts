@@ -12,14 +12,28 @@ export const asUser = <T>({ auth }: Firebase, request: () => Promise<T>, limitMs
     return request();
   }, limitMs);
 
-const limitFor = (data: unknown) => timeLimitFor(JSON.stringify(data).length);
-
-export async function callFunction<Result>({ functions }: Firebase, name: string, data: object): Promise<Result> {
+export async function callFunction<Result>(
+  { functions }: Firebase,
+  name: string,
+  data: object,
+  timeout?: number,
+): Promise<Result> {
   // The SDK would send `undefined` as null, which an optional field refuses.
-  return (
-    await httpsCallable<unknown, Result>(functions, name, { timeout: limitFor(data) })(JSON.parse(JSON.stringify(data)))
-  ).data;
+  const plain: unknown = JSON.parse(JSON.stringify(data));
+  return (await httpsCallable<unknown, Result>(functions, name, { timeout })(plain)).data;
 }
 
-export const callCommand = <Name extends CommandName>(firebase: Firebase, name: Name, input: CommandInput<Name>) =>
-  asUser(firebase, () => callFunction<CommandResult<Name>>(firebase, 'command', { name, input }), limitFor(input));
+/** The time limit grows with the size of the input and of the reply expected. */
+export function callCommand<Name extends CommandName>(
+  firebase: Firebase,
+  name: Name,
+  input: CommandInput<Name>,
+  replyBytes = 0,
+) {
+  const limitMs = timeLimitFor(JSON.stringify(input).length + replyBytes);
+  return asUser(
+    firebase,
+    () => callFunction<CommandResult<Name>>(firebase, 'command', { name, input }, limitMs),
+    limitMs,
+  );
+}

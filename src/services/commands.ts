@@ -28,11 +28,11 @@ export function useAction<Input = void, Result = void>(work: (input: Input) => P
   return { run: mutateAsync, busy: isPending };
 }
 
-function useSender<Name extends CommandName>(name: Name) {
+function useSender<Name extends CommandName>(name: Name, replyBytes?: number) {
   const { firebase, media } = useServices();
   return async (input: CommandInput<Name>) => {
     await uploadFilesIn(media, input);
-    const result = await callCommand(firebase, name, input);
+    const result = await callCommand(firebase, name, input, replyBytes);
     void discardFilesIn(input);
     return result;
   };
@@ -88,9 +88,11 @@ export function useLongCommand<Name extends CommandGiving<RunProgress>>(name: Na
   return useRepeated(useSender(name), () => cache.refresh(...changes, 'runs'));
 }
 
+const LARGE_REPORT_BYTES = 800_000;
+
 /** A command that makes a PDF or a spreadsheet, which is then saved or shared. */
 export function useReport<Name extends CommandGiving<GeneratedFile>>(name: Name) {
-  const send = useSender(name);
+  const send = useSender(name, LARGE_REPORT_BYTES);
   return useAction(async (input: CommandInput<Name>) => {
     const file: GeneratedFile = await send(input);
     await handOver(

@@ -3,6 +3,7 @@ import type { GeneratedFile, Letterhead } from '@rehal/domain';
 import type { ServerContext } from '../core/context';
 import { contentBox, type Block } from './blocks';
 import { generatedFile } from './generatedFile';
+import { shrinkForPrint } from './pictures';
 import { drawLines, lineHeight, PRINT_COLORS, registerFonts, wrapText, type Lettering, type Pdf } from './text';
 
 export interface PdfPlan {
@@ -82,7 +83,7 @@ export async function renderPdf({ blobs, school }: ServerContext, plan: PdfPlan)
   const { title, blocks, letterhead = school, landscape, stamp } = plan;
   // Loaded on demand, so that a cold start for attendance does not pay for it.
   const { default: PdfDocument } = await import('pdfkit');
-  const logo = letterhead?.logo_url ? await blobs.get(letterhead.logo_url) : null;
+  const logo = letterhead?.logo_url ? await shrinkForPrint(await blobs.get(letterhead.logo_url)) : null;
   const pdf = new PdfDocument({
     size: 'A4',
     layout: landscape ? 'landscape' : 'portrait',

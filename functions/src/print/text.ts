@@ -21,11 +21,12 @@ export const PRINT_COLORS = {
 const BODY_SIZE = 10.5;
 const locate = createRequire(import.meta.url).resolve;
 // pdfkit's own fonts silently drop letters such as ḥ, and have no Arabic.
+// Noto's Arabic draws dots as separate glyphs, which garbles copied text; Plex does not.
 const FONT_FILES = {
   latin: '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
   latinBold: '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf',
-  arabic: '@expo-google-fonts/noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf',
-  arabicBold: '@expo-google-fonts/noto-naskh-arabic/700Bold/NotoNaskhArabic_700Bold.ttf',
+  arabic: '@expo-google-fonts/ibm-plex-sans-arabic/400Regular/IBMPlexSansArabic_400Regular.ttf',
+  arabicBold: '@expo-google-fonts/ibm-plex-sans-arabic/700Bold/IBMPlexSansArabic_700Bold.ttf',
 };
 const ARABIC_RUN =
   /(\p{Script=Arabic}[\p{Script=Arabic}\p{Mn}،ـ]*(?: +\p{Script=Arabic}[\p{Script=Arabic}\p{Mn}،ـ]*)*)/u;

@@ -66,6 +66,6 @@ export const useFieldStyles = themed((palette) => ({
   },
   // The box shows the focus instead.
   unringed: { outlineWidth: 0, outlineStyle: 'solid' },
-  paragraphs: { minHeight: 104, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  paragraphs: { paddingVertical: SPACE.md, textAlignVertical: 'top' },
   pill: { borderRadius: CORNER.pill, minHeight: 46, borderColor: palette.hairline },
 }));

@@ -27,9 +27,22 @@ interface Props
     Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'autoFocus' | 'onSubmitEditing' | 'readOnly'> {
   kind?: keyof typeof KEYPADS;
   icon?: Icon;
+  /** How tall a box of paragraphs is. */
+  lines?: number;
 }
 
-export function TextField({ label, hint, error, grow, value, onChange, kind = 'text', icon, ...input }: Props) {
+export function TextField({
+  label,
+  hint,
+  error,
+  grow,
+  value,
+  onChange,
+  kind = 'text',
+  icon,
+  lines = 4,
+  ...input
+}: Props) {
   const styles = useFieldStyles();
   const { muted } = usePalette();
   const { t } = useWords('common');
@@ -59,7 +72,11 @@ export function TextField({ label, hint, error, grow, value, onChange, kind = 't
           onBlur={() => setFocused(false)}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={muted}
-          style={[styles.input, styles.unringed, kind === 'paragraphs' && styles.paragraphs]}
+          style={[
+            styles.input,
+            styles.unringed,
+            kind === 'paragraphs' && [styles.paragraphs, { minHeight: 24 + lines * 20 }],
+          ]}
         />
         {isPassword && (
           <RoundButton
