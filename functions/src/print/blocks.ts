@@ -67,7 +67,7 @@ export const facts =
     pdf.y += 8;
   };
 
-interface Signer {
+export interface Signer {
   /** Such as the place and date, then the office held. */
   above: string[];
   /** Empty leaves a dotted line to write on. */

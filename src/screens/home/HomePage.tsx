@@ -6,6 +6,7 @@ import { HeaderLine, Stack, usePageScrolling } from '../../components';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { ready } from '../../utils/loadable';
+import { UnsentAgenda } from '../agenda/UnsentAgenda';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
 import { WorkDueLine } from '../assignments/WorkDueLine';
 import { ChildDayLine, NextLessonLine, TeacherNowLines, UnrecordedLessonsLine } from '../attendance/homeLines';
@@ -30,7 +31,16 @@ function NoStudentLine() {
 
 /** What goes in the header's card, and what comes first below it. */
 function cardsFor(role: Role, studentId: string | null): { now: ReactNode; first?: ReactNode } {
-  if (role === 'teacher') return { now: <TeacherNowLines />, first: <TeacherSchedule /> };
+  if (role === 'teacher')
+    return {
+      now: <TeacherNowLines />,
+      first: (
+        <>
+          <UnsentAgenda />
+          <TeacherSchedule />
+        </>
+      ),
+    };
   if (role === 'staff')
     return {
       now: (
