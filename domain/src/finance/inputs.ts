@@ -37,8 +37,9 @@ export const billIdsInput = z
   .max(MOST_BILLS_PER_PAYMENT)
   .transform((ids) => [...new Set(ids)]);
 
+export const reasonInput = z.object({ reason: field.text(300) });
 /** A record to reject, void or cancel, and why. */
-export const reasonedInput = z.object({ id: field.id, reason: field.text(300) });
+export const reasonedInput = reasonInput.extend({ id: field.id });
 
 /** What staff enter to put money in the books, whether it came by transfer or over the counter. */
 export const bookingInput = z.object({

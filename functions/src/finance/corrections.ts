@@ -16,7 +16,7 @@ export const editBill: Handler<'editBill'> = ({ id, revision, amount, due }, con
     const bill = await need(context.db.ref('bills', id), tx);
     if (bill.amount === amount && bill.due === due && bill.status !== 'cancelled') return bill;
     if (!isBillEditable(bill)) throw billRefusal(bill);
-    if (bill.revision !== revision) throw new Problem('stale');
+    if (bill.revision !== revision) throw new Problem('stale', { revision: bill.revision });
     if (amount < bill.paid_amount)
       throw new Problem('amount-below-paid', { paid: rupiahText(bill.paid_amount) }, 'amount');
 

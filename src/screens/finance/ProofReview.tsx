@@ -1,0 +1,102 @@
+import type { PaymentProof } from '@rehal/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, dotted, FormPage, Line, Notice, Stack, Text, toast } from '../../components';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator } from '../../navigation/types';
+import { useApproveProof, useProofQueue, useRejectProof } from '../../services/finance/payments';
+import { useIsDesktop } from '../../theme';
+import { StoredPicture } from '../files/StoredPicture';
+import { AmountAndDate, SplitFields } from './BookingFields';
+import { studentNamesOf } from './PaymentCard';
+import { ReasonSheet } from './ReasonSheet';
+import { useBookingForm } from './useBookingForm';
+
+const USUAL_REASONS = ['blurred', 'missing', 'used'] as const;
+
+export function ProofReview({
+  proof,
+  onReviewed,
+}: {
+  proof: PaymentProof;
+  onReviewed: (queue: PaymentProof[]) => void;
+}) {
+  const { t, show } = useWords('finance');
+  const navigation = useNavigator();
+  const isDesktop = useIsDesktop();
+  const queue = useProofQueue().data ?? [];
+  const approve = useApproveProof();
+  const reject = useRejectProof();
+  const [isRejecting, setRejecting] = useState(false);
+  const { id, amount, transfer_date, image_url, same_image_as } = proof;
+  const form = useBookingForm({
+    debts: proof.allocations,
+    initial: { amount, transfer_date },
+    save: (booking) => approve.run({ ...booking, id }),
+    onBooked: () => onReviewed(queue),
+  });
+
+  return (
+    <FormPage
+      title={t('review.title')}
+      subtitle={dotted(proof.uploader_name, show.instant(proof.created_at))}
+      wide
+      form={form}
+      submitLabel={t('review.approve')}
+      actions={
+        <Button
+          kind="danger"
+          size="compact"
+          label={t('review.reject')}
+          needsNetwork
+          onPress={() => setRejecting(true)}
+        />
+      }
+    >
+      {same_image_as !== null && (
+        <Notice
+          tone="bad"
+          text={t('review.sameImage')}
+          action={{ label: t('review.seeEarlier'), onPress: () => navigation.push('Payment', { id: same_image_as }) }}
+        />
+      )}
+      <Line gap={isDesktop ? 'xl' : 'md'} style={styles.sideBySide}>
+        {image_url !== null && (
+          <StoredPicture
+            path={image_url}
+            label={t('proof.image')}
+            fit="contain"
+            style={[styles.picture, isDesktop && styles.tall]}
+          />
+        )}
+        <Stack grow>
+          <Text kind="small" ink="muted">
+            {t('review.claimed', { amount: show.rupiah(amount), bank: proof.sender_bank })}
+          </Text>
+          <AmountAndDate form={form} />
+          {isDesktop && <SplitFields form={form} />}
+        </Stack>
+      </Line>
+      {!isDesktop && <SplitFields form={form} />}
+      {isRejecting && (
+        <ReasonSheet
+          title={t('review.rejectTitle')}
+          subtitle={dotted(studentNamesOf(proof), show.rupiah(amount))}
+          suggestions={USUAL_REASONS.map((key) => t(`review.usualReasons.${key}`))}
+          save={(reason) => reject.run({ id, reason })}
+          onClose={() => setRejecting(false)}
+          onSaved={() => {
+            toast(t('review.rejected'));
+            onReviewed(queue);
+          }}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { alignItems: 'flex-start' },
+  picture: { width: '42%', height: 260 },
+  tall: { height: 560 },
+});
