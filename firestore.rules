@@ -162,7 +162,7 @@ service cloud.firestore {
           && sent.photo_urls is list && sent.photo_urls.size() <= 5
           && photoBelongs(0) && photoBelongs(1) && photoBelongs(2) && photoBelongs(3) && photoBelongs(4)
           && sent.status == 'submitted' && sent.corrected_by_name == null
-          && sent.updated_at.matches('\\d{4}-\\d\\d-\\d\\dT[\\d:.]{12}Z')
+          && sent.updated_at.matches('[12][0-9]{3}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])T([01][0-9]|2[0-3])(:[0-5][0-9]){2}[.][0-9]{3}Z')
           && isText(sent.draft_id, 64)
           && sent.base_revision is int && sent.revision is int
           && sent.base_revision < sent.revision && sent.revision < 1000000;
