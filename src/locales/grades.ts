@@ -26,7 +26,7 @@ const id = {
     body: 'Semua nilai di dalamnya ikut terhapus dan tidak bisa dikembalikan.',
   },
   conflict: {
-    text: 'Ada isian yang baru saja diubah di tempat lain. Pilih yang akan dipakai.',
+    text: 'Ada nilai yang baru saja diubah di tempat lain. Pilih yang akan dipakai.',
     cell: 'Tersimpan di tempat lain: {{score}}',
     theirs: 'Pakai yang terbaru',
     mine: 'Pakai isian saya',
@@ -67,7 +67,7 @@ const en: typeof id = {
     body: 'All of its scores are deleted with it, for good.',
   },
   conflict: {
-    text: 'Something here was just changed somewhere else. Choose which to keep.',
+    text: 'A score here was just changed somewhere else. Choose which to keep.',
     cell: 'Saved somewhere else: {{score}}',
     theirs: 'Use the latest',
     mine: 'Use mine',

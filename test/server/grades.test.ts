@@ -1,4 +1,4 @@
-import { subjectResults, termOf, type Term } from '@rehal/domain';
+import { subjectResults, termOf, usualYearChoices, type Term } from '@rehal/domain';
 import { list, need } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
 import { CAST, classId, studentId } from '../../dev/school/cast';
@@ -83,4 +83,23 @@ test('the right to write follows the lesson, by class and by subject', async () 
   await writeRecords(school, 'sessions', handedOver);
   await expectRefusal(enter([cell(80)]), 'not-authorized');
   expect(await enter([cell(80)], 'quiz', 'teacherParent')).toMatchObject([{ score: 80 }]);
+});
+
+test("a semester's grades read as they did after a change of class and a new year", async () => {
+  const { school, define, enter } = await gradebook();
+  const staff = school.as('staff');
+  await enter([cell(80)]);
+  school.setClock('2027-03-01T01:00:00Z');
+  await staff.run('moveStudent', { id: studentId(1, 1), class_id: classId(2), from: school.today() });
+  await define({ id: 'final', class_id: classId(2), weight: 5 });
+  await enter([cell(90)], 'final');
+  const before = await seenByParent(school);
+  expect(before).toMatchObject([{ name: 'Fikih', average: 87.1, scores: [{ score: 80 }, { score: 90 }] }]);
+
+  school.setClock('2027-07-12T01:00:00Z');
+  const academic_year = '2027/2028';
+  await staff.run('beginYear', { academic_year, ...usualYearChoices(school.plan.classes), keeps_timetable: true });
+  await staff.run('saveSubject', { name: 'Fiqih', replaces: 'Fikih' });
+  expect(await seenByParent(school)).toEqual(before);
+  expect(await seenByParent(school, { academic_year, semester: 1 })).toEqual([]);
 });

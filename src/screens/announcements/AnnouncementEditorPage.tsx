@@ -10,7 +10,6 @@ import { useRecord } from '../../services/reads';
 import { useClasses } from '../../services/school/directory';
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
-import { StaleEdit } from '../grades/conflicts';
 
 const valuesOf = (stored: SchoolAnnouncement | null): CommandInput<'publishAnnouncement'> => ({
   id: stored?.id ?? newId(),
@@ -44,16 +43,10 @@ function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
       title={t(stored ? 'edit' : 'create')}
       form={form}
       submitLabel={stored ? undefined : t('publish')}
-      footer={
-        busy && progress ? (
-          <Meter label={t('delivering')} done={progress.done} total={progress.total} />
-        ) : (
-          <StaleEdit form={form} latest={stored && valuesOf(stored)} />
-        )
-      }
+      footer={busy && progress && <Meter label={t('delivering')} done={progress.done} total={progress.total} />}
     >
       <TextField label={t('common:title')} {...form.field('title')} />
-      <TextField kind="paragraphs" label={t('body')} {...form.field('body')} />
+      <TextField kind="paragraphs" lines={7} label={t('body')} {...form.field('body')} />
       <ManyChoiceField
         label={t('audience')}
         choices={EVERY_ROLE.map((role) => ({ value: role, label: t(`common:roles.${role}`) }))}

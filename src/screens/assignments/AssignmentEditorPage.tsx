@@ -25,7 +25,6 @@ import { useRecord } from '../../services/reads';
 import { ready, together } from '../../utils/loadable';
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
-import { StaleEdit } from '../grades/conflicts';
 
 /** A choice is made for the teacher only where there is no other. */
 const soleOf = <Item,>(items: Item[] = []) => (items.length === 1 ? items[0] : undefined);
@@ -45,7 +44,7 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
   const navigation = useNavigator();
   const subjectsIn = (id: string) => classes.find((room) => room.id === id)?.subjects ?? [];
   const firstClassId = stored?.class_id ?? classId ?? soleOf(classes)?.id ?? '';
-  const values = {
+  const initial = {
     id: stored?.id ?? newId(),
     revision: stored?.revision ?? 0,
     class_id: firstClassId,
@@ -58,7 +57,7 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
   };
   const form = useSavingForm({
     schema: assignmentsCommands.assignWork.input,
-    initial: values,
+    initial,
     keepAs: `assignment/${account.id}/${stored?.id ?? 'new'}`,
     save: useAssignWork().run,
     onSaved() {
@@ -78,7 +77,6 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
       subtitle={dotted(stored?.class_name, stored?.subject)}
       form={form}
       submitLabel={stored ? undefined : t('give')}
-      footer={<StaleEdit form={form} latest={stored && values} />}
     >
       {!stored && (
         <>

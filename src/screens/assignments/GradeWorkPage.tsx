@@ -8,17 +8,16 @@ import { useGradeWork } from '../../services/assignments/teaching';
 import { useRecord } from '../../services/reads';
 import { useStudent } from '../../services/school/directory';
 import { together } from '../../utils/loadable';
-import { StaleEdit } from '../grades/conflicts';
 import { WorkAnswer } from './workParts';
 
 function GradeWork({ assignment, submission }: { assignment: ClassAssignment; submission: WorkSubmission }) {
   const { t, show } = useWords('assignments');
   const navigation = useNavigator();
   const { assignment_id, student_id, revision, score, comment } = submission;
-  const values = { assignment_id, student_id, revision, score: score === null ? '' : show.number(score), comment };
+  const initial = { assignment_id, student_id, revision, score: score === null ? '' : show.number(score), comment };
   const form = useSavingForm({
     schema: assignmentsCommands.gradeWork.input,
-    initial: values,
+    initial,
     save: useGradeWork(),
     onSaved() {
       toast(t('common:saved'));
@@ -34,7 +33,7 @@ function GradeWork({ assignment, submission }: { assignment: ClassAssignment; su
       form={form}
       submitLabel={t('saveScore')}
       footer={
-        isUnseen ? (
+        isUnseen && (
           <>
             {!form.problem && <Notice text={t('errors.work-resubmitted')} />}
             <Button
@@ -43,8 +42,6 @@ function GradeWork({ assignment, submission }: { assignment: ClassAssignment; su
               onPress={() => form.set('revision', submission.work_revision)}
             />
           </>
-        ) : (
-          <StaleEdit form={form} latest={values} />
         )
       }
     >

@@ -14,7 +14,6 @@ import { useNavigator, useParams } from '../../navigation/types';
 import { useHandInWork, useWorkAndAnswer } from '../../services/assignments/studying';
 import { useThisMinute } from '../../services/assignments/useThisMinute';
 import { FilesField } from '../files/FilesField';
-import { StaleEdit } from '../grades/conflicts';
 import type { WorkAndAnswer } from './workParts';
 
 function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { studentId: string }) {
@@ -24,7 +23,7 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
   const now = useThisMinute();
   const handIn = useHandInWork();
   const record = courseworkEntryId(assignment.id, studentId);
-  const values = {
+  const initial = {
     assignment_id: assignment.id,
     student_id: studentId,
     revision: submission?.revision ?? 0,
@@ -41,7 +40,7 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
     });
   const form = useSavingForm({
     schema: assignmentsCommands.handInWork.input,
-    initial: values,
+    initial,
     keepAs: `submission/${account.id}/${record}`,
     save: send,
     onSaved() {
@@ -55,11 +54,10 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
       subtitle={assignment.title}
       form={form}
       submitLabel={t('common:send')}
-      footer={<StaleEdit form={form} latest={submission && values} />}
     >
       {isPastDeadline(assignment, now) && <Notice text={t('duePassed')} />}
       {assignment.instructions ? <Text ink="muted">{assignment.instructions}</Text> : null}
-      <TextField kind="paragraphs" label={t('answer')} {...form.field('text')} />
+      <TextField kind="paragraphs" lines={8} label={t('answer')} {...form.field('text')} />
       <FilesField
         label={t('files')}
         hint={t('filesHint')}

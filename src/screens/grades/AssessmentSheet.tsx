@@ -6,7 +6,6 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useDefineAssessment } from '../../services/grades/grades';
 import { newId } from '../../utils/newId';
-import { StaleEdit } from './conflicts';
 
 interface Props {
   course: Course & Term;
@@ -19,7 +18,7 @@ interface Props {
 
 export function AssessmentSheet({ course, stored, onSaved, onClose, children }: Props) {
   const { t, show } = useWords('grades');
-  const values = {
+  const initial = {
     id: stored?.id ?? newId(),
     revision: stored?.revision ?? 0,
     class_id: course.class_id,
@@ -30,7 +29,7 @@ export function AssessmentSheet({ course, stored, onSaved, onClose, children }: 
   };
   const form = useSavingForm({
     schema: gradesCommands.defineAssessment.input,
-    initial: values,
+    initial,
     save: useDefineAssessment().run,
     onSaved(assessment) {
       onClose();
@@ -43,7 +42,6 @@ export function AssessmentSheet({ course, stored, onSaved, onClose, children }: 
       subtitle={dotted(course.class_name, course.subject)}
       form={form}
       onClose={onClose}
-      footer={<StaleEdit form={form} latest={stored ? values : null} />}
     >
       <TextField label={t('name')} placeholder={t('nameExample')} {...form.field('name')} />
       <TextField kind="decimal" label={t('weight')} hint={t('weightHint')} {...form.field('weight')} />

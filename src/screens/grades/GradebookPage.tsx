@@ -4,10 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button, dotted, FilterChips, ItemCard, ListPage, TermStepper } from '../../components';
 import { useSchool } from '../../context/school';
+import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useTaughtClasses } from '../../services/grades/courses';
 import { useCourseAssessments } from '../../services/grades/grades';
+import { useClassLessons } from '../../services/school/directory';
 import { derive } from '../../utils/loadable';
 import { AssessmentSheet } from './AssessmentSheet';
 
@@ -21,7 +23,10 @@ export function GradebookPage() {
   const classes = useTaughtClasses(term);
   const all = classes.data ?? [];
   const room = all.find(({ id }) => id === chosenClass) ?? all[0];
-  const subject = room?.subjects.find((each) => each === chosenSubject) ?? room?.subjects[0];
+  // A subject that has left the school's list keeps its grades.
+  const timetabled = useClassLessons(useSession().role === 'staff' ? room?.id : null).data ?? [];
+  const subjects = [...new Set([...(room?.subjects ?? []), ...timetabled.map((lesson) => lesson.subject)])];
+  const subject = subjects.find((each) => each === chosenSubject) ?? subjects[0];
   const course = room && subject ? { class_id: room.id, subject } : null;
   const assessments = useCourseAssessments(course, term);
   const open = ({ id, class_id }: WeightedAssessment) => navigation.navigate('ScoreGrid', { id, classId: class_id });
@@ -42,7 +47,7 @@ export function GradebookPage() {
               />
               <FilterChips
                 label={t('common:subject')}
-                choices={room.subjects.map((value) => ({ value, label: value }))}
+                choices={subjects.map((value) => ({ value, label: value }))}
                 value={subject}
                 onChange={setChosenSubject}
               />

@@ -8,6 +8,7 @@ import {
   Button,
   dotted,
   FormPage,
+  Line,
   Loaded,
   Notice,
   Page,
@@ -20,7 +21,6 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useDiscardAssessment, useScoreSheet, type ScoreSheet } from '../../services/grades/grades';
 import { AssessmentSheet } from './AssessmentSheet';
-import { VersionChoice } from './conflicts';
 import { ScoreLine } from './ScoreLine';
 import { useScoreForm } from './useScoreForm';
 
@@ -58,7 +58,10 @@ function ScoreGrid({ sheet }: { sheet: ScoreSheet }) {
         hasConflict ? (
           <>
             {!form.problem && <Notice text={t('conflict.text')} />}
-            <VersionChoice onTheirs={keepTheirs} onMine={keepMine} />
+            <Line>
+              <Button kind="soft" size="share" label={t('conflict.theirs')} onPress={keepTheirs} />
+              <Button kind="soft" size="share" label={t('conflict.mine')} onPress={keepMine} />
+            </Line>
           </>
         ) : (
           <Text kind="small" ink="muted" center>

@@ -29,6 +29,11 @@ export function useScoreForm({ assessment, rows }: ScoreSheet) {
     form.discard();
   }
 
+  function saveOnly(chosen: typeof cells) {
+    form.set('cells', chosen);
+    form.submit();
+  }
+
   function type(student_id: string, score: string) {
     const others = cells.filter((cell) => cell.student_id !== student_id);
     form.set('cells', [...others, { student_id, score, revision: revisionOf(student_id) }]);
@@ -59,17 +64,7 @@ export function useScoreForm({ assessment, rows }: ScoreSheet) {
     forget,
     onType: useCallback((id: string, typed: string) => latestType.current(id, typed), []),
     hasConflict: overtaken.length > 0,
-    keepTheirs: () =>
-      form.set(
-        'cells',
-        cells.filter(({ student_id }) => !overtaken.includes(student_id)),
-      ),
-    keepMine() {
-      form.set(
-        'cells',
-        cells.map((cell) => ({ ...cell, revision: revisionOf(cell.student_id) })),
-      );
-      form.submit();
-    },
+    keepTheirs: () => saveOnly(cells.filter(({ student_id }) => !overtaken.includes(student_id))),
+    keepMine: () => saveOnly(cells.map((cell) => ({ ...cell, revision: revisionOf(cell.student_id) }))),
   };
 }
