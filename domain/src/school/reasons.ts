@@ -3,6 +3,7 @@ export const SCHOOL_REASONS = [
   'day-has-lessons',
   'subject-exists',
   'subject-in-use',
+  'subject-has-scores',
   'class-exists',
   'class-has-students',
   'class-closed',

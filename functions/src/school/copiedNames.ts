@@ -14,11 +14,15 @@ const COPIES = {
     copy('sessions', 'teacher_id', 'teacher_name'),
     copy('classes', 'homeroom_teacher_id', 'homeroom_teacher_name'),
   ],
-  classes: [copy('sessions', 'class_id', 'class_name'), copy('students', 'class_id', 'class_name')],
-  students: [] as ReturnType<typeof copy>[],
+  classes: (['sessions', 'students', 'assessments', 'assignments', 'bills'] as const).map((name) =>
+    copy(name, 'class_id', 'class_name'),
+  ),
+  students: [copy('bills', 'student_id', 'student_name'), copy('club_requests', 'student_id', 'student_name')],
 };
 
-const WITH_SUBJECT = ['sessions'] as const;
+const WITH_SUBJECT = ['sessions', 'assessments', 'grades', 'assignments'] as const;
+// More would not fit one transaction, and half a rename would split a student's average in two.
+export const MOST_SCORES_RENAMED = 2000;
 
 async function rewrite(tx: Transaction, places: { query: Query; field: string }[], value: string) {
   const found = await Promise.all(places.map(async ({ query, field }) => ({ field, all: await tx.get(query) })));
@@ -38,10 +42,14 @@ export const spreadName = (db: Database, source: keyof typeof COPIES, id: string
   });
 
 /** A subject is known by its name, so all of a year's records change together. Earlier years read as they did. */
-export function renameSubject(db: Database, tx: Transaction, academicYear: string, from: string, to: string) {
-  const places = WITH_SUBJECT.map((collection) => ({
-    query: db.all(collection).where('academic_year', '==', academicYear).where('subject', '==', from),
-    field: 'subject',
-  }));
-  return rewrite(tx, places, to);
+export async function renameSubject(db: Database, tx: Transaction, academicYear: string, from: string, to: string) {
+  const holding = (collection: CollectionName) =>
+    db.all(collection).where('academic_year', '==', academicYear).where('subject', '==', from);
+  const scores = await holding('grades').count().get();
+  if (scores.data().count > MOST_SCORES_RENAMED) throw new Problem('subject-has-scores', { max: MOST_SCORES_RENAMED });
+  await rewrite(
+    tx,
+    WITH_SUBJECT.map((collection) => ({ query: holding(collection), field: 'subject' })),
+    to,
+  );
 }

@@ -150,28 +150,22 @@ export const beginYear: Handler<'beginYear'> = async (input, context) => {
   const oldClasses = await openClassesOf(context.db, shiftedYear(input.academic_year, -1));
   const year: Year = { ...input, context, term, oldClasses, plan: planNewYear(oldClasses, input) };
   const opened = once(() => openYear(year));
-  const begun: Promise<void>[] = [];
-
-  // A step per class, and a last one for the teachers, whose lessons lie in many classes.
+  // A step per class, and a last one for what spans the classes.
   const steps = [
-    ...year.plan.nextClasses
-      .filter((room) => room.namesake)
-      .map((room) => ({
-        key: `class ${room.key}`,
-        run() {
-          const carried = opened().then((firstDay) => carryClass(year, room, firstDay));
-          begun.push(carried);
-          return carried;
-        },
-      })),
-    { key: 'teachers', run: () => Promise.all([opened(), ...begun]).then(() => refreshEveryTeacher(context)) },
+    ...year.plan.nextClasses.map((room) => ({
+      key: `class ${room.key}`,
+      run: (firstDay: Day) => carryClass(year, room, firstDay),
+    })),
+    { key: 'school', run: () => refreshEveryTeacher(context) },
   ];
+  // One at a time: classes share parents and teachers, so their transactions would only block each other.
+  let previous = Promise.resolve();
   return advanceRun(context, {
     id: termKey(term),
     label: termText(term),
     items: () => checkYear(year).then(() => steps),
     keyOf: (step) => step.key,
     chunkSize: 1,
-    work: async ([step]) => step?.run(),
+    work: ([step]) => (previous = previous.then(opened).then((firstDay) => step?.run(firstDay))),
   });
 };

@@ -39,7 +39,7 @@ const spelling = (subject: string) => searchWords(subject).join('');
 export const saveSubject: Handler<'saveSubject'> = ({ name, replaces }, context) =>
   changeSchool(context, async ({ subjects, academic_year }, tx) => {
     const old = subjects.find((subject) => subject === replaces);
-    if (!old && subjects.includes(name)) return {};
+    if (old ? old === name : subjects.includes(name)) return {};
     const twin = subjects.find((subject) => subject !== old && spelling(subject) === spelling(name));
     if (twin) throw new Problem('subject-exists', { name: twin }, 'name');
     if (!old && subjects.length >= MOST_SUBJECTS) throw new Problem('too-many', { max: MOST_SUBJECTS });

@@ -1,0 +1,31 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { planNewYear, shiftedYear, usualYearChoices } from './newYear';
+import type { Classroom } from './records';
+
+const classes = ['X-1', 'XI-1', 'XII-1'].map(
+  (name, index) => ({ id: name, name, grade_level: 10 + index }) as Classroom,
+);
+
+test('unless staff say otherwise, each class goes up and the last graduates', () => {
+  expect(usualYearChoices(classes).classes.map(({ next_name }) => next_name)).toEqual(['XI-1', 'XII-1', null]);
+  expect(shiftedYear('2026/2027', 1)).toBe('2027/2028');
+});
+
+test('every student leaves or has one place in a class that will exist', () => {
+  const nextName = fc.constantFrom('XI-1', '11 1', 'XI IPA', 'Umar', null);
+  const exception = fc.constantFrom('repeats', 'leaves', null);
+  fc.assert(
+    fc.property(fc.constantFrom(...classes), nextName, exception, ({ id: class_id }, next_name, excepted) => {
+      const { nextClasses, placeOf } = planNewYear(classes, {
+        classes: classes.map(({ id }) => ({ class_id: id, next_name })),
+        exceptions: excepted ? [{ student_id: 'ali', fate: excepted }] : [],
+      });
+      const { fate, room } = placeOf({ id: 'ali', class_id });
+      expect(fate).toBe(excepted ?? (next_name ? 'advances' : 'leaves'));
+      expect(nextClasses.filter((each) => each === room)).toHaveLength(fate === 'leaves' ? 0 : 1);
+      if (fate === 'repeats') expect(room?.name).toBe(class_id);
+      expect(nextClasses).toHaveLength(next_name === 'XI IPA' || next_name === 'Umar' ? 4 : 3);
+    }),
+  );
+});
