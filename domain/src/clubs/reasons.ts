@@ -1,1 +1,18 @@
-export const CLUBS_REASONS = [] as const;
+export const CLUBS_REASONS = [
+  'club-full',
+  'club-short-of-places',
+  'club-capacity-low',
+  'club-closed',
+  'club-archived',
+  'club-advisor-gone',
+  'club-student-left',
+  'club-already-member',
+  'club-nobody-chosen',
+  'club-not-member',
+  'club-joined-later',
+  'club-stays-overlap',
+  'club-request-answered',
+  'club-day-taken',
+  'club-term-closed',
+  'club-nothing-graded',
+] as const;

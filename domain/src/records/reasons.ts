@@ -1,1 +1,1 @@
-export const RECORDS_REASONS = [] as const;
+export const RECORDS_REASONS = ['points-out-of-range', 'entry-from-award'] as const;

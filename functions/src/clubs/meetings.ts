@@ -1,0 +1,84 @@
+import { isInClubOn, Problem, type ClubMeeting, type Mark } from '@rehal/domain';
+import { isEqual, uniqBy } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/context';
+import { read } from '../core/database';
+import type { Handler } from '../core/topic';
+import { needUploads } from '../media/uploads';
+import { familyOf, notify } from '../notifications/notify';
+import { isAlreadyStored, revisionAfter } from '../records/revisions';
+import { openMeeting, type OpenMeeting } from './log';
+import { cancellationNotice } from './notices';
+import { checkNotArchived, needOwnClub } from './rights';
+import { readStudents } from './roster';
+
+/** Two advisors may both log the same afternoon, and it must count once. */
+function checkDayIsFree({ othersThatDay }: OpenMeeting) {
+  if (othersThatDay.some(({ cancelled }) => !cancelled)) throw new Problem('club-day-taken', {}, 'date');
+}
+
+export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, ...input }, context) =>
+  context.db.transaction(async (tx) => {
+    const log = await openMeeting(context, tx, input);
+    const { club, stored, storedMarks, roster, term } = log;
+    if (input.date > context.today) throw new Problem('future-date', {}, 'date');
+    await needUploads(context.db, { collection: 'club_meetings', record: input.id }, input.photo_urls, tx);
+
+    // A member whom the phone did not show stays unmarked, rather than present unseen.
+    const marks: Record<string, Mark> = {};
+    for (const line of roster) {
+      const mark = (isInClubOn(line, input.date) && sent[line.id]) || storedMarks[line.id];
+      if (mark) marks[line.id] = mark;
+    }
+    const edited: ClubMeeting = { cancelled: false, cancel_reason: '', ...stored, ...term, ...input };
+    if (isAlreadyStored(stored, edited) && isEqual(marks, storedMarks)) return;
+
+    const revision = revisionAfter(stored, input.revision);
+    if (!stored) checkNotArchived(club);
+    checkDayIsFree(log);
+    log.write({ ...edited, revision }, marks);
+  });
+
+/** The last of the transaction's reads. A parent of two members is told once. */
+async function tellMembers(
+  context: ServerContext,
+  tx: Transaction,
+  { club, roster }: OpenMeeting,
+  meeting: ClubMeeting,
+) {
+  const memberIds = roster.filter((line) => isInClubOn(line, meeting.date)).map(({ id }) => id);
+  const students = (await readStudents(context.db, memberIds, tx)).filter(({ active }) => active);
+  const recipients = uniqBy(students.flatMap(familyOf), (recipient) => recipient.user_id);
+  notify(context, tx, recipients, cancellationNotice(club, meeting));
+}
+
+export const cancelClubMeeting: Handler<'cancelClubMeeting'> = ({ reason, ...input }, context) =>
+  context.db.transaction(async (tx) => {
+    const log = await openMeeting(context, tx, input);
+    const { stored } = log;
+    if (stored ? stored.cancelled : log.othersThatDay.length > 0 && log.othersThatDay.every((other) => other.cancelled))
+      return;
+
+    const revision = revisionAfter(stored, input.revision);
+    if (stored && stored.date !== input.date) throw new Problem('stale');
+    if (!stored) checkNotArchived(log.club);
+    checkDayIsFree(log);
+    const base = stored ?? { ...input, ...log.term, topic: '', notes: '', photo_urls: [] };
+    const meeting = { ...base, cancelled: true, cancel_reason: reason, revision };
+    await tellMembers(context, tx, log, meeting);
+    log.write(meeting, log.storedMarks);
+  });
+
+export const restoreClubMeeting: Handler<'restoreClubMeeting'> = ({ id, club_id, revision }, context) =>
+  context.db.transaction(async (tx) => {
+    await needOwnClub(context, club_id, tx);
+    const stored = await read(context.db.ref('club_meetings', id), tx);
+    if (!stored?.cancelled) return;
+
+    const log = await openMeeting(context, tx, { id, club_id, date: stored.date });
+    const meeting = { ...stored, cancelled: false, cancel_reason: '', revision: revisionAfter(stored, revision) };
+    const wasLogged = stored.topic !== '';
+    if (wasLogged) checkDayIsFree(log);
+    await tellMembers(context, tx, log, meeting);
+    log.write(wasLogged ? meeting : null, log.storedMarks);
+  });
