@@ -25,7 +25,8 @@ const byStudent = <Value extends z.ZodType>(value: Value) =>
 const ofMember = { club_id: field.id, student_id: field.id };
 const ofClub = { id: field.id, club_id: field.id, revision: field.revision };
 
-export const clubSentence = field.text(300);
+const clubSentence = field.text(300);
+export const clubSentenceInput = z.object({ sentence: clubSentence });
 
 export const clubsCommands = {
   /** Saving an archived club brings it back. */
@@ -53,7 +54,7 @@ export const clubsCommands = {
 
   addClubMembers: command(
     ADVISORS,
-    z.object({ club_id: field.id, student_ids: ids(0, 500), class_ids: ids(0, 20), from: field.day }),
+    z.object({ club_id: field.id, student_ids: ids(0, 500), class_ids: ids(0, 60), from: field.day }),
   ),
   /** The dates are those of the member's latest stay. */
   editClubMember: command(

@@ -19,7 +19,7 @@ import type { Handler } from '../core/topic';
 import { needUploads } from '../media/uploads';
 import { familyOf, inboxItemRef, notify } from '../notifications/notify';
 import { openPointsLedger } from '../records/ledger';
-import { isAlreadyStored, revisionAfter } from '../records/revisions';
+import { isNewEdit } from '../core/edits';
 import { awardNotice } from './notices';
 import { needOwnClub } from './rights';
 import { readStudents } from './roster';
@@ -86,7 +86,7 @@ async function openAward(context: CallerContext, tx: Transaction, { id, club_id 
   return { club, before };
 }
 
-export const saveClubAchievement: Handler<'saveClubAchievement'> = (input, context) =>
+export const saveClubAchievement: Handler<'saveClubAchievement'> = ({ revision, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const { db, school, today } = context;
     const { id, student_ids } = input;
@@ -111,9 +111,9 @@ export const saveClubAchievement: Handler<'saveClubAchievement'> = (input, conte
       return pick(student, ['id', 'name', 'class_name']);
     }
     const winners = student_ids.map(winner).sort(byName);
-    const edited: ClubAchievement = { ...input, ...termOn(school, input.date), club_name: club.name, winners };
-    if (isAlreadyStored(before, edited)) return;
-    const after = { ...edited, revision: revisionAfter(before, input.revision) };
+    const edited = { ...input, ...termOn(school, input.date), club_name: club.name, winners };
+    if (!isNewEdit(before, revision, edited)) return;
+    const after = { ...edited, revision: revision + 1 };
     await writeAward(context, tx, { id, before, after, students });
   });
 

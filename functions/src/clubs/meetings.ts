@@ -6,7 +6,7 @@ import { read } from '../core/database';
 import type { Handler } from '../core/topic';
 import { needUploads } from '../media/uploads';
 import { familyOf, notify } from '../notifications/notify';
-import { isAlreadyStored, revisionAfter } from '../records/revisions';
+import { isNewEdit } from '../core/edits';
 import { openMeeting, type OpenMeeting } from './log';
 import { cancellationNotice } from './notices';
 import { checkNotArchived, needOwnClub } from './rights';
@@ -17,7 +17,7 @@ function checkDayIsFree({ othersThatDay }: OpenMeeting) {
   if (othersThatDay.some(({ cancelled }) => !cancelled)) throw new Problem('club-day-taken', {}, 'date');
 }
 
-export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, ...input }, context) =>
+export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, revision, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const log = await openMeeting(context, tx, input);
     const { club, stored, storedMarks, roster, term } = log;
@@ -30,13 +30,11 @@ export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, ...in
       const mark = (isInClubOn(line, input.date) && sent[line.id]) || storedMarks[line.id];
       if (mark) marks[line.id] = mark;
     }
-    const edited: ClubMeeting = { cancelled: false, cancel_reason: '', ...stored, ...term, ...input };
-    if (isAlreadyStored(stored, edited) && isEqual(marks, storedMarks)) return;
+    if (!isNewEdit(stored && { ...stored, marks: storedMarks }, revision, { ...input, marks })) return;
 
-    const revision = revisionAfter(stored, input.revision);
     if (!stored) checkNotArchived(club);
     checkDayIsFree(log);
-    log.write({ ...edited, revision }, marks);
+    log.write({ cancelled: false, cancel_reason: '', ...stored, ...term, ...input, revision: revision + 1 }, marks);
   });
 
 /** The last of the transaction's reads. A parent of two members is told once. */
@@ -52,19 +50,18 @@ async function tellMembers(
   notify(context, tx, recipients, cancellationNotice(club, meeting));
 }
 
-export const cancelClubMeeting: Handler<'cancelClubMeeting'> = ({ reason, ...input }, context) =>
+export const cancelClubMeeting: Handler<'cancelClubMeeting'> = ({ reason, revision, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const log = await openMeeting(context, tx, input);
     const { stored } = log;
-    if (stored ? stored.cancelled : log.othersThatDay.length > 0 && log.othersThatDay.every((other) => other.cancelled))
-      return;
+    const isDayOff = log.othersThatDay.length > 0 && log.othersThatDay.every((other) => other.cancelled);
+    if ((!stored && isDayOff) || !isNewEdit(stored, revision, { cancelled: true })) return;
 
-    const revision = revisionAfter(stored, input.revision);
     if (stored && stored.date !== input.date) throw new Problem('stale');
     if (!stored) checkNotArchived(log.club);
     checkDayIsFree(log);
     const base = stored ?? { ...input, ...log.term, topic: '', notes: '', photo_urls: [] };
-    const meeting = { ...base, cancelled: true, cancel_reason: reason, revision };
+    const meeting = { ...base, cancelled: true, cancel_reason: reason, revision: revision + 1 };
     await tellMembers(context, tx, log, meeting);
     log.write(meeting, log.storedMarks);
   });
@@ -73,10 +70,10 @@ export const restoreClubMeeting: Handler<'restoreClubMeeting'> = ({ id, club_id,
   context.db.transaction(async (tx) => {
     await needOwnClub(context, club_id, tx);
     const stored = await read(context.db.ref('club_meetings', id), tx);
-    if (!stored?.cancelled) return;
+    if (!stored || !isNewEdit(stored, revision, { cancelled: false })) return;
 
     const log = await openMeeting(context, tx, { id, club_id, date: stored.date });
-    const meeting = { ...stored, cancelled: false, cancel_reason: '', revision: revisionAfter(stored, revision) };
+    const meeting = { ...stored, cancelled: false, cancel_reason: '', revision: revision + 1 };
     const wasLogged = stored.topic !== '';
     if (wasLogged) checkDayIsFree(log);
     await tellMembers(context, tx, log, meeting);

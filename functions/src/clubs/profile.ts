@@ -1,11 +1,11 @@
-import { isStillInClub, Problem, spansAfterLeaving, type Club } from '@rehal/domain';
+import { isStillInClub, Problem, spansAfterLeaving } from '@rehal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { isEqual } from 'es-toolkit';
 import { allowIf } from '../core/caller';
 import { list, read, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
 import { needUploads } from '../media/uploads';
-import { isAlreadyStored, revisionAfter } from '../records/revisions';
+import { isNewEdit } from '../core/edits';
 import { answerRequests, readPendingRequests } from './answers';
 import { mayRunClub } from './rights';
 import { readRoster, readStudents, writeRoster } from './roster';
@@ -18,7 +18,7 @@ async function advisorName(db: Database, id: string, tx: Transaction): Promise<s
   throw new Problem('club-advisor-gone', { name: account?.name ?? id }, 'advisor_ids');
 }
 
-export const saveClub: Handler<'saveClub'> = (input, context) =>
+export const saveClub: Handler<'saveClub'> = ({ revision, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const { db, isStaff, today } = context;
     const { id, advisor_ids, capacity } = input;
@@ -26,20 +26,19 @@ export const saveClub: Handler<'saveClub'> = (input, context) =>
     allowIf(mayRunClub(context, stored));
     await needUploads(db, { collection: 'clubs', record: id }, [input.picture_url], tx);
 
-    const edited: Club = {
+    const edited = {
       ...(stored ?? { member_count: 0, created_on: today, last_met_on: null, cancelled_days: [] }),
       ...input,
       advisor_id: advisor_ids[0] ?? '',
       advisor_names: await Promise.all(advisor_ids.map((advisor) => advisorName(db, advisor, tx))),
       archived: false,
     };
-    if (isAlreadyStored(stored, edited)) return;
+    if (!isNewEdit(stored, revision, edited)) return;
     // An advisor keeps the details up to date. Who advises, and whether the club runs, is for staff.
     allowIf(isStaff || (isEqual(stored?.advisor_ids, advisor_ids) && !stored?.archived));
-    const revision = revisionAfter(stored, input.revision);
     if (capacity !== null && capacity < edited.member_count)
       throw new Problem('club-capacity-low', { members: edited.member_count }, 'capacity');
-    tx.set(db.ref('clubs', id), { ...edited, revision });
+    tx.set(db.ref('clubs', id), { ...edited, revision: revision + 1 });
   });
 
 export const removeClub: Handler<'removeClub'> = ({ id }, context) =>

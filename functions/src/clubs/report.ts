@@ -17,6 +17,7 @@ import type { Handler } from '../core/topic';
 import {
   facts,
   gap,
+  headAndAuthor,
   heading,
   paragraph,
   pdfFile,
@@ -103,7 +104,6 @@ const memberSection = ({ lines, grades }: ReportFacts) =>
   );
 
 export const printClubReport: Handler<'printClubReport'> = async ({ club_id, term }, context) => {
-  const { blobs, school, today } = context;
   const club = await needOwnClub(context, club_id);
   const semester = await readReportFacts(context, club, term);
   return pdfFile(context, {
@@ -115,18 +115,8 @@ export const printClubReport: Handler<'printClubReport'> = async ({ club_id, ter
       ...awardSection(semester),
       ...memberSection(semester),
       gap(8),
-      signatures(
-        {
-          above: ['Mengetahui,', 'Kepala Madrasah'],
-          name: school.head_name,
-          below: school.head_number && `NIP ${school.head_number}`,
-        },
-        {
-          above: [[school.city, dayText(today)].filter(Boolean).join(', '), 'Pembina'],
-          name: club.advisor_names[0] ?? '',
-        },
-      ),
-      ...(await photoBlocks(blobs, semester.meetings)),
+      signatures(...headAndAuthor(context, 'Pembina', club.advisor_names[0] ?? '')),
+      ...(await photoBlocks(context.blobs, semester.meetings)),
     ],
   });
 };

@@ -20,7 +20,7 @@ import type { ServerContext } from '../core/context';
 import { list, read } from '../core/database';
 import type { Handler } from '../core/topic';
 import { familyOf, inboxItemRef, notify } from '../notifications/notify';
-import { revisionAfter } from '../records/revisions';
+import { isNewEdit } from '../core/edits';
 import { readRegister } from './log';
 import { resultNotice } from './notices';
 import { resultsOfClubInTerm } from './queries';
@@ -85,7 +85,7 @@ export const saveClubResults: Handler<'saveClubResults'> = ({ club_id, term, pub
     const wanted = { ...stored?.grades, ...input.grades };
     const grades = Object.fromEntries(lines.flatMap(({ id }) => (wanted[id] ? [[id, wanted[id]] as const] : [])));
 
-    const revision = stored && isEqual(stored.grades, grades) ? stored.revision : revisionAfter(stored, input.revision);
+    const revision = (stored?.revision ?? 0) + Number(isNewEdit(stored, input.revision, { grades }));
     const published_revision = publish ? revision : (stored?.published_revision ?? null);
     // Publishing an emptied grid is how results are withdrawn.
     if (publish && Object.keys(grades).length === 0 && !stored?.published_revision)

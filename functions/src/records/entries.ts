@@ -5,7 +5,7 @@ import { need, read } from '../core/database';
 import type { Handler } from '../core/topic';
 import { familyOf, inboxItemRef, notify, type Notice } from '../notifications/notify';
 import { openPointsLedger } from './ledger';
-import { isAlreadyStored, revisionAfter } from './revisions';
+import { isNewEdit } from '../core/edits';
 
 const CATEGORY_WORDS = {
   violation: { id: 'Catatan pelanggaran', en: 'Violation recorded' },
@@ -37,7 +37,7 @@ function checkMayChange({ caller, isStaff }: CallerContext, entry: DisciplineEnt
   if (entry.achievement_id) throw new Problem('entry-from-award');
 }
 
-export const saveDisciplineEntry: Handler<'saveDisciplineEntry'> = (input, context) =>
+export const saveDisciplineEntry: Handler<'saveDisciplineEntry'> = ({ revision, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const { db, caller, school, today } = context;
     const [stored, student, replaceEntry] = await Promise.all([
@@ -49,12 +49,11 @@ export const saveDisciplineEntry: Handler<'saveDisciplineEntry'> = (input, conte
     allowIf(!stored || stored.student_id === student.id);
     if (input.date > today) throw new Problem('future-date', {}, 'date');
 
+    if (!isNewEdit(stored, revision, input)) return;
+
     const stamp = stampOf(student, school, input.date);
     const base = stored ?? { ...stamp, by: caller.id, by_name: caller.name, achievement_id: null };
-    const edited: DisciplineEntry = { ...base, ...(stored?.date !== input.date && stamp), ...input };
-    if (isAlreadyStored(stored, edited)) return;
-
-    const entry = { ...edited, revision: revisionAfter(stored, input.revision) };
+    const entry = { ...base, ...(stored?.date !== input.date && stamp), ...input, revision: revision + 1 };
     replaceEntry(stored, entry);
     notify(context, tx, familyOf(student), entryNotice(entry, student));
   });
