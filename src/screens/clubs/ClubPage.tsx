@@ -1,0 +1,94 @@
+import type { ClubAchievement, ClubMeeting } from '@rehal/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Tent from 'lucide-react-native/icons/tent';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
+import { Button, FilterChips, Group, ListPage, Loaded, Page, RoundButton } from '../../components';
+import { useSession } from '../../context/session';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator, useParams } from '../../navigation/types';
+import { useClubAwards } from '../../services/clubs/achievements';
+import { useClubMeetings, useRosterAhead } from '../../services/clubs/log';
+import { useClubMembership } from '../../services/clubs/members';
+import { useClub, useClubRights } from '../../services/clubs/profiles';
+import { ChildPicker } from '../students/ChildPicker';
+import { AwardCard } from './AwardCard';
+import { ClubSummary } from './ClubSummary';
+import { ClubTools } from './ClubTools';
+import { JoinBar } from './JoinBar';
+import { MeetingLink, MeetingStory } from './meetingCards';
+
+const CLUB_LISTS = ['log', 'award'] as const;
+
+export function ClubPage() {
+  const { id } = useParams<'Club'>();
+  const { t } = useWords('clubs');
+  const { studentId } = useSession();
+  const navigation = useNavigator();
+  const read = useClub(id);
+  const club = read.data;
+  const { isEmployee, mayRun } = useClubRights(club);
+  const membership = useClubMembership(id, isEmployee ? null : studentId);
+  const maySeeLog = isEmployee || Boolean(membership.data);
+  const [chosen, setChosen] = useState<(typeof CLUB_LISTS)[number]>('log');
+  const shown = maySeeLog ? chosen : 'award';
+  const meetings = useClubMeetings(shown === 'log' ? id : null);
+  const awards = useClubAwards(shown === 'award' ? id : null);
+  useRosterAhead(mayRun ? id : null);
+
+  if (!club)
+    return (
+      <Page title={t('title')}>
+        <Loaded read={read}>{() => null}</Loaded>
+      </Page>
+    );
+
+  const mayAdd = mayRun && !(club.archived && shown === 'log');
+  const add = () => navigation.navigate(shown === 'log' ? 'ClubMeetingForm' : 'ClubAwardForm', { clubId: id });
+  const lists = CLUB_LISTS.map((value) => ({ value, label: t(`${value}.title`) }));
+  return (
+    <ListPage<ClubMeeting | ClubAchievement>
+      title={club.name}
+      subtitle={t('title')}
+      actions={
+        mayRun && (
+          <RoundButton
+            icon={Pencil}
+            label={t('club.edit')}
+            needsNetwork
+            onPress={() => navigation.navigate('ClubForm', { id })}
+          />
+        )
+      }
+      toolbar={!isEmployee && <ChildPicker />}
+      footer={
+        isEmployee
+          ? mayAdd && <Button icon={Plus} label={t(`${shown}.add`)} onPress={add} />
+          : studentId && !club.archived && <JoinBar club={club} studentId={studentId} />
+      }
+      above={
+        <>
+          <ClubSummary club={club} />
+          {isEmployee && <ClubTools club={club} />}
+          {maySeeLog ? (
+            <FilterChips label={t('show')} choices={lists} value={shown} onChange={setChosen} />
+          ) : (
+            <Group label={t('award.title')} />
+          )}
+        </>
+      }
+      read={shown === 'log' ? meetings : awards}
+      empty={{ icon: shown === 'log' ? Tent : Trophy, title: t(`${shown}.empty`), hint: t(`${shown}.emptyHint`) }}
+      row={(item) =>
+        'event' in item ? (
+          <AwardCard award={item} />
+        ) : isEmployee ? (
+          <MeetingLink meeting={item} />
+        ) : (
+          <MeetingStory meeting={item} />
+        )
+      }
+    />
+  );
+}
