@@ -158,8 +158,6 @@ const id = {
       '{{class}} masih punya pelajaran pada hari yang diliburkan. Pindahkan dahulu di Jadwal pelajaran.',
     'subject-exists': '{{name}} sudah ada di daftar. Pakai nama lain.',
     'subject-in-use': 'Mata pelajaran ini masih ada di jadwal {{class}}. Hapus dari jadwal dahulu.',
-    'subject-has-scores':
-      'Mata pelajaran ini sudah punya lebih dari {{max}} nilai tahun ini. Ganti namanya di awal tahun ajaran berikutnya.',
     'class-exists': 'Kelas {{name}} sudah ada tahun ini. Pakai nama lain.',
     'class-has-students': 'Kelas ini masih berisi siswa ({{students}}). Pindahkan mereka dahulu.',
     'class-closed': 'Kelas ini sudah diarsipkan atau milik tahun ajaran lalu. Pilih kelas lain.',
@@ -337,8 +335,6 @@ const en: typeof id = {
     'day-has-lessons': '{{class}} still has a lesson on a day you closed. Move it in the timetable first.',
     'subject-exists': '{{name}} is already listed. Use another name.',
     'subject-in-use': 'This subject is still on the timetable of {{class}}. Remove it there first.',
-    'subject-has-scores':
-      'This subject already has over {{max}} scores this year. Rename it at the start of the next school year.',
     'class-exists': 'There is already a class {{name}} this year. Use another name.',
     'class-has-students': 'This class still has students ({{students}}). Move them first.',
     'class-closed': 'This class is archived or belongs to a past year. Choose another.',

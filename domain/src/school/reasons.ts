@@ -3,7 +3,6 @@ export const SCHOOL_REASONS = [
   'day-has-lessons',
   'subject-exists',
   'subject-in-use',
-  'subject-has-scores',
   'class-exists',
   'class-has-students',
   'class-closed',

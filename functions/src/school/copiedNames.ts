@@ -20,10 +20,6 @@ const COPIES = {
   students: [copy('bills', 'student_id', 'student_name'), copy('club_requests', 'student_id', 'student_name')],
 };
 
-const WITH_SUBJECT = ['sessions', 'assessments', 'grades', 'assignments'] as const;
-// More would not fit one transaction, and half a rename would split a student's average in two.
-export const MOST_SCORES_RENAMED = 2000;
-
 async function rewrite(tx: Transaction, places: { query: Query; field: string }[], value: string) {
   const found = await Promise.all(places.map(async ({ query, field }) => ({ field, all: await tx.get(query) })));
   for (const { field, all } of found)
@@ -41,15 +37,8 @@ export const spreadName = (db: Database, source: keyof typeof COPIES, id: string
     await rewrite(tx, places, name);
   });
 
-/** A subject is known by its name, so all of a year's records change together. Earlier years read as they did. */
-export async function renameSubject(db: Database, tx: Transaction, academicYear: string, from: string, to: string) {
-  const holding = (collection: CollectionName) =>
-    db.all(collection).where('academic_year', '==', academicYear).where('subject', '==', from);
-  const scores = await holding('grades').count().get();
-  if (scores.data().count > MOST_SCORES_RENAMED) throw new Problem('subject-has-scores', { max: MOST_SCORES_RENAMED });
-  await rewrite(
-    tx,
-    WITH_SUBJECT.map((collection) => ({ query: holding(collection), field: 'subject' })),
-    to,
-  );
+/** Earlier years read as they did. */
+export function renameLessons(db: Database, tx: Transaction, academicYear: string, from: string, to: string) {
+  const query = db.all('sessions').where('academic_year', '==', academicYear).where('subject', '==', from);
+  return rewrite(tx, [{ query, field: 'subject' }], to);
 }

@@ -4,8 +4,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { list, read, type Database } from '../core/database';
 import type { Handler, MediaPolicy } from '../core/topic';
+import { renameCourseworkSubject } from '../grades/subjectRename';
 import { needUploads } from '../media/uploads';
-import { renameSubject } from './copiedNames';
+import { renameLessons } from './copiedNames';
 
 const MOST_SUBJECTS = 100;
 
@@ -36,17 +37,22 @@ export const editSchool: Handler<'editSchool'> = (changes, context) =>
 
 const spelling = (subject: string) => searchWords(subject).join('');
 
-export const saveSubject: Handler<'saveSubject'> = ({ name, replaces }, context) =>
-  changeSchool(context, async ({ subjects, academic_year }, tx) => {
+export const saveSubject: Handler<'saveSubject'> = async ({ name, replaces }, context) => {
+  const saved = await changeSchool(context, async ({ subjects, academic_year }, tx) => {
     const old = subjects.find((subject) => subject === replaces);
     if (old ? old === name : subjects.includes(name)) return {};
     const twin = subjects.find((subject) => subject !== old && spelling(subject) === spelling(name));
     if (twin) throw new Problem('subject-exists', { name: twin }, 'name');
     if (!old && subjects.length >= MOST_SUBJECTS) throw new Problem('too-many', { max: MOST_SUBJECTS });
     if (!old) return { subjects: [...subjects, name] };
-    await renameSubject(context.db, tx, academic_year, old, name);
+    await renameLessons(context.db, tx, academic_year, old, name);
     return { subjects: subjects.map((subject) => (subject === old ? name : subject)) };
   });
+  // Too many for the transaction. A repeated command finishes what a cut one left.
+  if (replaces && !saved.subjects.includes(replaces))
+    await renameCourseworkSubject(context.db, saved.academic_year, replaces, name);
+  return saved;
+};
 
 export const dropSubject: Handler<'dropSubject'> = ({ name }, context) =>
   changeSchool(context, async ({ subjects }, tx) => {

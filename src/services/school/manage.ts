@@ -6,7 +6,8 @@ import { classesOfYear, lessonsOfClass, studentsAtSchool } from './queries';
 const keepSchool = (cache: Cache, school: SchoolSettings) => cache.putRecord('school', school.id, school);
 
 export const useEditSchool = () => useCommand('editSchool', ['school'], keepSchool);
-export const useSaveSubject = () => useCommand('saveSubject', ['school', 'sessions'], keepSchool);
+export const useSaveSubject = () =>
+  useCommand('saveSubject', ['school', 'sessions', 'assessments', 'grades', 'assignments'], keepSchool);
 export const useDropSubject = () => useCommand('dropSubject', ['school'], keepSchool);
 
 export const useSaveClassroom = () =>
