@@ -1,1 +1,13 @@
-export type * from './records';
+export * from './datedStretches';
+export * from './holdings';
+export * from './juzMap';
+export * from './logs';
+export * from './mushaf';
+export * from './nextPortion';
+export * from './pace';
+export * from './portions';
+export * from './records';
+export * from './stretches';
+export * from './summary';
+export * from './surahNames';
+export * from './surahSearch';

@@ -1,1 +1,12 @@
-export const MEMORIZATION_REASONS = [] as const;
+export const MEMORIZATION_REASONS = [
+  'no-such-surah',
+  'no-such-ayah',
+  'no-such-item',
+  'range-reversed',
+  'portion-empty',
+  'already-heard',
+  'circle-full',
+  'circle-teacher-gone',
+  'juz-not-passed',
+  'due-before-semester',
+] as const;

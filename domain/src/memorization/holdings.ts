@@ -1,0 +1,80 @@
+import { daysApart, type Day } from '../core/days';
+import { dayOfSerial, daySerial, unpackDated, type DatedStretch } from './datedStretches';
+import { recitalBook, recitalTrack, UNHEARD_TRACK } from './logs';
+import { MUSHAF, wholeJuzIn } from './mushaf';
+import type { HifzProgress, JuzDivision, LatestLog, LearningOrder, OtherMaterial, RecitalKind, Stretch } from './records';
+import { mergeStretches, stretchesInside, stretchesOutside } from './stretches';
+import { recitalMoment } from './summary';
+
+const UNREVISED_AFTER_DAYS = 30;
+const SILENT_AFTER_DAYS = 7;
+
+/** What a student holds of the Quran, or of another material. */
+export interface Holdings {
+  isQuran: boolean;
+  whole: Stretch;
+  order: LearningOrder;
+  /** The opening balance, passed ziyadah and passed tasmi'. */
+  known: Stretch[];
+  tested: Stretch[];
+  /** What was learned at this school, and when. */
+  gained: DatedStretch[];
+  /** All that is known, with the day it last passed. An opening balance comes first, with the day it was entered. */
+  lastPassed: DatedStretch[];
+  latest: (kind: RecitalKind) => LatestLog | undefined;
+}
+
+export function holdingsOf({ summary, ...plan }: HifzProgress, material: OtherMaterial | null = null): Holdings {
+  const materialId = material?.id ?? null;
+  const layers = summary.books[recitalBook(materialId)];
+  const whole = { from: 1, to: material?.item_count ?? MUSHAF.ayahs };
+  const opening = material ? [] : unpackDated(plan.opening);
+  const [learned, revised] = [unpackDated(layers?.learned), unpackDated(layers?.revised)];
+  const known = stretchesInside(mergeStretches([...opening, ...learned]), [whole]);
+  return {
+    isQuran: !material,
+    whole,
+    order: material ? 'forward' : plan.order,
+    known,
+    tested: mergeStretches(unpackDated(layers?.tested)),
+    gained: stretchesOutside(learned, opening),
+    lastPassed: [...stretchesOutside(opening, revised), ...stretchesInside(revised, known)],
+    latest: (kind) => summary.latest[recitalTrack(materialId, kind)],
+  };
+}
+
+export function unrevisedOn({ lastPassed }: Holdings, today: Day): Stretch[] {
+  const cutoff = daySerial(today) - UNREVISED_AFTER_DAYS;
+  return mergeStretches(lastPassed.filter(({ day }) => day <= cutoff));
+}
+
+export function revisedLongestAgo({ lastPassed, latest }: Holdings): { day: Day; stretches: Stretch[] } | null {
+  if (lastPassed.length === 0) return null;
+  const day = Math.min(...lastPassed.map((stretch) => stretch.day));
+  const ofThatDay = lastPassed.filter((stretch) => stretch.day === day);
+  // Within one day, the latest murojaah is the freshest part.
+  const earlier = stretchesOutside(ofThatDay, latest('murojaah')?.portion ?? []);
+  const wasRevised = latest('murojaah')?.grade !== 'repeat' && earlier.length > 0;
+  return { day: dayOfSerial(day), stretches: wasRevised ? earlier : ofThatDay };
+}
+
+/** Known whole, and not yet passed whole in a tasmi'. */
+export function juzReadyForTasmi({ known, tested }: Holdings, division: JuzDivision): number[] {
+  const passed = wholeJuzIn(tested, division);
+  return wholeJuzIn(known, division).filter((juz) => !passed.includes(juz));
+}
+
+/** Of any kind and material, passed or not. */
+export const lastRecitalOf = ({ summary }: HifzProgress): LatestLog | undefined =>
+  Object.values(summary.latest)
+    .filter((log) => log.grade !== null)
+    .sort((a, b) => (recitalMoment(a) < recitalMoment(b) ? 1 : -1))[0];
+
+/** Today's latest recital, or else today's mark of not being heard. */
+export const hearingToday = (progress: HifzProgress, today: Day): LatestLog | undefined =>
+  [lastRecitalOf(progress), progress.summary.latest[UNHEARD_TRACK]].find((log) => log?.date === today);
+
+export function isSilentForAWeek(progress: HifzProgress, today: Day): boolean {
+  const last = lastRecitalOf(progress);
+  return !last || daysApart(last.date, today) >= SILENT_AFTER_DAYS;
+}
