@@ -26,7 +26,9 @@ const ayahRange = z.object({ from: ayahPlace, to: ayahPlace }).superRefine((rang
 });
 const ayahRanges = z.array(ayahRange).max(MOST_RANGES);
 const item = z.int().min(1).max(MOST_ITEMS);
-const itemRange = z.object({ from: item, to: item }).refine(({ from, to }) => from <= to, field.because('range-reversed'));
+const itemRange = z
+  .object({ from: item, to: item })
+  .refine(({ from, to }) => from <= to, field.because('range-reversed'));
 const targetPages = field.blankOr(field.wholeNumber(0, MUSHAF.pages));
 const term = { academic_year: z.string().regex(/^20\d\d\/20\d\d$/), semester: z.literal([1, 2]) };
 
@@ -57,10 +59,10 @@ export const memorizationCommands = {
       archived: z.boolean(),
     }),
   ),
-  /** A grade that is left out keeps its target. */
+  
   saveHifzTargets: command(
     STAFF,
-    z.object({ ...term, pages: z.record(z.string().regex(/^\d\d?$/), targetPages), due_on: field.day }),
+    z.object({ ...term, grades: z.array(z.object({ level: z.int().min(1).max(12), pages: targetPages })).max(12), due_on: field.day }),
   ),
   /** Names only what changes, so that an old copy on a phone undoes nobody's work. */
   changeHifzPlan: command(

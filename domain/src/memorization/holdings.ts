@@ -2,7 +2,15 @@ import { daysApart, type Day } from '../core/days';
 import { dayOfSerial, daySerial, unpackDated, type DatedStretch } from './datedStretches';
 import { recitalBook, recitalTrack, UNHEARD_TRACK } from './logs';
 import { MUSHAF, wholeJuzIn } from './mushaf';
-import type { HifzProgress, JuzDivision, LatestLog, LearningOrder, OtherMaterial, RecitalKind, Stretch } from './records';
+import type {
+  HifzProgress,
+  JuzDivision,
+  LatestLog,
+  LearningOrder,
+  OtherMaterial,
+  RecitalKind,
+  Stretch,
+} from './records';
 import { mergeStretches, stretchesInside, stretchesOutside } from './stretches';
 import { recitalMoment } from './summary';
 

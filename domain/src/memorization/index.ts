@@ -5,6 +5,7 @@ export * from './logs';
 export * from './mushaf';
 export * from './nextPortion';
 export * from './pace';
+export * from './portionChoice';
 export * from './portions';
 export * from './records';
 export * from './stretches';

@@ -95,5 +95,9 @@ export function percentOfPages(stretches: readonly Stretch[], whole: Stretch): n
 /** What the ranges cover together. A range that is not in the mushaf is refused. */
 export function quranCoverage(ranges: readonly AyahRange[], division: JuzDivision = 'madinah') {
   const covered = mergeStretches(ranges.map(stretchOfRange));
-  return { ayahs: countInStretches(covered), pages: mushafPagesIn(covered), completeJuz: wholeJuzIn(covered, division) };
+  return {
+    ayahs: countInStretches(covered),
+    pages: mushafPagesIn(covered),
+    completeJuz: wholeJuzIn(covered, division),
+  };
 }

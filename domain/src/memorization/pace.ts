@@ -47,7 +47,8 @@ export interface HifzPace {
     dueOn: Day;
     /** It rises once a week, so that nobody is behind for a day's delay. */
     expected: number;
-    neededPerWeek: number;
+    /** Zero once the target is reached or its date has passed. */
+neededPerWeek: number;
     standing: 'reached' | 'onTrack' | 'behind';
   } | null;
 }
@@ -69,7 +70,7 @@ export function hifzPace(
   const dueOn = chosenDue ?? usualTargetDue(school);
   const days = daysApart(span.from, dueOn) + 1;
   const expected = daysGone >= days ? pages : tenthsHalfUp(pages * (daysGone - (daysGone % 7)), days);
-  const neededPerWeek = weekly(Math.max(0, pages - gained), days - daysGone);
+  const neededPerWeek = daysGone > days ? 0 : weekly(Math.max(0, pages - gained), days - daysGone);
   const standing = gained >= pages ? 'reached' : gained < expected ? 'behind' : 'onTrack';
   return { gained, perWeek, goal: { pages, dueOn, expected, neededPerWeek, standing } };
 }

@@ -1,5 +1,14 @@
 // A portion, or a path that portions are cut from, is a list of stretches in the order recited.
-import { ayahPlace, juzStretch, MUSHAF, pageOfAyah, pageStretch, stretchOfRange, surahAround, wholeJuzIn } from './mushaf';
+import {
+  ayahPlace,
+  juzStretch,
+  MUSHAF,
+  pageOfAyah,
+  pageStretch,
+  stretchOfRange,
+  surahAround,
+  wholeJuzIn,
+} from './mushaf';
 import type { AyahPlace, JuzDivision, LearningOrder, Stretch } from './records';
 import { mergeStretches, stretchesCover, stretchesInside } from './stretches';
 import { surahName } from './surahNames';
@@ -106,12 +115,18 @@ export function portionText(portion: readonly Stretch[]): string {
     .join(', ');
 }
 
-const runsText = (numbers: number[]) => itemsText(mergeStretches(numbers.map((number) => ({ from: number, to: number }))));
+const runsText = (numbers: number[]) =>
+  itemsText(mergeStretches(numbers.map((number) => ({ from: number, to: number }))));
 
 /** `Juz 29–30` for a portion of whole juz, and otherwise its ayahs. */
 export function portionTitle(portion: readonly Stretch[], division: JuzDivision): string {
   const whole = wholeJuzIn(portion, division);
-  const isJustThose = whole.length > 0 && stretchesCover(whole.map((juz) => juzStretch(juz, division)), portion);
+  const isJustThose =
+    whole.length > 0 &&
+    stretchesCover(
+      whole.map((juz) => juzStretch(juz, division)),
+      portion,
+    );
   return isJustThose ? `Juz ${runsText(whole)}` : portionText(portion);
 }
 

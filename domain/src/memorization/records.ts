@@ -54,8 +54,8 @@ export interface OtherMaterial {
 /** Its id is the semester's `termKey`. */
 export interface SemesterTargets extends Term {
   id: string;
-  /** New pages to learn, by grade level. */
-  pages: Record<string, number | null>;
+  /** New pages to learn. */
+  grades: { level: number; pages: number | null }[];
   due_on: Day;
 }
 

@@ -69,7 +69,12 @@ export const issueJuzCertificate: Handler<'issueJuzCertificate'> = ({ student_id
   });
 
 /** The certificates that a correction leaves without a passed tasmi'. */
-export async function certificatesLost({ db }: ServerContext, tx: Transaction, before: HifzProgress, after: HifzProgress) {
+export async function certificatesLost(
+  { db }: ServerContext,
+  tx: Transaction,
+  before: HifzProgress,
+  after: HifzProgress,
+) {
   const { tested } = holdingsOf(after);
   if (stretchesCover(tested, holdingsOf(before).tested)) return [];
   const issued = await validDocuments<CertificateFacts>(db, tx, after.student_id, 'juz_certificate');
@@ -78,8 +83,14 @@ export async function certificatesLost({ db }: ServerContext, tx: Transaction, b
 
 const doubleBorder: Block = (pdf) => {
   const { width, height } = pdf.page;
-  for (const [inset, thickness] of [[14, 3], [20, 0.75]] as const)
-    pdf.lineWidth(thickness).rect(inset, inset, width - 2 * inset, height - 2 * inset).stroke(PRINT_COLORS.accent);
+  for (const [inset, thickness] of [
+    [14, 3],
+    [20, 0.75],
+  ] as const)
+    pdf
+      .lineWidth(thickness)
+      .rect(inset, inset, width - 2 * inset, height - 2 * inset)
+      .stroke(PRINT_COLORS.accent);
 };
 
 const centred = (text: string, style: Lettering, spaceAfter: number) =>

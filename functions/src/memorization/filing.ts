@@ -33,5 +33,11 @@ export async function fileOnce<Facts extends object>(
   const takeNumber = await openCounter(db, tx, series.join('-'));
   const parts = [...series, String(takeNumber()).padStart(5, '0')];
   const dated: Dated<Facts> = { ...facts, issued_on: today };
-  return fileDocument(context, tx, student, { id: parts.join('-'), number: parts.join('/'), layout, title, facts: dated }).pdf_url;
+  return fileDocument(context, tx, student, {
+    id: parts.join('-'),
+    number: parts.join('/'),
+    layout,
+    title,
+    facts: dated,
+  }).pdf_url;
 }

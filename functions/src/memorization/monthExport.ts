@@ -34,7 +34,8 @@ interface Member {
   logs: RecitalLog[];
 }
 
-const columnsOf = (widths: Record<string, number>) => Object.entries(widths).map(([header, width]) => ({ header, width }));
+const columnsOf = (widths: Record<string, number>) =>
+  Object.entries(widths).map(([header, width]) => ({ header, width }));
 
 function totalsOf(members: Member[], [from, to]: [Day, Day], division: JuzDivision): Table {
   const kinds = [...RECITAL_KINDS, ...UNHEARD_KINDS];
@@ -59,7 +60,10 @@ function totalsOf(members: Member[], [from, to]: [Day, Day], division: JuzDivisi
 const initialOf = (log: RecitalLog) => (log.kind === 'absent' ? 'X' : KIND_WORDS[log.kind].charAt(0));
 
 const registerOf = (members: Member[], days: Day[]): Table => ({
-  columns: [{ header: 'Nama', width: 30 }, ...days.map((day) => ({ header: day.slice(8), width: 5, align: 'center' as const }))],
+  columns: [
+    { header: 'Nama', width: 30 },
+    ...days.map((day) => ({ header: day.slice(8), width: 5, align: 'center' as const })),
+  ],
   rows: members.map(({ student, logs }) => [
     student.name,
     ...days.map((day) => uniq(logs.filter((log) => log.date === day).map(initialOf)).join('') || null),
@@ -73,7 +77,19 @@ function detailsOf(log: RecitalLog) {
 }
 
 const entriesOf = (members: Member[]): Table => ({
-  columns: columnsOf({ Nama: 30, Tanggal: 12, Guru: 22, Jenis: 12, 'Surah/materi': 24, Rentang: 28, Halaman: 9, Nilai: 7, Skor: 7, Penguji: 22, Catatan: 40 }),
+  columns: columnsOf({
+    Nama: 30,
+    Tanggal: 12,
+    Guru: 22,
+    Jenis: 12,
+    'Surah/materi': 24,
+    Rentang: 28,
+    Halaman: 9,
+    Nilai: 7,
+    Skor: 7,
+    Penguji: 22,
+    Catatan: 40,
+  }),
   rows: members.flatMap(({ student, logs }) =>
     logs.map((log) => [student.name, log.date, log.teacher_name, KIND_WORDS[log.kind], ...detailsOf(log)]),
   ),
@@ -89,7 +105,10 @@ export const exportCircleMonth: Handler<'exportCircleMonth'> = async ({ circle_i
     list(db.query(circleLogsBetween, { circle_id, date })),
     listAmong(circle.student_ids, (student_id) => db.query(studentsLogsBetween, { student_id, date })),
   ]);
-  const everyLog = sortBy(uniqBy(found.flat(), (log) => log.id), [recitalMoment]);
+  const everyLog = sortBy(
+    uniqBy(found.flat(), (log) => log.id),
+    [recitalMoment],
+  );
   const ids = uniq([...circle.student_ids, ...everyLog.map((log) => log.student_id)]);
   const [students, progresses] = await Promise.all([
     readMany(ids.map((id) => db.ref('students', id))),

@@ -36,8 +36,14 @@ export function tellOfFinishedJuz(context: ServerContext, tx: Transaction, befor
       key: juzKey(student, juz),
       target: targetOf(student),
       words: {
-        id: { title: `Juz ${juz} selesai dihafal`, body: `Alhamdulillah, ${student.name} telah menyelesaikan hafalan juz ${juz}.` },
-        en: { title: `Juz ${juz} is memorized`, body: `Alhamdulillah, ${student.name} has finished memorizing juz ${juz}.` },
+        id: {
+          title: `Juz ${juz} selesai dihafal`,
+          body: `Alhamdulillah, ${student.name} telah menyelesaikan hafalan juz ${juz}.`,
+        },
+        en: {
+          title: `Juz ${juz} is memorized`,
+          body: `Alhamdulillah, ${student.name} has finished memorizing juz ${juz}.`,
+        },
       },
     });
   }
@@ -48,7 +54,9 @@ function tasmiNotice({ school }: ServerContext, student: Student, log: RecitalLo
   const { grade, score, examiner } = log;
   const what = `${student.name}, ${recitalText(log, school.juz_division)}`;
   const [hasil, result] =
-    grade === 'repeat' ? ['perlu mengulang', 'to be repeated'] : [`lulus dengan nilai ${grade}`, `passed with grade ${grade}`];
+    grade === 'repeat'
+      ? ['perlu mengulang', 'to be repeated']
+      : [`lulus dengan nilai ${grade}`, `passed with grade ${grade}`];
   const [skor, points] = score === null ? ['', ''] : [` (skor ${numberText(score)})`, ` (score ${score})`];
   return {
     key: `tasmi_${log.id}`,

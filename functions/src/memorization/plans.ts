@@ -21,8 +21,7 @@ export const saveOtherMaterial: Handler<'saveOtherMaterial'> = async (material, 
 export const saveHifzTargets: Handler<'saveHifzTargets'> = async (targets, { db, school }) => {
   if (targets.due_on < termSpan(school, targets).from) throw new Problem('due-before-semester', {}, 'due_on');
   const ref = db.ref('memorization_targets', termKey(targets));
-  const mergeFields = [...Object.keys(omit(targets, ['pages'])), ...Object.keys(targets.pages).map((grade) => `pages.${grade}`)];
-  await ref.set({ ...targets, id: ref.id }, { mergeFields: ['id', ...mergeFields] });
+  await ref.set({ ...targets, id: ref.id });
 };
 
 export const changeHifzPlan: Handler<'changeHifzPlan'> = (change, context) =>

@@ -21,7 +21,11 @@ async function neighboursOf(db: Database, tx: Transaction, log: RecitalLog): Pro
   const ofStudent = db.all('memorization_logs').where('student_id', '==', student_id);
   const found = await Promise.all([
     list(db.query(latestOfTrack, { student_id, track }), tx),
-    listAmong(isRecital(log) ? log.overlap_keys : [], (keys) => ofStudent.where('overlap_keys', 'array-contains-any', keys), tx),
+    listAmong(
+      isRecital(log) ? log.overlap_keys : [],
+      (keys) => ofStudent.where('overlap_keys', 'array-contains-any', keys),
+      tx,
+    ),
   ]);
   return found.flat();
 }
@@ -38,7 +42,9 @@ export async function replaceLog(
   const { removed, added } = change;
   // A student who recites after all is no longer marked as not heard that day.
   const outdatedMark =
-    added && isRecital(added) ? await read(db.ref('memorization_logs', unheardDayId(student.id, added.date)), tx) : null;
+    added && isRecital(added)
+      ? await read(db.ref('memorization_logs', unheardDayId(student.id, added.date)), tx)
+      : null;
   const gone = compact([removed, outdatedMark]);
   const neighbours = (await Promise.all(gone.map((log) => neighboursOf(db, tx, log)))).flat();
   const standing = neighbours.filter((log) => !gone.some(({ id }) => id === log.id));

@@ -62,7 +62,9 @@ export const issueHifzReport: Handler<'issueHifzReport'> = async ({ student_id, 
     juz_percents: everyJuz().map((juz) => percentOfPages(known, juzStretch(juz, school.juz_division))),
     tallies: RECITAL_KINDS.map((kind) => ({
       kind,
-      by_grade: RECITAL_GRADES.map((grade) => recitals.filter((log) => log.kind === kind && log.grade === grade).length),
+      by_grade: RECITAL_GRADES.map(
+        (grade) => recitals.filter((log) => log.kind === kind && log.grade === grade).length,
+      ),
     })),
     days_unheard: logs.length - recitals.length,
     tests: recitals

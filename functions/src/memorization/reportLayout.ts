@@ -65,8 +65,16 @@ const juzBoxes =
         const box = { x: content.x + index * step, y: pdf.y, width: step - 3 };
         const ground = percent === 100 ? PRINT_COLORS.accent : percent > 0 ? PRINT_COLORS.shade : 'white';
         const style = { color: percent === 100 ? 'white' : PRINT_COLORS.text, align: 'center' } as const;
-        pdf.lineWidth(0.5).roundedRect(box.x, box.y, box.width, JUZ_BOX_HEIGHT, 4).fillAndStroke(ground, PRINT_COLORS.rule);
-        drawLines(pdf, [String(rowIndex * JUZ_PER_ROW + index + 1)], { ...box, y: box.y + 2 }, { ...style, bold: true });
+        pdf
+          .lineWidth(0.5)
+          .roundedRect(box.x, box.y, box.width, JUZ_BOX_HEIGHT, 4)
+          .fillAndStroke(ground, PRINT_COLORS.rule);
+        drawLines(
+          pdf,
+          [String(rowIndex * JUZ_PER_ROW + index + 1)],
+          { ...box, y: box.y + 2 },
+          { ...style, bold: true },
+        );
         drawLines(pdf, [percent > 0 ? `${percent}%` : ''], { ...box, y: box.y + 16 }, { ...style, size: 7 });
       });
       pdf.y += JUZ_BOX_HEIGHT + 3;
@@ -119,7 +127,13 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
             { header: 'Penguji', width: 26 },
             ...['Nilai', 'Skor'].map(figure),
           ],
-          rows: tests.map((test) => [shortDayText(test.date), test.portion, test.examiner, gradeWord(test.grade), test.score]),
+          rows: tests.map((test) => [
+            shortDayText(test.date),
+            test.portion,
+            test.examiner,
+            gradeWord(test.grade),
+            test.score,
+          ]),
         }),
       ),
       ...ifAny(
@@ -130,7 +144,14 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
           rows: materials.map(({ name, known, total }) => [name, known, total]),
         }),
       ),
-      ...ifAny(notes, subheading('Catatan guru'), facts(notes.map(({ date, note }) => [shortDayText(date), note]), 44)),
+      ...ifAny(
+        notes,
+        subheading('Catatan guru'),
+        facts(
+          notes.map(({ date, note }) => [shortDayText(date), note]),
+          44,
+        ),
+      ),
       signatures(
         { above: ['Orang tua/wali'], name: '' },
         { above: ['Guru halaqah'], name: report.teacher_names[0] ?? '' },

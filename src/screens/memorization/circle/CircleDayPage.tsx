@@ -1,0 +1,73 @@
+import { hearingToday, type StudyCircle } from '@rehal/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useState } from 'react';
+import { ListPage, Meter, RoundButton } from '../../../components';
+import { useToday } from '../../../context/school';
+import { useSession } from '../../../context/session';
+import { useWords } from '../../../hooks/useWords';
+import { useNavigator, useParams } from '../../../navigation/types';
+import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
+import { useOtherMaterials } from '../../../services/memorization/plans';
+import { RecitalSheet } from '../entry/RecitalSheet';
+import { CircleMenu } from './CircleMenu';
+import { ConcernCounts } from './ConcernCounts';
+import { ReciterRow } from './ReciterRow';
+import { WithCircle } from './WithCircle';
+
+function HeardMeter({ members }: { members: CircleMember[] }) {
+  const { t } = useWords('memorization');
+  const today = useToday();
+  const hearings = members.map(({ progress }) => hearingToday(progress, today));
+  const tally = { done: hearings.filter((hearing) => hearing?.grade).length, total: members.length };
+  const waiting = hearings.filter((hearing) => !hearing).length;
+  return <Meter {...tally} label={t('day.heard', tally)} amount={waiting > 0 ? t('day.waiting', { waiting }) : t('common:done')} />;
+}
+
+export function CircleDay({ circle }: { circle: StudyCircle }) {
+  const { t, show } = useWords('memorization');
+  const { account } = useSession();
+  const navigation = useNavigator();
+  const today = useToday();
+  const read = useCircleMembers(circle);
+  const materials = useOtherMaterials().data ?? [];
+  const [recitingId, setRecitingId] = useState<string | null>(null);
+  const [showsMenu, setShowsMenu] = useState(false);
+  const openStudent = useCallback((id: string) => navigation.navigate('StudentMemorization', { id }), [navigation]);
+  const members = read.data?.length ? read.data : null;
+  const reciting = members?.find(({ id }) => id === recitingId);
+  const isStaff = account.roles.includes('staff');
+  const mayListen = isStaff || circle.teacher_ids.includes(account.id);
+  const addMembers = { label: t('members.add'), onPress: () => navigation.navigate('CircleAddMembers', { id: circle.id }) };
+
+  return (
+    <>
+      <ListPage
+        dense
+        title={circle.name}
+        subtitle={show.fullDay(today)}
+        actions={mayListen && <RoundButton icon={Ellipsis} label={t('circle.menu')} onPress={() => setShowsMenu(true)} />}
+        toolbar={members && <HeardMeter members={members} />}
+        above={members && <ConcernCounts circleId={circle.id} members={members} />}
+        read={read}
+        empty={{ icon: Users, title: t('members.none'), hint: t('members.noneHint'), action: isStaff ? addMembers : null }}
+        row={({ student, progress }) => (
+          <ReciterRow student={student} progress={progress} today={today} onListen={mayListen ? setRecitingId : openStudent} onOpen={openStudent} />
+        )}
+      />
+      {reciting && (
+        <RecitalSheet
+          {...reciting}
+          materials={materials}
+          // A slow reply may come after the teacher has moved on to another student.
+          onClose={() => setRecitingId((open) => (open === reciting.id ? null : open))}
+        />
+      )}
+      {showsMenu && <CircleMenu circle={circle} isStaff={isStaff} onClose={() => setShowsMenu(false)} />}
+    </>
+  );
+}
+
+export function CircleDayPage() {
+  return <WithCircle id={useParams<'CircleDay'>().id}>{(circle) => <CircleDay circle={circle} />}</WithCircle>;
+}

@@ -1,0 +1,70 @@
+import {
+  ayahText,
+  hearingToday,
+  holdingsOf,
+  nextPortion,
+  usualRecitalKind,
+  type Day,
+  type HifzProgress,
+  type Student,
+} from '@rehal/domain';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import { memo } from 'react';
+import { dotted, Line, Pill, RoundButton, Text, Touch } from '../../../components';
+import { CORNER, LIFT, SPACE, themed } from '../../../theme';
+import { useHifzWords } from '../useHifzWords';
+
+interface Props {
+  student: Student;
+  progress: HifzProgress;
+  today: Day;
+  /** Keep these stable, so that an entry redraws one row. */
+  onListen: (studentId: string) => void;
+  onOpen: (studentId: string) => void;
+}
+
+/** Where a student stopped, what comes next, and whether they were heard today. */
+export const ReciterRow = memo(function ReciterRow({ student, progress, today, onListen, onOpen }: Props) {
+  const { t, show, division, portion, outcome } = useHifzWords();
+  const styles = useStyles();
+  const holdings = holdingsOf(progress);
+  const kind = usualRecitalKind(holdings);
+  const last = holdings.latest(kind);
+  const stopped = last?.portion.at(-1)?.to;
+  const heard = hearingToday(progress, today);
+  const mustRepeat = last?.grade === 'repeat';
+  return (
+    <Line gap="none" style={[styles.row, heard && styles.settled]}>
+      <Touch onPress={() => onListen(student.id)} style={styles.main}>
+        <Line>
+          <Text kind="strong" grow>
+            {student.name}
+          </Text>
+          {heard && <Pill {...outcome(heard)} />}
+        </Line>
+        <Text kind="label" ink={mustRepeat ? 'bad' : 'accent'}>
+          {t(mustRepeat ? 'repeatNext' : 'next', { portion: portion(nextPortion(holdings, kind, division)) })}
+        </Text>
+        <Text kind="small" ink="muted">
+          {last && stopped ? dotted(t('day.stopped', { ayah: ayahText(stopped) }), show.shortDay(last.date)) : t('day.notStarted')}
+        </Text>
+      </Touch>
+      <RoundButton kind="quiet" icon={ChartNoAxesColumn} label={t('day.progressOf', { name: student.name })} onPress={() => onOpen(student.id)} />
+    </Line>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  row: {
+    marginBottom: SPACE.sm,
+    paddingRight: SPACE.xs,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: palette.card,
+    backgroundColor: palette.card,
+    boxShadow: LIFT.row,
+  },
+  // Those still to be heard stand out from the page.
+  settled: { borderColor: palette.hairline, backgroundColor: palette.page, boxShadow: 'none' },
+  main: { flex: 1, gap: 2, paddingVertical: 10, paddingLeft: SPACE.lg },
+}));

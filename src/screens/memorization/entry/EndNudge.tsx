@@ -1,0 +1,94 @@
+import { ayahPlace, ayahText, countInStretches, endsAlong, pageOfAyah, startOfPath, type Stretch } from '@rehal/domain';
+import { useState } from 'react';
+import { Button, Line, Stack, Text, Touch } from '../../../components';
+import { useWords } from '../../../hooks/useWords';
+import { CORNER, themed } from '../../../theme';
+
+const CELLS_ACROSS = 5;
+const CELLS = 15;
+/** No surah is longer, so the next end of a page or surah lies within it. */
+const LOOKAHEAD = 286;
+
+interface Props {
+  path: readonly Stretch[];
+  /** How much of the path was recited. */
+  count: number;
+  onChange: (count: number) => void;
+  isQuran: boolean;
+}
+
+/** Where the student stopped, in one tap: the ayahs around the suggested end, and the nearest ends of page and surah. */
+export function EndNudge({ path, count, onChange, isQuran }: Props) {
+  const { t } = useWords('memorization');
+  const styles = useStyles();
+  const [heldCentre, holdCentre] = useState<number | null>(null);
+  const total = countInStretches(path);
+  const centre = heldCentre ?? count;
+  const first = Math.max(1, Math.min(centre - Math.floor(CELLS / 2), total - CELLS + 1));
+  const cells = Array.from({ length: Math.min(CELLS, total) }, (_, index) => first + index);
+  const serialAt = (length: number) => startOfPath(path, length).at(-1)?.to ?? 1;
+
+  function endAt(length: number) {
+    // The cells stay under the thumb until one at an edge is chosen.
+    holdCentre(length > first && length < first + CELLS - 1 ? centre : length);
+    onChange(length);
+  }
+
+  const near = isQuran ? startOfPath(path, count + LOOKAHEAD) : [];
+  const pageEnds = endsAlong(near, 'page');
+  const toPage = (length?: number) => ({ length, label: t('entry.toPage', { page: pageOfAyah(serialAt(length ?? 1)) }) });
+  const leaps = [
+    toPage(pageEnds.filter((end) => end < count).at(-1)),
+    toPage(pageEnds.find((end) => end > count)),
+    { length: endsAlong(near, 'surah').find((end) => end > count), label: t('entry.toSurahEnd') },
+  ];
+
+  return (
+    <Stack gap="sm">
+      <Text kind="group" ink="muted">
+        {t(isQuran ? 'entry.stoppedAt' : 'range.to.item')}
+      </Text>
+      <Line wrap gap="none" role="radiogroup" aria-label={t('entry.end')} style={styles.cells}>
+        {cells.map((length) => {
+          const serial = serialAt(length);
+          return (
+            <Touch
+              key={length}
+              role="radio"
+              aria-checked={length === count}
+              aria-label={isQuran ? ayahText(serial) : t('itemNumbers', { numbers: serial })}
+              onPress={() => endAt(length)}
+              style={[styles.cell, length < count && styles.recited, length === count && styles.end]}
+            >
+              <Text kind="strong" ink={length === count ? 'onSolid' : length < count ? 'good' : 'muted'} center maxFontSizeMultiplier={1.4}>
+                {isQuran ? ayahPlace(serial)[1] : serial}
+              </Text>
+            </Touch>
+          );
+        })}
+      </Line>
+      {isQuran && (
+        <Line gap="xs">
+          {leaps.map(({ length, label }, index) =>
+            length ? <Button key={index} kind="soft" size="share" label={label} onPress={() => endAt(length)} /> : null,
+          )}
+        </Line>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themed(({ tones, card, solid }) => ({
+  cells: { margin: -2 },
+  cell: {
+    width: `${100 / CELLS_ACROSS}%`,
+    minHeight: 46,
+    justifyContent: 'center',
+    borderRadius: CORNER.control,
+    borderWidth: 2,
+    borderColor: card,
+    backgroundColor: tones.plain.ground,
+  },
+  recited: { backgroundColor: tones.good.ground },
+  end: { backgroundColor: solid },
+}));

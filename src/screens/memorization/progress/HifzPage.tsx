@@ -1,0 +1,36 @@
+import type { RecitalLog, Student } from '@rehal/domain';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import { ListPage, type PageProps, type Press } from '../../../components';
+import { useWords } from '../../../hooks/useWords';
+import { useHifzTargets, useOtherMaterials } from '../../../services/memorization/plans';
+import { useHifzProgress, useRecitalLogs } from '../../../services/memorization/progress';
+import { derive, together, type Loadable } from '../../../utils/loadable';
+import { HifzOverview } from './HifzOverview';
+import { LogCard } from './LogCard';
+
+interface Props extends PageProps {
+  studentId: string;
+  student: Loadable<Student>;
+  mayCertify?: boolean;
+  /** What a tap on a log does, for those that this user may change. */
+  pressOf?: (log: RecitalLog) => Press | undefined;
+}
+
+/** One student's map, pace and log, for their family and their teachers alike. */
+export function HifzPage({ studentId, student, mayCertify = false, pressOf, ...page }: Props) {
+  const { t } = useWords('memorization');
+  const subject = together({ student, progress: useHifzProgress(studentId) });
+  const logs = useRecitalLogs(studentId);
+  // The overview's cards need these, and asking now saves them a round trip.
+  useHifzTargets();
+  useOtherMaterials();
+  return (
+    <ListPage
+      {...page}
+      above={subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
+      read={subject.data ? logs : derive(subject, () => [])}
+      empty={{ icon: BookOpenText, title: t('log.none'), hint: t('log.noneHint') }}
+      row={(log) => <LogCard log={log} onPress={pressOf?.(log)} />}
+    />
+  );
+}

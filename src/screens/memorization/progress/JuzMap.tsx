@@ -1,0 +1,82 @@
+import { everyJuz, exactPagesIn, juzStretch, percentOfPages, type HifzMapPart, type Stretch } from '@rehal/domain';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { Card, dotted, Line, Text, Touch } from '../../../components';
+import { CORNER, SPACE, themed, usePalette } from '../../../theme';
+import { useHifzWords } from '../useHifzWords';
+import { ShadeLegend, STAR, UnrevisedMark, useMarksOf, useShadeColors } from './shades';
+
+const SIDE = 48;
+const RING = 4;
+const CENTRE = { cx: SIDE / 2, cy: SIDE / 2, r: (SIDE - RING) / 2 };
+const AROUND = 2 * Math.PI * CENTRE.r;
+
+/** Fills clockwise from the top, one arc per shade. */
+function Ring({ part }: { part: HifzMapPart }) {
+  const colors = useShadeColors();
+  const { tones } = usePalette();
+  const lengthOf = (...shades: string[]) =>
+    (AROUND * exactPagesIn(part.shaded.filter(({ shade }) => shades.includes(shade)))) / exactPagesIn([part.bounds]);
+  // Each arc is drawn over the start of the one before.
+  const arcs = [
+    [colors.unrevised, part.needsRevision ? lengthOf('tested', 'memorized', 'unrevised') : 0],
+    [colors.memorized, lengthOf('memorized') && lengthOf('tested', 'memorized')],
+    [colors.tested, lengthOf('tested')],
+  ] as const;
+  return (
+    <Svg width={SIDE} height={SIDE} aria-hidden>
+      <Circle {...CENTRE} fill={part.isKnown ? tones.good.ground : 'none'} stroke={tones.plain.ground} strokeWidth={RING} />
+      {arcs.map(
+        ([color, length]) =>
+          length > 0 && (
+            <Circle key={color} {...CENTRE} fill="none" stroke={color} strokeWidth={RING} strokeDasharray={`${length} ${AROUND}`} transform={`rotate(-90 ${CENTRE.cx} ${CENTRE.cy})`} />
+          ),
+      )}
+      {part.isTested && <Path d={STAR} fill={colors.tested} />}
+    </Svg>
+  );
+}
+
+export function JuzMap({ partOf, onOpen }: { partOf: (bounds: Stretch) => HifzMapPart; onOpen: (juz: number) => void }) {
+  const { t, division } = useHifzWords();
+  const styles = useStyles();
+  const marksOf = useMarksOf();
+  return (
+    <Card style={styles.card}>
+      <Line wrap gap="none" style={styles.grid}>
+        {everyJuz().map((juz) => {
+          const part = partOf(juzStretch(juz, division));
+          const percent = percentOfPages(part.shaded, part.bounds);
+          return (
+            <Touch key={juz} aria-label={dotted(t('juz', { juz }), t('map.percent', { percent }), ...marksOf(part))} onPress={() => onOpen(juz)} style={styles.cell}>
+              <View style={[styles.ring, percent === 0 && styles.untouched]}>
+                {percent > 0 && <Ring part={part} />}
+                {part.needsRevision && (
+                  <View style={styles.corner}>
+                    <UnrevisedMark />
+                  </View>
+                )}
+              </View>
+              <Text kind="label" ink={percent > 0 ? 'text' : 'muted'} maxFontSizeMultiplier={1.2} style={[percent > 0 && styles.begun, part.isTested && styles.onStar]}>
+                {juz}
+              </Text>
+            </Touch>
+          );
+        })}
+      </Line>
+      <ShadeLegend />
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  card: { paddingHorizontal: SPACE.sm },
+  grid: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  // Six across, or five on the narrowest phones. Both divide thirty.
+  cell: { flexBasis: '16%', flexGrow: 1, minWidth: SIDE + 4, height: SIDE + 8, alignItems: 'center', justifyContent: 'center' },
+  ring: { position: 'absolute', width: SIDE, height: SIDE },
+  untouched: { borderRadius: CORNER.pill, borderWidth: RING, borderColor: palette.tones.plain.ground },
+  corner: { position: 'absolute', top: -3, right: -3 },
+  begun: { fontWeight: '800' },
+  onStar: { color: palette.card },
+}));

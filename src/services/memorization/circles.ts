@@ -1,0 +1,67 @@
+import {
+  byName,
+  holdingsOf,
+  type HifzProgress,
+  type Holdings,
+  type Student,
+  type StudyCircle,
+} from '@rehal/domain';
+import { useMemo } from 'react';
+import { useSession } from '../../context/session';
+import { derive, together, type Loadable } from '../../utils/loadable';
+import { useCommand, useReport } from '../commands';
+import { useList, useRecord } from '../reads';
+import { studentsById } from '../school/queries';
+import { circlesOfTeacher, everyCircle, progressOfCircle } from './queries';
+
+export interface CircleMember {
+  id: string;
+  student: Student;
+  progress: HifzProgress;
+  holdings: Holdings;
+}
+
+const inNameOrder = (circles: StudyCircle[]) => [...circles].sort(byName);
+
+export const useEveryCircle = (isWanted = true) => derive(useList(everyCircle, isWanted ? { archived: false } : null), inNameOrder);
+
+export function useOwnCircles() {
+  const { id, roles } = useSession().account;
+  return derive(useList(circlesOfTeacher, roles.includes('teacher') ? { teacher_ids: id, archived: false } : null), inNameOrder);
+}
+
+/** A teacher's own circles; for staff, all of them. */
+export function useCircles() {
+  const { role, account } = useSession();
+  const seesAll = role === 'staff' || !account.roles.includes('teacher');
+  const [all, own] = [useEveryCircle(seesAll), useOwnCircles()];
+  return seesAll ? all : own;
+}
+
+export const useCircle = (id: string) => useRecord('circles', id);
+
+/** By name, without those who have left the school. */
+export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> {
+  const read = together({
+    students: useList(studentsById, { id: circle.student_ids }),
+    progresses: useList(progressOfCircle, { circle_id: circle.id }),
+  });
+  const { students, progresses } = read.data ?? {};
+  const data = useMemo(
+    () =>
+      students
+        ?.filter((student) => student.active)
+        .sort(byName)
+        .flatMap((student) => {
+          const progress = progresses?.find(({ id }) => id === student.id);
+          return progress ? [{ id: student.id, student, progress, holdings: holdingsOf(progress) }] : [];
+        }),
+    [students, progresses],
+  );
+  return { ...read, data };
+}
+
+export const useSaveCircle = () => useCommand('saveCircle', ['circles', 'memorization_progress']);
+export const useMoveToCircle = () => useCommand('moveToCircle', ['circles', 'memorization_progress']);
+export const useCloseCircle = () => useCommand('closeCircle', ['circles', 'memorization_progress']);
+export const useCircleExport = () => useReport('exportCircleMonth');
