@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { command } from '../core/command';
 import * as field from '../core/fields';
 import type { GeneratedFile } from '../core/media';
+import { scoreOrBlank } from '../grades/commands';
 import { ayahRangeProblem, MUSHAF } from './mushaf';
 import {
   LEARNING_ORDERS,
@@ -59,10 +60,14 @@ export const memorizationCommands = {
       archived: z.boolean(),
     }),
   ),
-  
+
   saveHifzTargets: command(
     STAFF,
-    z.object({ ...term, grades: z.array(z.object({ level: z.int().min(1).max(12), pages: targetPages })).max(12), due_on: field.day }),
+    z.object({
+      ...term,
+      grades: z.array(z.object({ level: z.int().min(1).max(12), pages: targetPages })).max(12),
+      due_on: field.day,
+    }),
   ),
   /** Names only what changes, so that an old copy on a phone undoes nobody's work. */
   changeHifzPlan: command(
@@ -91,7 +96,7 @@ export const memorizationCommands = {
         grade: z.enum(RECITAL_GRADES),
         note: field.optionalText(500),
         examiner: field.optionalText(100),
-        score: field.blankOr(field.wholeNumber(0, 100)),
+        score: scoreOrBlank,
       })
       .refine(({ kind, examiner }) => kind !== 'tasmi' || examiner !== '', field.because('required', 'examiner'))
       .refine(

@@ -65,7 +65,8 @@ function portionToTest(holdings: Holdings, division: JuzDivision): Stretch[] {
 }
 
 /** Ziyadah, until there is nothing left to learn. */
-export const usualRecitalKind = ({ known, whole }: Holdings): RecitalKind => stretchesCover(known, [whole]) ? 'murojaah' : 'ziyadah';
+export const usualRecitalKind = ({ known, whole }: Holdings): RecitalKind =>
+  stretchesCover(known, [whole]) ? 'murojaah' : 'ziyadah';
 
 /** Empty when there is nothing to suggest, such as murojaah before anything is known. */
 export function nextPortion(holdings: Holdings, kind: RecitalKind, division: JuzDivision): Stretch[] {

@@ -35,7 +35,7 @@ export const targetPagesOf = (
   term: Term,
   targets: SemesterTargets | null,
   gradeLevel: number | undefined,
-): number | null => progress.own_targets[termKey(term)] ?? targets?.pages[String(gradeLevel)] ?? null;
+): number | null => progress.own_targets[termKey(term)] ?? targets?.grades.find(({ level }) => level === gradeLevel)?.pages ?? null;
 
 /** In pages. */
 export interface HifzPace {
@@ -48,7 +48,7 @@ export interface HifzPace {
     /** It rises once a week, so that nobody is behind for a day's delay. */
     expected: number;
     /** Zero once the target is reached or its date has passed. */
-neededPerWeek: number;
+    neededPerWeek: number;
     standing: 'reached' | 'onTrack' | 'behind';
   } | null;
 }

@@ -21,10 +21,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { list } from '../core/database';
 import type { Handler, LayoutOf } from '../core/topic';
-import { paragraph, PRINT_COLORS, signatures, type Block, type Lettering } from '../print';
+import { headSigner, paragraph, placeAndDate, PRINT_COLORS, signatures, type Block, type Lettering } from '../print';
 import { fileOnce, validDocuments, type Dated } from './filing';
 import { needOwnCircle, readLearner } from './learner';
-import { headSigner } from './reportLayout';
+
 
 export const LOST_TASMI = "Tasmi' yang menjadi dasarnya telah diubah atau dihapus.";
 
@@ -112,7 +112,7 @@ export const certificateLayout: LayoutOf<Dated<CertificateFacts>> = (document) =
       centred("yang telah lulus tasmi' hafalan Al-Qur'an", { size: 12 }, 0),
       centred(`Juz ${juz}`, { size: 24, bold: true, color: accent }, 0),
       centred(`${portionText([stretch])}, pada ${dayText(passed_on)}${result}`, { size: 12 }, 16),
-      signatures({ above: ['Penguji'], name: examiner ?? '' }, headSigner(document)),
+      signatures({ above: ['Penguji'], name: examiner ?? '' }, headSigner(document.letterhead, placeAndDate(document.letterhead, document.facts.issued_on))),
     ],
   };
 };

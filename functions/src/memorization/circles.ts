@@ -1,6 +1,7 @@
-import { blankHifzProgress, MOST_IN_CIRCLE, Problem, type StudyCircle } from '@rehal/domain';
-import { compact, difference, isEqual, uniq } from 'es-toolkit';
+import { blankHifzProgress, MOST_IN_CIRCLE, Problem, type Account, type StudyCircle } from '@rehal/domain';
+import { compact, difference, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/context';
 import { list, need, read, readMany, type Database } from '../core/database';
 import { isNewEdit } from '../core/edits';
 import type { Handler } from '../core/topic';
@@ -81,4 +82,11 @@ export const closeCircle: Handler<'closeCircle'> = ({ id }, { db }) =>
     for (const studentId of circle.student_ids)
       tx.update(db.ref('memorization_progress', studentId), { circle_id: null });
     tx.update(db.ref('circles', id), { archived: true, student_ids: [] });
+  });
+
+/** Call after a teacher is renamed. Past logs keep the name that they were made under. */
+export const renameCircleTeacher = ({ db }: ServerContext, teacher: Pick<Account, 'id' | 'name'>): Promise<void> =>
+  db.transaction(async (tx) => {
+    for (const { id, teacher_ids, teacher_names } of await list(db.all('circles').where('teacher_ids', 'array-contains', teacher.id), tx))
+      tx.update(db.ref('circles', id), { teacher_names: teacher_names.with(teacher_ids.indexOf(teacher.id), teacher.name) });
   });

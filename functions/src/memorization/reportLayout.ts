@@ -1,11 +1,10 @@
 import {
-  dayText,
   numberText,
   RECITAL_GRADES,
   shortDayText,
   termText,
   type Day,
-  type IssuedDocument,
+  
   type Recital,
   type RecitalKind,
   type Term,
@@ -16,8 +15,7 @@ import {
   contentBox,
   drawLines,
   facts,
-  heading,
-  makeRoom,
+  heading, headSigner, makeRoom, placeAndDate,
   PRINT_COLORS,
   signatures,
   subheading,
@@ -47,12 +45,6 @@ export interface ReportFacts {
 
 const JUZ_PER_ROW = 15;
 const JUZ_BOX_HEIGHT = 29;
-
-export const headSigner = ({ letterhead, facts: { issued_on } }: IssuedDocument<Dated<object>>) => ({
-  above: [[letterhead.city, dayText(issued_on)].filter(Boolean).join(', '), 'Kepala Madrasah'],
-  name: letterhead.head_name,
-  below: letterhead.head_number && `NIP ${letterhead.head_number}`,
-});
 
 const juzBoxes =
   (percents: number[]): Block =>
@@ -155,7 +147,7 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
       signatures(
         { above: ['Orang tua/wali'], name: '' },
         { above: ['Guru halaqah'], name: report.teacher_names[0] ?? '' },
-        headSigner(document),
+        headSigner(document.letterhead, placeAndDate(document.letterhead, document.facts.issued_on)),
       ),
     ],
   };

@@ -19,7 +19,7 @@ export type MemorizationRoutes = {
   /** Across all of one's circles unless `circle` names one. */
   HifzFollowUp: { circle?: string; concern?: string } | undefined;
   HifzMaterials: undefined;
- HifzTargets: undefined;
+  HifzTargets: undefined;
   StudentMemorization: { id: string };
   ChildMemorization: undefined;
 };
@@ -33,7 +33,7 @@ export const routes: RouteTable<MemorizationRoutes> = {
   CircleAddMembers: { path: 'halaqah/:id/tambah', roles: STAFF, screen: () => AddMembersPage },
   HifzFollowUp: { path: 'tahfidz/pantauan', roles: EMPLOYEES, screen: () => FollowUpPage },
   HifzMaterials: { path: 'tahfidz/materi', roles: STAFF, screen: () => OtherMaterialsPage },
- HifzTargets: { path: 'tahfidz/target', roles: STAFF, screen: () => TargetsPage },
+  HifzTargets: { path: 'tahfidz/target', roles: STAFF, screen: () => TargetsPage },
   StudentMemorization: { path: 'tahfidz/siswa/:id', roles: EMPLOYEES, screen: () => StudentHifzPage },
   ChildMemorization: { path: 'tahfidz', roles: FAMILIES, screen: () => ChildHifzPage, tile },
 };

@@ -3,7 +3,10 @@ import { useSchool } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import type { Tone } from '../../theme';
 
-export const RECITAL_TONES = { A: 'good', B: 'accent', C: 'waiting', repeat: 'bad' } satisfies Record<RecitalGrade, Tone>;
+export const RECITAL_TONES = { A: 'good', B: 'accent', C: 'waiting', repeat: 'bad' } satisfies Record<
+  RecitalGrade,
+  Tone
+>;
 
 export function useHifzWords() {
   const { t, show } = useWords('memorization');

@@ -1,11 +1,4 @@
-import {
-  byName,
-  holdingsOf,
-  type HifzProgress,
-  type Holdings,
-  type Student,
-  type StudyCircle,
-} from '@rehal/domain';
+import { byName, holdingsOf, type HifzProgress, type Holdings, type Student, type StudyCircle } from '@rehal/domain';
 import { useMemo } from 'react';
 import { useSession } from '../../context/session';
 import { derive, together, type Loadable } from '../../utils/loadable';
@@ -23,11 +16,15 @@ export interface CircleMember {
 
 const inNameOrder = (circles: StudyCircle[]) => [...circles].sort(byName);
 
-export const useEveryCircle = (isWanted = true) => derive(useList(everyCircle, isWanted ? { archived: false } : null), inNameOrder);
+export const useEveryCircle = (isWanted = true) =>
+  derive(useList(everyCircle, isWanted ? { archived: false } : null), inNameOrder);
 
 export function useOwnCircles() {
   const { id, roles } = useSession().account;
-  return derive(useList(circlesOfTeacher, roles.includes('teacher') ? { teacher_ids: id, archived: false } : null), inNameOrder);
+  return derive(
+    useList(circlesOfTeacher, roles.includes('teacher') ? { teacher_ids: id, archived: false } : null),
+    inNameOrder,
+  );
 }
 
 /** A teacher's own circles; for staff, all of them. */

@@ -21,7 +21,13 @@ function HeardMeter({ members }: { members: CircleMember[] }) {
   const hearings = members.map(({ progress }) => hearingToday(progress, today));
   const tally = { done: hearings.filter((hearing) => hearing?.grade).length, total: members.length };
   const waiting = hearings.filter((hearing) => !hearing).length;
-  return <Meter {...tally} label={t('day.heard', tally)} amount={waiting > 0 ? t('day.waiting', { waiting }) : t('common:done')} />;
+  return (
+    <Meter
+      {...tally}
+      label={t('day.heard', tally)}
+      amount={waiting > 0 ? t('day.waiting', { waiting }) : t('common:done')}
+    />
+  );
 }
 
 export function CircleDay({ circle }: { circle: StudyCircle }) {
@@ -38,7 +44,10 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const reciting = members?.find(({ id }) => id === recitingId);
   const isStaff = account.roles.includes('staff');
   const mayListen = isStaff || circle.teacher_ids.includes(account.id);
-  const addMembers = { label: t('members.add'), onPress: () => navigation.navigate('CircleAddMembers', { id: circle.id }) };
+  const addMembers = {
+    label: t('members.add'),
+    onPress: () => navigation.navigate('CircleAddMembers', { id: circle.id }),
+  };
 
   return (
     <>
@@ -46,13 +55,26 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
         dense
         title={circle.name}
         subtitle={show.fullDay(today)}
-        actions={mayListen && <RoundButton icon={Ellipsis} label={t('circle.menu')} onPress={() => setShowsMenu(true)} />}
+        actions={
+          mayListen && <RoundButton icon={Ellipsis} label={t('circle.menu')} onPress={() => setShowsMenu(true)} />
+        }
         toolbar={members && <HeardMeter members={members} />}
         above={members && <ConcernCounts circleId={circle.id} members={members} />}
         read={read}
-        empty={{ icon: Users, title: t('members.none'), hint: t('members.noneHint'), action: isStaff ? addMembers : null }}
+        empty={{
+          icon: Users,
+          title: t('members.none'),
+          hint: t('members.noneHint'),
+          action: isStaff ? addMembers : null,
+        }}
         row={({ student, progress }) => (
-          <ReciterRow student={student} progress={progress} today={today} onListen={mayListen ? setRecitingId : openStudent} onOpen={openStudent} />
+          <ReciterRow
+            student={student}
+            progress={progress}
+            today={today}
+            onListen={mayListen ? setRecitingId : openStudent}
+            onOpen={openStudent}
+          />
         )}
       />
       {reciting && (

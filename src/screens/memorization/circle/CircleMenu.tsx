@@ -11,7 +11,15 @@ import { useNavigator } from '../../../navigation/types';
 import { useCircleExport, useCloseCircle } from '../../../services/memorization/circles';
 import { CircleSheet } from '../setup/CircleSheet';
 
-export function CircleMenu({ circle, isStaff, onClose }: { circle: StudyCircle; isStaff: boolean; onClose: () => void }) {
+export function CircleMenu({
+  circle,
+  isStaff,
+  onClose,
+}: {
+  circle: StudyCircle;
+  isStaff: boolean;
+  onClose: () => void;
+}) {
   const { t } = useWords('memorization');
   const navigation = useNavigator();
   const thisMonth = monthOf(useToday());
@@ -25,7 +33,11 @@ export function CircleMenu({ circle, isStaff, onClose }: { circle: StudyCircle; 
     navigation.navigate('CircleMembers', { id: circle.id });
   }
   async function closeCircle() {
-    const question = { title: t('circle.closeTitle', { name: circle.name }), body: t('circle.closeBody'), confirm: t('circle.close') };
+    const question = {
+      title: t('circle.closeTitle', { name: circle.name }),
+      body: t('circle.closeBody'),
+      confirm: t('circle.close'),
+    };
     if (!(await askUser({ ...question, danger: true }))) return;
     await closing.run({ id: circle.id });
     onClose();
@@ -36,7 +48,14 @@ export function CircleMenu({ circle, isStaff, onClose }: { circle: StudyCircle; 
     <Sheet title={circle.name} subtitle={dotted(...circle.teacher_names)} onClose={onClose}>
       <Group label={t('circle.month')}>
         <MonthStepper value={month} onChange={setMonth} last={thisMonth} />
-        <Button kind="soft" icon={Download} label={t('circle.export')} busy={report.busy} needsNetwork onPress={() => report.run({ circle_id: circle.id, month })} />
+        <Button
+          kind="soft"
+          icon={Download}
+          label={t('circle.export')}
+          busy={report.busy}
+          needsNetwork
+          onPress={() => report.run({ circle_id: circle.id, month })}
+        />
       </Group>
       {isStaff && (
         <Rows>

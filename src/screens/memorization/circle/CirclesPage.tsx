@@ -38,11 +38,24 @@ export function CirclesPage() {
           (isStaff || first) && (
             <>
               <Rows>
-                <RowItem icon={ListChecks} title={t('followUp.title')} facts={t('followUp.about')} onPress={() => navigation.navigate('HifzFollowUp')} />
+                <RowItem
+                  icon={ListChecks}
+                  title={t('followUp.title')}
+                  facts={t('followUp.about')}
+                  onPress={() => navigation.navigate('HifzFollowUp')}
+                />
                 {isStaff && (
                   <>
-                    <RowItem icon={Target} title={t('targets.title')} onPress={() => navigation.navigate('HifzTargets')} />
-                    <RowItem icon={ScrollText} title={t('materials.title')} onPress={() => navigation.navigate('HifzMaterials')} />
+                    <RowItem
+                      icon={Target}
+                      title={t('targets.title')}
+                      onPress={() => navigation.navigate('HifzTargets')}
+                    />
+                    <RowItem
+                      icon={ScrollText}
+                      title={t('materials.title')}
+                      onPress={() => navigation.navigate('HifzMaterials')}
+                    />
                   </>
                 )}
               </Rows>
@@ -50,7 +63,11 @@ export function CirclesPage() {
             </>
           )
         }
-        empty={{ icon: BookOpenText, title: t('circle.none'), hint: t(isStaff ? 'circle.noneStaff' : 'circle.noneTeacher') }}
+        empty={{
+          icon: BookOpenText,
+          title: t('circle.none'),
+          hint: t(isStaff ? 'circle.noneStaff' : 'circle.noneTeacher'),
+        }}
         row={(circle) => (
           <ItemCard
             icon={BookOpenText}
@@ -59,7 +76,9 @@ export function CirclesPage() {
             onPress={() => openCircle(circle)}
           />
         )}
-        footer={isStaff && <Button icon={Plus} label={t('circle.create')} needsNetwork onPress={() => setCreating(true)} />}
+        footer={
+          isStaff && <Button icon={Plus} label={t('circle.create')} needsNetwork onPress={() => setCreating(true)} />
+        }
       />
       {isCreating && <CircleSheet onClose={() => setCreating(false)} />}
     </>

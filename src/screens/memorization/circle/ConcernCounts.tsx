@@ -42,5 +42,11 @@ export function ConcernCounts({ circleId, members }: { circleId: string; members
 }
 
 const styles = StyleSheet.create({
-  count: { flex: 1, alignSelf: 'stretch', paddingVertical: 6, paddingHorizontal: SPACE.xs, borderRadius: CORNER.control },
+  count: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingVertical: 6,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.control,
+  },
 });

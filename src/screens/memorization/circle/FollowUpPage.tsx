@@ -23,7 +23,12 @@ function Findings({ members, concern }: { members: CircleMember[]; concern: Conc
         ) : (
           <Rows>
             {findings.map(({ member: { id, student }, text }) => (
-              <RowItem key={id} title={student.name} facts={text} onPress={() => navigation.navigate('StudentMemorization', { id })} />
+              <RowItem
+                key={id}
+                title={student.name}
+                facts={text}
+                onPress={() => navigation.navigate('StudentMemorization', { id })}
+              />
             ))}
           </Rows>
         )
@@ -48,7 +53,10 @@ function FollowUp({ circles, asked }: { circles: Loadable<StudyCircle[]>; asked?
   const [shown, setShown] = useState(FIRST_CIRCLES);
   const choices = CONCERNS.map((value) => ({ value, label: t(`followUp.concerns.${value}`) }));
   return (
-    <Page title={t('followUp.title')} toolbar={<FilterChips label={t('followUp.title')} choices={choices} value={concern} onChange={setConcern} />}>
+    <Page
+      title={t('followUp.title')}
+      toolbar={<FilterChips label={t('followUp.title')} choices={choices} value={concern} onChange={setConcern} />}
+    >
       <Text ink="muted">{t(`followUp.hints.${concern}`)}</Text>
       <Loaded read={circles}>
         {(all) => (
@@ -58,7 +66,11 @@ function FollowUp({ circles, asked }: { circles: Loadable<StudyCircle[]>; asked?
               <CircleFindings key={circle.id} circle={circle} concern={concern} />
             ))}
             {all.length > shown && (
-              <Button kind="soft" label={t('followUp.more', { left: all.length - shown })} onPress={() => setShown(shown * 2)} />
+              <Button
+                kind="soft"
+                label={t('followUp.more', { left: all.length - shown })}
+                onPress={() => setShown(shown * 2)}
+              />
             )}
           </>
         )}

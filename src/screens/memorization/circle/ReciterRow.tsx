@@ -46,10 +46,17 @@ export const ReciterRow = memo(function ReciterRow({ student, progress, today, o
           {t(mustRepeat ? 'repeatNext' : 'next', { portion: portion(nextPortion(holdings, kind, division)) })}
         </Text>
         <Text kind="small" ink="muted">
-          {last && stopped ? dotted(t('day.stopped', { ayah: ayahText(stopped) }), show.shortDay(last.date)) : t('day.notStarted')}
+          {last && stopped
+            ? dotted(t('day.stopped', { ayah: ayahText(stopped) }), show.shortDay(last.date))
+            : t('day.notStarted')}
         </Text>
       </Touch>
-      <RoundButton kind="quiet" icon={ChartNoAxesColumn} label={t('day.progressOf', { name: student.name })} onPress={() => onOpen(student.id)} />
+      <RoundButton
+        kind="quiet"
+        icon={ChartNoAxesColumn}
+        label={t('day.progressOf', { name: student.name })}
+        onPress={() => onOpen(student.id)}
+      />
     </Line>
   );
 });

@@ -30,7 +30,11 @@ export function useConcerns(members: readonly CircleMember[]) {
     behind: derive(pace, (paceOf) => (member) => {
       const { gained, goal } = paceOf(member);
       if (goal?.standing !== 'behind') return null;
-      const text = t('followUp.behindBy', { gained: pages(gained), expected: show.number(goal.expected), target: goal.pages });
+      const text = t('followUp.behindBy', {
+        gained: pages(gained),
+        expected: show.number(goal.expected),
+        target: goal.pages,
+      });
       return { text, urgency: goal.expected - gained };
     }),
     silent: ready(({ progress }) => {

@@ -36,7 +36,10 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
 
   const near = isQuran ? startOfPath(path, count + LOOKAHEAD) : [];
   const pageEnds = endsAlong(near, 'page');
-  const toPage = (length?: number) => ({ length, label: t('entry.toPage', { page: pageOfAyah(serialAt(length ?? 1)) }) });
+  const toPage = (length?: number) => ({
+    length,
+    label: t('entry.toPage', { page: pageOfAyah(serialAt(length ?? 1)) }),
+  });
   const leaps = [
     toPage(pageEnds.filter((end) => end < count).at(-1)),
     toPage(pageEnds.find((end) => end > count)),
@@ -60,7 +63,12 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
               onPress={() => endAt(length)}
               style={[styles.cell, length < count && styles.recited, length === count && styles.end]}
             >
-              <Text kind="strong" ink={length === count ? 'onSolid' : length < count ? 'good' : 'muted'} center maxFontSizeMultiplier={1.4}>
+              <Text
+                kind="strong"
+                ink={length === count ? 'onSolid' : length < count ? 'good' : 'muted'}
+                center
+                maxFontSizeMultiplier={1.4}
+              >
                 {isQuran ? ayahPlace(serial)[1] : serial}
               </Text>
             </Touch>

@@ -24,7 +24,11 @@ export function PortionHeading({ portion, material, trailing }: Props) {
     ? [t('itemNumbers', { numbers: itemsText(portion) }), dotted(material.name, t('items', { count }))]
     : [
         words.portion(portion),
-        dotted(t('pageNumbers', { numbers: pageNumbersText(portion) }), t('ayahs', { count }), words.pages(mushafPagesIn(portion))),
+        dotted(
+          t('pageNumbers', { numbers: pageNumbersText(portion) }),
+          t('ayahs', { count }),
+          words.pages(mushafPagesIn(portion)),
+        ),
       ];
   return (
     <Line>

@@ -65,7 +65,11 @@ export function RangeSheet({ portion, material, onPick, onClose }: Props) {
   }
 
   return (
-    <Sheet title={t('range.title')} onClose={onClose} footer={<Button label={t('range.use')} disabled={!chosen} onPress={pick} />}>
+    <Sheet
+      title={t('range.title')}
+      onClose={onClose}
+      footer={<Button label={t('range.use')} disabled={!chosen} onPress={pick} />}
+    >
       {!material && (
         <Segments
           label={t('range.by')}
@@ -77,7 +81,11 @@ export function RangeSheet({ portion, material, onPick, onClose }: Props) {
       {ENDS.map((end) => (
         <Line key={end}>
           {namesSurahs && (
-            <SurahField label={t(`range.${end}.surah`)} value={choice[end].surah} onChange={(surah) => chooseSurah(end, surah)} />
+            <SurahField
+              label={t(`range.${end}.surah`)}
+              value={choice[end].surah}
+              onChange={(surah) => chooseSurah(end, surah)}
+            />
           )}
           {unit !== 'surah' && (
             <TextField

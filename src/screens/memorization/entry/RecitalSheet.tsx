@@ -43,10 +43,21 @@ function PortionCard({ entry: { range, material, form } }: { entry: Entry }) {
       />
       {error && <Notice tone="bad" text={error} />}
       {range.count > 0 && (
-        <EndNudge key={range.version} path={range.path} count={range.count} onChange={range.moveEnd} isQuran={!material} />
+        <EndNudge
+          key={range.version}
+          path={range.path}
+          count={range.count}
+          onChange={range.moveEnd}
+          isQuran={!material}
+        />
       )}
       {isChoosing && (
-        <RangeSheet portion={range.portion} material={material} onPick={range.replace} onClose={() => setChoosing(false)} />
+        <RangeSheet
+          portion={range.portion}
+          material={material}
+          onPick={range.replace}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Card>
   );
@@ -59,7 +70,7 @@ function SendBar({ entry: { form, range, send }, isCorrection }: { entry: Entry;
   const disabled = isCutOff || range.count === 0;
   return (
     <>
-      {problem?.reason === 'stale' ? <Notice tone="bad" text={t('entry.stale')} /> : <ProblemNotice problem={problem} />}
+      <ProblemNotice problem={problem} action={form.overwrite && { label: t('common:overwrite'), onPress: () => send(values.grade, form.overwrite) }} />
       {form.hasFieldErrors && <Notice tone="bad" text={t('common:checkFields')} />}
       {isCorrection ? (
         <Button label={t('common:save')} busy={saving} disabled={disabled} onPress={() => send(values.grade)} />
@@ -125,15 +136,28 @@ export function RecitalSheet(subject: RecitalSubject) {
       )}
       {showsDetails && (
         <>
-          <TextField kind="paragraphs" label={t('common:notes')} hint={t('entry.noteHint')} autoFocus={!stored} {...form.field('note')} />
+          <TextField
+            kind="paragraphs"
+            label={t('common:notes')}
+            hint={t('entry.noteHint')}
+            autoFocus={!stored}
+            {...form.field('note')}
+          />
           <DayField label={t('common:date')} max={today} {...form.field('date')} />
         </>
       )}
       {stored ? (
-        <Button kind="danger" label={t('entry.remove')} needsNetwork onPress={async () => (await removeAfterAsking(stored)) && onClose()} />
+        <Button
+          kind="danger"
+          label={t('entry.remove')}
+          needsNetwork
+          onPress={async () => (await removeAfterAsking(stored)) && onClose()}
+        />
       ) : (
         <Line gap="none">
-          {!showsDetails && <Button kind="quiet" size="share" label={t('entry.details')} onPress={() => setShowsDetails(true)} />}
+          {!showsDetails && (
+            <Button kind="quiet" size="share" label={t('entry.details')} onPress={() => setShowsDetails(true)} />
+          )}
           {!heard?.grade && <UnheardButtons student={student} date={date} marked={heard?.kind} onDone={onClose} />}
         </Line>
       )}

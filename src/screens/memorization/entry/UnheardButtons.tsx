@@ -36,4 +36,3 @@ export function UnheardButtons({ student, date, marked, onDone }: UnheardProps) 
     />
   ));
 }
-

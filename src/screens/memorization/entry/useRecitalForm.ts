@@ -74,13 +74,11 @@ export function useRecitalForm({ student, progress, materials, stored, onClose }
       form.set('material_id', id);
       range.replace();
     },
-    send(grade: RecitalGrade) {
-      // The teacher has been told of the other version, and sends theirs again on purpose.
-      if (form.problem?.reason === 'stale') form.set('revision', Number(form.problem.facts.revision));
+    send(grade: RecitalGrade, submit = form.submit) {
       form.set('ranges', material ? [] : range.portion.map(rangeOfStretch));
       form.set('items', material ? range.portion : []);
       form.set('grade', grade);
-      form.submit();
+      submit();
     },
     /** A few taps are not worth a question. Typed text and a failed entry are. */
     async close() {

@@ -12,7 +12,13 @@ export function ChildHifzPage() {
       {(studentId) => {
         const child = family.data?.find(({ id }) => id === studentId);
         return (
-          <HifzPage title={t('title')} subtitle={dotted(child?.name, child?.class_name)} toolbar={<ChildPicker />} studentId={studentId} student={{ ...family, data: child }} />
+          <HifzPage
+            title={t('title')}
+            subtitle={dotted(child?.name, child?.class_name)}
+            toolbar={<ChildPicker />}
+            studentId={studentId}
+            student={{ ...family, data: child }}
+          />
         );
       }}
     </ForChosenChild>

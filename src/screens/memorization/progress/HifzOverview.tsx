@@ -18,7 +18,12 @@ function OtherMaterialMeters({ progress }: { progress: HifzProgress }) {
     <Group label={t('materials.title')}>
       <Card>
         {begun.map((material) => (
-          <Meter key={material.id} label={material.name} done={countInStretches(holdingsOf(progress, material).known)} total={material.item_count} />
+          <Meter
+            key={material.id}
+            label={material.name}
+            done={countInStretches(holdingsOf(progress, material).known)}
+            total={material.item_count}
+          />
         ))}
       </Card>
     </Group>
@@ -52,7 +57,14 @@ export const HifzOverview = memo(function HifzOverview({ student, progress, mayC
       </Group>
       <OtherMaterialMeters progress={progress} />
       <Group label={t('log.title')} />
-      {openJuz !== null && <JuzSheet juz={openJuz} partOf={partOf} certifies={mayCertify ? student.id : undefined} onClose={() => setOpenJuz(null)} />}
+      {openJuz !== null && (
+        <JuzSheet
+          juz={openJuz}
+          partOf={partOf}
+          certifies={mayCertify ? student.id : undefined}
+          onClose={() => setOpenJuz(null)}
+        />
+      )}
     </>
   );
 });

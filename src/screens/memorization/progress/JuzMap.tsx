@@ -25,11 +25,24 @@ function Ring({ part }: { part: HifzMapPart }) {
   ] as const;
   return (
     <Svg width={SIDE} height={SIDE} aria-hidden>
-      <Circle {...CENTRE} fill={part.isKnown ? tones.good.ground : 'none'} stroke={tones.plain.ground} strokeWidth={RING} />
+      <Circle
+        {...CENTRE}
+        fill={part.isKnown ? tones.good.ground : 'none'}
+        stroke={tones.plain.ground}
+        strokeWidth={RING}
+      />
       {arcs.map(
         ([color, length]) =>
           length > 0 && (
-            <Circle key={color} {...CENTRE} fill="none" stroke={color} strokeWidth={RING} strokeDasharray={`${length} ${AROUND}`} transform={`rotate(-90 ${CENTRE.cx} ${CENTRE.cy})`} />
+            <Circle
+              key={color}
+              {...CENTRE}
+              fill="none"
+              stroke={color}
+              strokeWidth={RING}
+              strokeDasharray={`${length} ${AROUND}`}
+              transform={`rotate(-90 ${CENTRE.cx} ${CENTRE.cy})`}
+            />
           ),
       )}
       {part.isTested && <Path d={STAR} fill={colors.tested} />}
@@ -37,7 +50,13 @@ function Ring({ part }: { part: HifzMapPart }) {
   );
 }
 
-export function JuzMap({ partOf, onOpen }: { partOf: (bounds: Stretch) => HifzMapPart; onOpen: (juz: number) => void }) {
+export function JuzMap({
+  partOf,
+  onOpen,
+}: {
+  partOf: (bounds: Stretch) => HifzMapPart;
+  onOpen: (juz: number) => void;
+}) {
   const { t, division } = useHifzWords();
   const styles = useStyles();
   const marksOf = useMarksOf();
@@ -48,7 +67,12 @@ export function JuzMap({ partOf, onOpen }: { partOf: (bounds: Stretch) => HifzMa
           const part = partOf(juzStretch(juz, division));
           const percent = percentOfPages(part.shaded, part.bounds);
           return (
-            <Touch key={juz} aria-label={dotted(t('juz', { juz }), t('map.percent', { percent }), ...marksOf(part))} onPress={() => onOpen(juz)} style={styles.cell}>
+            <Touch
+              key={juz}
+              aria-label={dotted(t('juz', { juz }), t('map.percent', { percent }), ...marksOf(part))}
+              onPress={() => onOpen(juz)}
+              style={styles.cell}
+            >
               <View style={[styles.ring, percent === 0 && styles.untouched]}>
                 {percent > 0 && <Ring part={part} />}
                 {part.needsRevision && (
@@ -57,7 +81,12 @@ export function JuzMap({ partOf, onOpen }: { partOf: (bounds: Stretch) => HifzMa
                   </View>
                 )}
               </View>
-              <Text kind="label" ink={percent > 0 ? 'text' : 'muted'} maxFontSizeMultiplier={1.2} style={[percent > 0 && styles.begun, part.isTested && styles.onStar]}>
+              <Text
+                kind="label"
+                ink={percent > 0 ? 'text' : 'muted'}
+                maxFontSizeMultiplier={1.2}
+                style={[percent > 0 && styles.begun, part.isTested && styles.onStar]}
+              >
                 {juz}
               </Text>
             </Touch>
@@ -73,7 +102,14 @@ const useStyles = themed((palette) => ({
   card: { paddingHorizontal: SPACE.sm },
   grid: { width: '100%', maxWidth: 440, alignSelf: 'center' },
   // Six across, or five on the narrowest phones. Both divide thirty.
-  cell: { flexBasis: '16%', flexGrow: 1, minWidth: SIDE + 4, height: SIDE + 8, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    flexBasis: '16%',
+    flexGrow: 1,
+    minWidth: SIDE + 4,
+    height: SIDE + 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: { position: 'absolute', width: SIDE, height: SIDE },
   untouched: { borderRadius: CORNER.pill, borderWidth: RING, borderColor: palette.tones.plain.ground },
   corner: { position: 'absolute', top: -3, right: -3 },

@@ -39,7 +39,13 @@ function SurahBar({ part }: { part: HifzMapPart }) {
       </Line>
       <View style={styles.bar}>
         {shaded.map(({ from, to, shade }) => (
-          <View key={from} style={[styles.stretch, { left: share(from - bounds.from), width: share(to - from + 1), backgroundColor: colors[shade] }]} />
+          <View
+            key={from}
+            style={[
+              styles.stretch,
+              { left: share(from - bounds.from), width: share(to - from + 1), backgroundColor: colors[shade] },
+            ]}
+          />
         ))}
       </View>
     </Stack>

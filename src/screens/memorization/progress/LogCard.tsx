@@ -8,7 +8,14 @@ export function LogCard({ log, onPress }: { log: RecitalLog; onPress?: Press }) 
   const styles = useStyles();
   const day = show.day(log.date);
   if (!isRecital(log))
-    return <ItemCard title={t('log.unheard')} facts={dotted(day, log.teacher_name)} status={outcome(log)} onPress={onPress} />;
+    return (
+      <ItemCard
+        title={t('log.unheard')}
+        facts={dotted(day, log.teacher_name)}
+        status={outcome(log)}
+        onPress={onPress}
+      />
+    );
 
   const facts = dotted(
     day,
@@ -24,5 +31,10 @@ export function LogCard({ log, onPress }: { log: RecitalLog; onPress?: Press }) 
 }
 
 const useStyles = themed((palette) => ({
-  note: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: CORNER.control, backgroundColor: palette.soft },
+  note: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.soft,
+  },
 }));

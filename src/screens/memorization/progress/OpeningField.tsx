@@ -19,7 +19,10 @@ export function OpeningField({ value, onChange }: { value: Stretch[]; onChange: 
   const { t, division, pages } = useHifzWords();
   const [isAdding, setAdding] = useState(false);
   const whole = wholeJuzIn(value, division);
-  const others = stretchesOutside(value, whole.map((juz) => juzStretch(juz, division)));
+  const others = stretchesOutside(
+    value,
+    whole.map((juz) => juzStretch(juz, division)),
+  );
   const add = (stretches: Stretch[]) => onChange(mergeStretches([...value, ...stretches]));
   const drop = (stretches: Stretch[]) => onChange(stretchesOutside(value, stretches));
   return (
@@ -42,7 +45,18 @@ export function OpeningField({ value, onChange }: { value: Stretch[]; onChange: 
         {others.map((stretch) => {
           const name = portionText([stretch]);
           return (
-            <RowItem key={stretch.from} title={name} trailing={<RoundButton kind="quiet" icon={X} label={t('common:files.remove', { name })} onPress={() => drop([stretch])} />} />
+            <RowItem
+              key={stretch.from}
+              title={name}
+              trailing={
+                <RoundButton
+                  kind="quiet"
+                  icon={X}
+                  label={t('common:files.remove', { name })}
+                  onPress={() => drop([stretch])}
+                />
+              }
+            />
           );
         })}
       </Rows>

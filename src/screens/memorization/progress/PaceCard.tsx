@@ -29,7 +29,10 @@ export function PaceCard(member: Omit<CircleMember, 'id'>) {
           )}
           <Text kind="small" ink="muted">
             {t('pace.average', { pages: pages(perWeek) })}{' '}
-            {goal ? goal.neededPerWeek > 0 && t('pace.needed', { pages: pages(goal.neededPerWeek), day: show.day(goal.dueOn) }) : t('pace.noTarget')}
+            {goal
+              ? goal.neededPerWeek > 0 &&
+                t('pace.needed', { pages: pages(goal.neededPerWeek), day: show.day(goal.dueOn) })
+              : t('pace.noTarget')}
           </Text>
         </Card>
       )}

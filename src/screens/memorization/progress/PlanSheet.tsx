@@ -19,7 +19,15 @@ import { useChangeHifzPlan } from '../../../services/memorization/progress';
 import { OpeningField } from './OpeningField';
 
 /** The form holds only what was changed, and shows it over what is stored. */
-export function PlanSheet({ student, progress, onClose }: { student: Student; progress: HifzProgress; onClose: () => void }) {
+export function PlanSheet({
+  student,
+  progress,
+  onClose,
+}: {
+  student: Student;
+  progress: HifzProgress;
+  onClose: () => void;
+}) {
   const { t } = useWords('memorization');
   const ownTarget = progress.own_targets[termKey(useSchool())];
   const form = useSavingForm({
@@ -39,8 +47,19 @@ export function PlanSheet({ student, progress, onClose }: { student: Student; pr
 
   return (
     <FormSheet form={form} title={t('plan.title')} subtitle={student.name} onClose={onClose}>
-      <ChoiceField label={t('plan.order')} choices={LEARNING_ORDERS.map((value) => ({ value, label: t(`plan.${value}`) }))} {...form.field('order')} value={order} />
-      <TextField kind="number" label={t('plan.target')} hint={t('plan.targetHint')} {...form.field('target_pages')} value={target_pages} />
+      <ChoiceField
+        label={t('plan.order')}
+        choices={LEARNING_ORDERS.map((value) => ({ value, label: t(`plan.${value}`) }))}
+        {...form.field('order')}
+        value={order}
+      />
+      <TextField
+        kind="number"
+        label={t('plan.target')}
+        hint={t('plan.targetHint')}
+        {...form.field('target_pages')}
+        value={target_pages}
+      />
       <OpeningField value={mergeStretches([...kept, ...opening_added.map(stretchOfRange)])} onChange={changeOpening} />
     </FormSheet>
   );

@@ -32,7 +32,9 @@ export function StudentHifzPage() {
   const removeAfterAsking = useConfirmedRemoval();
 
   const pressOf = (log: RecitalLog) =>
-    isStaff || log.teacher_id === account.id ? () => (isRecital(log) ? setSheet(log) : removeAfterAsking(log)) : undefined;
+    isStaff || log.teacher_id === account.id
+      ? () => (isRecital(log) ? setSheet(log) : removeAfterAsking(log))
+      : undefined;
 
   return (
     <>
@@ -47,8 +49,19 @@ export function StudentHifzPage() {
           subject &&
           mayListen && (
             <Line>
-              <Button size="share" icon={Plus} label={t('student.addEntry')} needsNetwork onPress={() => setSheet('entry')} />
-              <RoundButton icon={SlidersHorizontal} label={t('plan.title')} needsNetwork onPress={() => setSheet('plan')} />
+              <Button
+                size="share"
+                icon={Plus}
+                label={t('student.addEntry')}
+                needsNetwork
+                onPress={() => setSheet('entry')}
+              />
+              <RoundButton
+                icon={SlidersHorizontal}
+                label={t('plan.title')}
+                needsNetwork
+                onPress={() => setSheet('plan')}
+              />
               <RoundButton icon={Printer} label={t('student.report')} needsNetwork onPress={() => setSheet('report')} />
             </Line>
           )

@@ -30,7 +30,9 @@ export function TotalsCard({ holdings, isInCircle }: { holdings: Holdings; isInC
       </Line>
       {isInCircle && (
         <Text kind="label" ink="onSolid" style={styles.next}>
-          {t(holdings.latest(kind)?.grade === 'repeat' ? 'repeatNext' : 'next', { portion: portion(nextPortion(holdings, kind, division)) })}
+          {t(holdings.latest(kind)?.grade === 'repeat' ? 'repeatNext' : 'next', {
+            portion: portion(nextPortion(holdings, kind, division)),
+          })}
         </Text>
       )}
     </Stack>
@@ -38,7 +40,13 @@ export function TotalsCard({ holdings, isInCircle }: { holdings: Holdings; isInC
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 20, paddingVertical: SPACE.lg, borderRadius: CORNER.sheet, overflow: 'hidden', backgroundColor: NIGHT.family[0] },
+  card: {
+    paddingHorizontal: 20,
+    paddingVertical: SPACE.lg,
+    borderRadius: CORNER.sheet,
+    overflow: 'hidden',
+    backgroundColor: NIGHT.family[0],
+  },
   totals: { columnGap: SPACE.xxl },
   next: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: NIGHT.glassEdge },
 });

@@ -18,11 +18,24 @@ export function WeeksChart({ holdings, today }: { holdings: Holdings; today: Day
     <Card>
       <Line gap="xs" style={styles.chart}>
         {weeks.map(({ from, pages }, index) => (
-          <View key={from} accessible role="img" aria-label={t('weeks.one', { day: show.day(from), pages: words.pages(pages) })} style={styles.week}>
+          <View
+            key={from}
+            accessible
+            role="img"
+            aria-label={t('weeks.one', { day: show.day(from), pages: words.pages(pages) })}
+            style={styles.week}
+          >
             <Text kind="small" ink={pages > 0 ? 'text' : 'muted'} center maxFontSizeMultiplier={1.1}>
               {show.number(pages)}
             </Text>
-            <View style={[styles.bar, index === WEEKS - 1 && styles.thisWeek, pages === 0 && styles.nothing, { height: STUB + (TALLEST_BAR * pages) / most }]} />
+            <View
+              style={[
+                styles.bar,
+                index === WEEKS - 1 && styles.thisWeek,
+                pages === 0 && styles.nothing,
+                { height: STUB + (TALLEST_BAR * pages) / most },
+              ]}
+            />
             <Text kind="small" ink="muted" center maxFontSizeMultiplier={1.1}>
               {show.shortDay(from).replace(' ', '\n')}
             </Text>

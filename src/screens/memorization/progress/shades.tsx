@@ -18,7 +18,10 @@ export const useShadeColors = (): Record<HifzShade, string> => ({
 /** The words for what a part's marks show, beyond how much of it is known. */
 export function useMarksOf() {
   const { t } = useWords('memorization');
-  return ({ isTested, needsRevision }: HifzMapPart) => [isTested && t('map.shades.tested'), needsRevision && t('map.needsRevision')];
+  return ({ isTested, needsRevision }: HifzMapPart) => [
+    isTested && t('map.shades.tested'),
+    needsRevision && t('map.needsRevision'),
+  ];
 }
 
 export const UnrevisedMark = () => (

@@ -46,7 +46,15 @@ export function AddMembersPage() {
           />
         );
       }}
-      footer={<Button label={t('members.addCount', { count: ticked.length })} disabled={ticked.length === 0} busy={move.busy} needsNetwork onPress={add} />}
+      footer={
+        <Button
+          label={t('members.addCount', { count: ticked.length })}
+          disabled={ticked.length === 0}
+          busy={move.busy}
+          needsNetwork
+          onPress={add}
+        />
+      }
     />
   );
 }

@@ -57,7 +57,11 @@ export function CircleSheet({ stored, onClose }: { stored?: StudyCircle; onClose
                 />
               )}
               <TextField kind="name" label={t('circle.name')} {...form.field('name')} />
-              <ManyChoiceField label={t('circle.teachers')} choices={[...names].map(([value, label]) => ({ value, label }))} {...form.field('teacher_ids')} />
+              <ManyChoiceField
+                label={t('circle.teachers')}
+                choices={[...names].map(([value, label]) => ({ value, label }))}
+                {...form.field('teacher_ids')}
+              />
             </>
           );
         }}

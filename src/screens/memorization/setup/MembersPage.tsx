@@ -23,7 +23,15 @@ import { useCircleMembers, useEveryCircle, useMoveToCircle } from '../../../serv
 import { derive } from '../../../utils/loadable';
 import { WithCircle } from '../circle/WithCircle';
 
-function DestinationSheet({ fromId, onPick, onClose }: { fromId: string; onPick: (id: string) => unknown; onClose: () => void }) {
+function DestinationSheet({
+  fromId,
+  onPick,
+  onClose,
+}: {
+  fromId: string;
+  onPick: (id: string) => unknown;
+  onClose: () => void;
+}) {
   const { t } = useWords('memorization');
   const others = derive(useEveryCircle(), (all) => all.filter(({ id }) => id !== fromId));
   return (
@@ -72,15 +80,38 @@ function Members({ circle }: { circle: StudyCircle }) {
         read={useCircleMembers(circle)}
         empty={{ icon: Users, title: t('members.none'), hint: t('members.noneHint') }}
         row={({ id, student }) => (
-          <TickRow title={student.name} facts={student.class_name} value={ticked.includes(id)} onChange={() => setTicked(toggled(ticked, id))} />
+          <TickRow
+            title={student.name}
+            facts={student.class_name}
+            value={ticked.includes(id)}
+            onChange={() => setTicked(toggled(ticked, id))}
+          />
         )}
         footer={
           ticked.length === 0 ? (
-            <Button icon={Plus} label={t('members.add')} needsNetwork onPress={() => navigation.navigate('CircleAddMembers', { id: circle.id })} />
+            <Button
+              icon={Plus}
+              label={t('members.add')}
+              needsNetwork
+              onPress={() => navigation.navigate('CircleAddMembers', { id: circle.id })}
+            />
           ) : (
             <Line>
-              <Button kind="danger" size="share" label={t('members.release')} disabled={move.busy} needsNetwork onPress={release} />
-              <Button size="share" label={t('members.move', { count: ticked.length })} busy={move.busy} needsNetwork onPress={() => setMoving(true)} />
+              <Button
+                kind="danger"
+                size="share"
+                label={t('members.release')}
+                disabled={move.busy}
+                needsNetwork
+                onPress={release}
+              />
+              <Button
+                size="share"
+                label={t('members.move', { count: ticked.length })}
+                busy={move.busy}
+                needsNetwork
+                onPress={() => setMoving(true)}
+              />
             </Line>
           )
         }

@@ -22,8 +22,15 @@ function MaterialSheet({ initial, onClose }: { initial: Draft; onClose: () => vo
   return (
     <FormSheet form={form} title={initial.name || t('materials.add')} onClose={onClose}>
       <TextField kind="name" label={t('materials.name')} {...form.field('name')} />
-      <TextField kind="number" label={t('materials.count')} hint={t('materials.countHint')} {...form.field('item_count')} />
-      {initial.name ? <TickField label={t('materials.archived')} hint={t('materials.archivedHint')} {...form.field('archived')} /> : null}
+      <TextField
+        kind="number"
+        label={t('materials.count')}
+        hint={t('materials.countHint')}
+        {...form.field('item_count')}
+      />
+      {initial.name ? (
+        <TickField label={t('materials.archived')} hint={t('materials.archivedHint')} {...form.field('archived')} />
+      ) : null}
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { termOf, usualTargetDue, type SemesterTargets } from '@rehal/domain';
+import { GRADE_LEVELS, termOf, usualTargetDue, type SemesterTargets } from '@rehal/domain';
 import { memorizationCommands } from '@rehal/domain/memorization/commands';
 import { DayField, FormPage, Loaded, Page, Text, TextField, toast } from '../../../components';
 import { useSchool } from '../../../context/school';
@@ -7,7 +7,7 @@ import { useWords } from '../../../hooks/useWords';
 import { useNavigator } from '../../../navigation/types';
 import { useHifzTargets, useSaveHifzTargets } from '../../../services/memorization/plans';
 
-const GRADE_LEVELS = [10, 11, 12];
+
 
 function TargetsForm({ stored }: { stored: SemesterTargets | null }) {
   const { t, show } = useWords('memorization');
@@ -17,7 +17,9 @@ function TargetsForm({ stored }: { stored: SemesterTargets | null }) {
     schema: memorizationCommands.saveHifzTargets.input,
     initial: {
       ...termOf(school),
-      grades: GRADE_LEVELS.map((level) => stored?.grades.find((grade) => grade.level === level) ?? { level, pages: null }),
+      grades: GRADE_LEVELS.map(
+        (level) => stored?.grades.find((grade) => grade.level === level) ?? { level, pages: null },
+      ),
       due_on: stored?.due_on ?? usualTargetDue(school),
     },
     save: useSaveHifzTargets().run,
@@ -30,7 +32,12 @@ function TargetsForm({ stored }: { stored: SemesterTargets | null }) {
     <FormPage form={form} title={t('targets.title')} subtitle={show.term(school)}>
       <Text ink="muted">{t('targets.hint')}</Text>
       {GRADE_LEVELS.map((level, index) => (
-        <TextField key={level} kind="number" label={t('targets.grade', { level })} {...form.field(`grades.${index}.pages`)} />
+        <TextField
+          key={level}
+          kind="number"
+          label={t('targets.grade', { level })}
+          {...form.field(`grades.${index}.pages`)}
+        />
       ))}
       <DayField label={t('targets.due')} hint={t('targets.dueHint')} {...form.field('due_on')} />
     </FormPage>

@@ -1,0 +1,61 @@
+import { list } from '@rehal/functions/core/database';
+import { expect, test } from 'vitest';
+import { pdfText, workbookOf } from '../support/files';
+import { expectRefusal, testSchool } from '../support/school';
+import { AISYAH, CIRCLE, formCircle, JUZ_30, mulk, recite } from './memorizationSetup';
+
+test("a certificate needs a passed tasmi', is issued once, and is void when that tasmi' is deleted", async () => {
+  const school = await testSchool();
+  await formCircle(school);
+  const issue = () => school.as('teacher').run('issueJuzCertificate', { student_id: AISYAH, juz: 30 });
+  await recite(school, { ranges: JUZ_30 });
+  await recite(school, { id: 'test', kind: 'tasmi', ranges: JUZ_30, grade: 'repeat' });
+  await expectRefusal(issue(), 'juz-not-passed');
+
+  await recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, score: 95 });
+  const path = await issue();
+  school.setClock('2027-02-01T01:00:00Z');
+  expect(await issue()).toBe(path);
+  const text = await pdfText(await school.as('parent').download(path));
+  for (const part of ['SYH/2027/00001', 'Aisyah Putri Hakim', 'Juz 30', 'pada 11 Januari 2027 dengan nilai A (skor 95)', 'Ust. Zainal'])
+    expect(text).toContain(part);
+
+  await school.as('teacher').run('removeRecitalLog', { id: 'again', student_id: AISYAH });
+  expect(await list(school.db.all('documents'))).toMatchObject([{ void_reason: expect.stringContaining('dihapus') }]);
+});
+
+test("a semester's report shows that semester alone", async () => {
+  const school = await testSchool();
+  await formCircle(school);
+  const teacher = school.as('teacher');
+  await teacher.run('changeHifzPlan', { student_id: AISYAH, opening_added: JUZ_30, target_pages: 20 });
+  await recite(school, { id: 'december', date: '2026-12-10', ranges: [{ from: [2, 282], to: [2, 282] }] });
+  await recite(school, { ranges: mulk(1, 30), note: 'Perhatikan <mad> & ghunnah' });
+  const reportOf = async (semester: 1 | 2) =>
+    pdfText(await school.as('student').download(await teacher.run('issueHifzReport', { student_id: AISYAH, academic_year: '2026/2027', semester })));
+
+  const current = await reportOf(2);
+  for (const part of ['Jumlah hafalan : 26,2 halaman', 'semester ini : 2,2 halaman', '1 juz (30)', '20 halaman (belum tercapai)', 'Perhatikan <mad> & ghunnah'])
+    expect(current).toContain(part);
+  expect(await reportOf(1)).toMatch(/Jumlah hafalan : 24 halaman.*semester ini : 1 halaman/);
+});
+
+test("the month's workbook keeps text as text, and those who have since moved", async () => {
+  const school = await testSchool();
+  await formCircle(school);
+  await recite(school, { ranges: mulk(1, 30), note: '=1+1' });
+  await recite(school, { id: 'december', date: '2026-12-31', ranges: JUZ_30 });
+  await school.as('teacher').run('markUnheard', { student_id: AISYAH, date: '2027-01-02', kind: 'udzur' });
+  await school.as('staff').run('moveToCircle', { circle_id: null, student_ids: [AISYAH] });
+
+  const sheets = await workbookOf(await school.as('teacher').run('exportCircleMonth', { circle_id: CIRCLE.id, month: '2027-01' }));
+  const [totals, register, entries] = sheets.map(({ data }) =>
+    data.filter(([name]) => name === 'Aisyah Putri Hakim').map((row) => row.slice(1).filter((cell) => cell !== null)),
+  );
+  expect(totals).toEqual([['260101', 'X-1', 1, 0, 0, 0, 1, 2.2, 25.2, 1]]);
+  expect(register).toEqual([['U', 'Z']]);
+  expect(entries).toEqual([
+    ['2027-01-02', 'Ahmad Fauzi', 'Udzur'],
+    ['2027-01-11', 'Ahmad Fauzi', 'Ziyadah', 'Al-Mulk', '1–30', 2.2, 'A', '=1+1'],
+  ]);
+});
