@@ -62,7 +62,10 @@ function planCircles({ students, teachers }: SchoolPlan): { circle: StudyCircle;
 
 function arrivalOf(student: Student, circle: StudyCircle, seat: number, day: Day): HifzProgress {
   const shortSurahs = (first: number) => range(first, 115).map(surahStretch);
-  const known = pickFrom([wholeJuz(28, 29, 30), shortSurahs(87), wholeJuz(1, 30), [], shortSurahs(93), shortSurahs(99)], seat);
+  const known = pickFrom(
+    [wholeJuz(28, 29, 30), shortSurahs(87), wholeJuz(1, 30), [], shortSurahs(93), shortSurahs(99)],
+    seat,
+  );
   return {
     ...blankHifzProgress(student.id),
     circle_id: circle.id,
@@ -112,10 +115,22 @@ export const memorizationHistory: History = async (school, plan, { weeks, large 
     due_on: usualTargetDue(term),
   }));
   await Promise.all([
-    writeRecords(school, 'circles', circles.map(({ circle }) => circle)),
+    writeRecords(
+      school,
+      'circles',
+      circles.map(({ circle }) => circle),
+    ),
     writeRecords(school, 'memorization_materials', MATERIALS),
     writeRecords(school, 'memorization_targets', targets),
-    writeRecords(school, 'memorization_progress', courses.map(({ progress }) => progress)),
-    writeRecords(school, 'memorization_logs', courses.flatMap(({ logs }) => logs)),
+    writeRecords(
+      school,
+      'memorization_progress',
+      courses.map(({ progress }) => progress),
+    ),
+    writeRecords(
+      school,
+      'memorization_logs',
+      courses.flatMap(({ logs }) => logs),
+    ),
   ]);
 };

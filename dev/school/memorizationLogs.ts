@@ -42,9 +42,9 @@ interface Course {
   /** Varies the grades and the kinds. */
   variant: number;
   /** Days of recital from one murojaah to the next. */
-revisesEvery: number;
-/** The log stops at this many. */
-most: number;
+  revisesEvery: number;
+  /** The log stops at this many. */
+  most: number;
 }
 
 /** A student who follows the app's own suggestions on each of the days. */
@@ -72,7 +72,10 @@ export function followCourse(course: Course): { logs: RecitalLog[]; progress: Hi
     if (suggested.length === 0) return;
     const turn = variant + logs.length;
     const nudge = kind === 'ziyadah' && !material ? pickFrom([0, 1, 0, -1, 0], turn) : 0;
-    const portion = startOfPath(pathThrough(suggested, holdings, kind), Math.max(1, countInStretches(suggested) + nudge));
+    const portion = startOfPath(
+      pathThrough(suggested, holdings, kind),
+      Math.max(1, countInStretches(suggested) + nudge),
+    );
     const isTest = kind === 'tasmi';
     const grade = isTest ? 'A' : pickFrom(GRADES, turn);
     add({

@@ -26,11 +26,19 @@ export const memorization: AccessTable = {
     memorization_logs: { arrange: afterTasmi('tasmi'), allowed: [...EMPLOYEES, ...FAMILY] },
     memorization_progress: { arrange: afterTasmi(AISYAH), allowed: [...EMPLOYEES, ...FAMILY] },
     memorization_materials: {
-      arrange: (school) => school.as('staff').run('saveOtherMaterial', material).then(() => material.id),
+      arrange: (school) =>
+        school
+          .as('staff')
+          .run('saveOtherMaterial', material)
+          .then(() => material.id),
       allowed: EVERYONE,
     },
     memorization_targets: {
-      arrange: (school) => school.as('staff').run('saveHifzTargets', targets).then(() => termKey(term)),
+      arrange: (school) =>
+        school
+          .as('staff')
+          .run('saveHifzTargets', targets)
+          .then(() => termKey(term)),
       allowed: EVERYONE,
     },
   },
@@ -49,7 +57,13 @@ export const memorization: AccessTable = {
     saveOtherMaterial: { arrange: () => material, allowed: STAFF },
     saveHifzTargets: { arrange: () => targets, allowed: STAFF },
     changeHifzPlan: {
-      arrange: afterTasmi({ student_id, order: 'forward', target_pages: 10, opening_added: JUZ_30, opening_removed: [] }),
+      arrange: afterTasmi({
+        student_id,
+        order: 'forward',
+        target_pages: 10,
+        opening_added: JUZ_30,
+        opening_removed: [],
+      }),
       allowed: CIRCLE_TEACHERS,
     },
     saveRecital: {

@@ -24,7 +24,10 @@ test('a student moves between circles with their history, and the right to log m
   await school.as('staff').run('closeCircle', { id: 'nafi' });
   const progress = await need(school.db.ref('memorization_progress', AISYAH));
   expect([progress.circle_id, mushafPagesIn(holdingsOf(progress).known)]).toEqual([null, 2.2]);
-  await expectRefusal(school.as('staff').run('moveToCircle', { circle_id: 'nafi', student_ids: [AISYAH] }), 'not-found');
+  await expectRefusal(
+    school.as('staff').run('moveToCircle', { circle_id: 'nafi', student_ids: [AISYAH] }),
+    'not-found',
+  );
 });
 
 test('a circle needs real teachers and holds 60, not counting those who have left', async () => {
@@ -44,8 +47,16 @@ test('an opening balance counts as known but not as gain, and a change of plan l
   const school = await testSchool();
   await formCircle(school);
   const teacher = school.as('teacher');
-  await teacher.run('changeHifzPlan', { student_id: AISYAH, opening_added: [...JUZ_30, ...mulk(1, 30)], target_pages: '12' });
-  const progress = await teacher.run('changeHifzPlan', { student_id: AISYAH, opening_removed: mulk(1, 30), order: 'forward' });
+  await teacher.run('changeHifzPlan', {
+    student_id: AISYAH,
+    opening_added: [...JUZ_30, ...mulk(1, 30)],
+    target_pages: '12',
+  });
+  const progress = await teacher.run('changeHifzPlan', {
+    student_id: AISYAH,
+    opening_removed: mulk(1, 30),
+    order: 'forward',
+  });
 
   expect(progress).toMatchObject({ order: 'forward', own_targets: { '2026-2027-2': 12 } });
   expect(mushafPagesIn(holdingsOf(progress).known)).toBe(23);

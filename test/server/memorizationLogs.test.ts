@@ -22,7 +22,8 @@ import { AISYAH, formCircle, JUZ_30, mulk, recite } from './memorizationSetup';
 const ayahsKnown = (progress: HifzProgress) => countInStretches(holdingsOf(progress).known);
 const remove = (school: TestSchool, id: string, who = 'teacher', student_id = AISYAH) =>
   school.as(who).run('removeRecitalLog', { id, student_id });
-const inboxOf = async ({ db }: TestSchool) => (await list(db.all('notifications'))).map(({ user_id, body }) => [user_id, body]);
+const inboxOf = async ({ db }: TestSchool) =>
+  (await list(db.all('notifications'))).map(({ user_id, body }) => [user_id, body]);
 
 async function schoolWithCircle(...options: Parameters<typeof testSchool>) {
   const school = await testSchool(...options);
@@ -33,7 +34,13 @@ async function schoolWithCircle(...options: Parameters<typeof testSchool>) {
 test('67:1–10 then 67:8–15 is 15 ayahs, and deleting the first leaves 8', async () => {
   const school = await schoolWithCircle();
   await recite(school);
-  expect(await need(school.db.ref('memorization_logs', 'first'))).toMatchObject({ unit: 'Al-Mulk', range: '1–10', grade: 'A', teacher_id: CAST.teacher.id, examiner: null });
+  expect(await need(school.db.ref('memorization_logs', 'first'))).toMatchObject({
+    unit: 'Al-Mulk',
+    range: '1–10',
+    grade: 'A',
+    teacher_id: CAST.teacher.id,
+    examiner: null,
+  });
   expect(ayahsKnown(await recite(school, { id: 'second', ranges: mulk(8, 15) }))).toBe(15);
   expect(ayahsKnown(await remove(school, 'first'))).toBe(8);
 });
@@ -41,7 +48,8 @@ test('67:1–10 then 67:8–15 is 15 ayahs, and deleting the first leaves 8', as
 test('murojaah, or any repeat, adds nothing', async () => {
   const school = await schoolWithCircle();
   expect(ayahsKnown(await recite(school, { kind: 'murojaah' }))).toBe(0);
-  for (const kind of RECITAL_KINDS) expect(ayahsKnown(await recite(school, { id: kind, kind, grade: 'repeat' }))).toBe(0);
+  for (const kind of RECITAL_KINDS)
+    expect(ayahsKnown(await recite(school, { id: kind, kind, grade: 'repeat' }))).toBe(0);
 });
 
 test('bad entries are refused with their cause', async () => {
@@ -66,12 +74,17 @@ test('a teacher changes only their own logs, and a correction keeps the author',
 
   expect(ayahsKnown(await recite(school, { revision: 1, ranges: mulk(1, 4), date: '2026-12-30' }, 'staff'))).toBe(4);
   await expectRefusal(recite(school, { revision: 1, grade: 'C' }), 'stale');
-  expect(await need(school.db.ref('memorization_logs', 'first'))).toMatchObject({ teacher_id: CAST.teacher.id, revision: 2, semester: 1 });
+  expect(await need(school.db.ref('memorization_logs', 'first'))).toMatchObject({
+    teacher_id: CAST.teacher.id,
+    revision: 2,
+    semester: 1,
+  });
 });
 
 test('a mark of not being heard gives way to a recital', async () => {
   const school = await schoolWithCircle();
-  const mark = () => school.as('teacher').run('markUnheard', { student_id: AISYAH, date: school.today(), kind: 'udzur' });
+  const mark = () =>
+    school.as('teacher').run('markUnheard', { student_id: AISYAH, date: school.today(), kind: 'udzur' });
   expect(hearingToday(await mark(), school.today())?.kind).toBe('udzur');
   expect(hearingToday(await recite(school), school.today())?.kind).toBe('ziyadah');
   expect((await list(school.db.all('memorization_logs'))).map(({ id }) => id)).toEqual(['first']);
@@ -125,8 +138,18 @@ test('the stored summary equals a recount after any adds, edits and deletes, con
   const id = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f');
   const date = fc.nat(3).map((ago) => plusDays(school.today(), -ago));
   const ranges = fc.tuple(fc.integer({ min: 1, max: 22 }), fc.nat(8)).map(([from, more]) => mulk(from, from + more));
-  const saving = fc.record({ id, date, ranges, kind: fc.constantFrom(...RECITAL_KINDS), grade: fc.constantFrom(...RECITAL_GRADES) });
-  const step = fc.oneof({ weight: 4, arbitrary: saving }, fc.record({ id }), fc.record({ date, kind: fc.constantFrom(...UNHEARD_KINDS) }));
+  const saving = fc.record({
+    id,
+    date,
+    ranges,
+    kind: fc.constantFrom(...RECITAL_KINDS),
+    grade: fc.constantFrom(...RECITAL_GRADES),
+  });
+  const step = fc.oneof(
+    { weight: 4, arbitrary: saving },
+    fc.record({ id }),
+    fc.record({ date, kind: fc.constantFrom(...UNHEARD_KINDS) }),
+  );
   type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
   const logs = () => list(school.db.all('memorization_logs'));
 

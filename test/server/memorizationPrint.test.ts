@@ -17,7 +17,13 @@ test("a certificate needs a passed tasmi', is issued once, and is void when that
   school.setClock('2027-02-01T01:00:00Z');
   expect(await issue()).toBe(path);
   const text = await pdfText(await school.as('parent').download(path));
-  for (const part of ['SYH/2027/00001', 'Aisyah Putri Hakim', 'Juz 30', 'pada 11 Januari 2027 dengan nilai A (skor 95)', 'Ust. Zainal'])
+  for (const part of [
+    'SYH/2027/00001',
+    'Aisyah Putri Hakim',
+    'Juz 30',
+    'pada 11 Januari 2027 dengan nilai A (skor 95)',
+    'Ust. Zainal',
+  ])
     expect(text).toContain(part);
 
   await school.as('teacher').run('removeRecitalLog', { id: 'again', student_id: AISYAH });
@@ -32,10 +38,20 @@ test("a semester's report shows that semester alone", async () => {
   await recite(school, { id: 'december', date: '2026-12-10', ranges: [{ from: [2, 282], to: [2, 282] }] });
   await recite(school, { ranges: mulk(1, 30), note: 'Perhatikan <mad> & ghunnah' });
   const reportOf = async (semester: 1 | 2) =>
-    pdfText(await school.as('student').download(await teacher.run('issueHifzReport', { student_id: AISYAH, academic_year: '2026/2027', semester })));
+    pdfText(
+      await school
+        .as('student')
+        .download(await teacher.run('issueHifzReport', { student_id: AISYAH, academic_year: '2026/2027', semester })),
+    );
 
   const current = await reportOf(2);
-  for (const part of ['Jumlah hafalan : 26,2 halaman', 'semester ini : 2,2 halaman', '1 juz (30)', '20 halaman (belum tercapai)', 'Perhatikan <mad> & ghunnah'])
+  for (const part of [
+    'Jumlah hafalan : 26,2 halaman',
+    'semester ini : 2,2 halaman',
+    '1 juz (30)',
+    '20 halaman (belum tercapai)',
+    'Perhatikan <mad> & ghunnah',
+  ])
     expect(current).toContain(part);
   expect(await reportOf(1)).toMatch(/Jumlah hafalan : 24 halaman.*semester ini : 1 halaman/);
 });
@@ -48,7 +64,9 @@ test("the month's workbook keeps text as text, and those who have since moved", 
   await school.as('teacher').run('markUnheard', { student_id: AISYAH, date: '2027-01-02', kind: 'udzur' });
   await school.as('staff').run('moveToCircle', { circle_id: null, student_ids: [AISYAH] });
 
-  const sheets = await workbookOf(await school.as('teacher').run('exportCircleMonth', { circle_id: CIRCLE.id, month: '2027-01' }));
+  const sheets = await workbookOf(
+    await school.as('teacher').run('exportCircleMonth', { circle_id: CIRCLE.id, month: '2027-01' }),
+  );
   const [totals, register, entries] = sheets.map(({ data }) =>
     data.filter(([name]) => name === 'Aisyah Putri Hakim').map((row) => row.slice(1).filter((cell) => cell !== null)),
   );

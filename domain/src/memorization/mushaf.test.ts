@@ -59,8 +59,11 @@ describe('quranCoverage', () => {
   });
 
   test('agrees with counting ayah by ayah', () => {
-    const stretch = fc.tuple(fc.integer({ min: 1, max: 6236 }), fc.nat(700)).map(([from, more]) => ({ from, to: Math.min(6236, from + more) }));
-    const ayahsOf = ({ from, to }: { from: number; to: number }) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
+    const stretch = fc
+      .tuple(fc.integer({ min: 1, max: 6236 }), fc.nat(700))
+      .map(([from, more]) => ({ from, to: Math.min(6236, from + more) }));
+    const ayahsOf = ({ from, to }: { from: number; to: number }) =>
+      Array.from({ length: to - from + 1 }, (_, index) => from + index);
     fc.assert(
       fc.property(fc.array(stretch), (stretches) => {
         const ayahs = new Set(stretches.flatMap(ayahsOf));
@@ -68,7 +71,9 @@ describe('quranCoverage', () => {
         const coverage = quranCoverage(stretches.map(rangeOfStretch));
         expect(coverage.ayahs).toBe(ayahs.size);
         expect(Math.abs(coverage.pages - pages)).toBeLessThan(0.0501);
-        expect(coverage.completeJuz).toEqual(everyJuz().filter((juz) => ayahsOf(juzStretch(juz, 'madinah')).every((ayah) => ayahs.has(ayah))));
+        expect(coverage.completeJuz).toEqual(
+          everyJuz().filter((juz) => ayahsOf(juzStretch(juz, 'madinah')).every((ayah) => ayahs.has(ayah))),
+        );
       }),
     );
   });
@@ -77,7 +82,10 @@ describe('quranCoverage', () => {
 describe('choosing a range', () => {
   type End = [surah: number, number: string];
   const choose = (unit: PortionChoice['unit'], from: End, to: End) =>
-    portionOfChoice({ unit, from: { surah: from[0], number: from[1] }, to: { surah: to[0], number: to[1] } }, 'madinah');
+    portionOfChoice(
+      { unit, from: { surah: from[0], number: from[1] }, to: { surah: to[0], number: to[1] } },
+      'madinah',
+    );
 
   test.each<[PortionChoice['unit'], End, End, string]>([
     ['ayah', [67, ' 08 '], [67, '15'], 'Al-Mulk 8–15'],

@@ -35,7 +35,8 @@ export const targetPagesOf = (
   term: Term,
   targets: SemesterTargets | null,
   gradeLevel: number | undefined,
-): number | null => progress.own_targets[termKey(term)] ?? targets?.grades.find(({ level }) => level === gradeLevel)?.pages ?? null;
+): number | null =>
+  progress.own_targets[termKey(term)] ?? targets?.grades.find(({ level }) => level === gradeLevel)?.pages ?? null;
 
 /** In pages. */
 export interface HifzPace {

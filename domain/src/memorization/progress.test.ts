@@ -36,7 +36,9 @@ const arrivedWith = (known: Stretch[], day = TODAY) => ({
 const next = (progress: HifzProgress, kind: RecitalKind = 'ziyadah') =>
   hifz.portionTitle(hifz.nextPortion(hifz.holdingsOf(progress), kind, 'madinah'), 'madinah');
 
-const anyStretch = fc.tuple(fc.integer({ min: 6150, max: 6216 }), fc.nat(20)).map(([from, more]) => ({ from, to: from + more }));
+const anyStretch = fc
+  .tuple(fc.integer({ min: 6150, max: 6216 }), fc.nat(20))
+  .map(([from, more]) => ({ from, to: from + more }));
 const anyLogs = fc
   .array(
     fc.record({
@@ -54,7 +56,9 @@ describe('the summary', () => {
       fc.property(anyLogs, (logs) => {
         const passed = logs.filter(({ kind, grade }) => kind !== 'murojaah' && grade !== 'repeat');
         expect(hifz.holdingsOf(after(logs)).known).toEqual(hifz.mergeStretches(passed.flatMap(hifz.portionOfRecital)));
-        expect(logs.reduceRight((summary, log) => hifz.summaryWith(summary, [log]), after([]).summary)).toEqual(after(logs).summary);
+        expect(logs.reduceRight((summary, log) => hifz.summaryWith(summary, [log]), after([]).summary)).toEqual(
+          after(logs).summary,
+        );
       }),
     );
   });
@@ -65,9 +69,12 @@ describe('the summary', () => {
         fc.pre(gone !== undefined);
         const recount = after(rest).summary;
         const neighbours = rest.filter(
-          ({ id, overlap_keys }) => id === recount.latest[gone.track]?.id || overlap_keys.some((key) => gone.overlap_keys.includes(key)),
+          ({ id, overlap_keys }) =>
+            id === recount.latest[gone.track]?.id || overlap_keys.some((key) => gone.overlap_keys.includes(key)),
         );
-        expect(hifz.summaryWith(hifz.summaryBlanking(after([gone, ...rest]).summary, gone), neighbours)).toEqual(recount);
+        expect(hifz.summaryWith(hifz.summaryBlanking(after([gone, ...rest]).summary, gone), neighbours)).toEqual(
+          recount,
+        );
       }),
       { numRuns: 300 },
     );
@@ -80,8 +87,9 @@ describe('the next portion', () => {
     expect(next(after([], { order: 'forward' }))).toBe('Al-Fatihah 1–4');
   });
 
-  test("goes on in the student's own order, as long as their last", () => {
-    expect(next(after([logOf(between([67, 1], [67, 12]))]))).toBe('Al-Mulk 13–26');
+  test("goes on in the student's own order, about as long as their last and to the end of a page or surah", () => {
+expect(next(after([logOf(between([2, 6], [2, 16]))]))).toBe('Al-Baqarah 17–24');
+    expect(next(after([logOf(between([67, 1], [67, 12]))]))).toBe('Al-Mulk 13–30');
     expect(next(after([logOf(between([67, 19], [67, 30]))]))).toMatch(/^At-Tahrim 1–/);
     expect(next(after([logOf(between([67, 19], [67, 30]))], { order: 'forward' }))).toMatch(/^Al-Qalam 1–/);
     expect(next(after([logOf(between([114, 1], [112, 4]))]))).toBe('Al-Lahab 1 – Al-Kafirun 6');
@@ -89,21 +97,26 @@ describe('the next portion', () => {
 
   test('skips what is known, and turns to the gaps at the end of the mushaf', () => {
     expect(next(after([], arrivedWith(juz(30))))).toMatch(/^Al-Mursalat 1–/);
-    expect(next(after([logOf(between([114, 1], [114, 6]))], arrivedWith(between([113, 1], [113, 5]))))).toBe('Al-Ikhlas 1–4');
+    expect(next(after([logOf(between([114, 1], [114, 6]))], arrivedWith(between([113, 1], [113, 5]))))).toBe(
+      'Al-Ikhlas 1–4',
+    );
     expect(next(after([logOf(between([112, 1], [114, 6]))], { order: 'forward' }))).toBe('Al-Fatihah 1–7');
   });
 
   test.each(hifz.RECITAL_KINDS)('is the same range after a %s to repeat', (kind) => {
-    expect(next(after([logOf(between([114, 1], [112, 2]), { kind, grade: 'repeat' })]), kind)).toBe('An-Nas 1 – Al-Ikhlas 2');
+    expect(next(after([logOf(between([114, 1], [112, 2]), { kind, grade: 'repeat' })]), kind)).toBe(
+      'An-Nas 1 – Al-Ikhlas 2',
+    );
   });
 
   test('is not moved by a backdated entry', () => {
     const backdated = logOf(between([114, 1], [114, 6]), { date: '2027-02-01', created_at: 'later' });
-    expect(next(after([logOf(between([67, 1], [67, 12])), backdated]))).toBe('Al-Mulk 13–26');
+    expect(next(after([logOf(between([67, 1], [67, 12])), backdated]))).toBe('Al-Mulk 13–30');
   });
 
   test('for murojaah starts with what was revised longest ago', () => {
-    const revised = (from: AyahPlace, to: AyahPlace, date: string) => logOf(between(from, to), { kind: 'murojaah', date });
+    const revised = (from: AyahPlace, to: AyahPlace, date: string) =>
+      logOf(between(from, to), { kind: 'murojaah', date });
     const plan = { ...arrivedWith(between([67, 1], [67, 30]), '2027-01-01'), order: 'forward' as const };
     const logs = [revised([67, 13], [67, 30], '2027-02-01'), revised([67, 1], [67, 12], '2027-02-20')];
     expect(next(after(logs, plan), 'murojaah')).toBe('Al-Mulk 13–30');
@@ -126,7 +139,12 @@ describe('the next portion', () => {
   test('and every nudge of it hold only new ayahs, each once', () => {
     fc.assert(
       fc.property(anyLogs, fc.constantFrom(...hifz.LEARNING_ORDERS), (logs, order) => {
-        const holdings = hifz.holdingsOf(after(logs.filter(({ grade }) => grade !== 'repeat'), { order }));
+        const holdings = hifz.holdingsOf(
+          after(
+            logs.filter(({ grade }) => grade !== 'repeat'),
+            { order },
+          ),
+        );
         const path = hifz.pathThrough(hifz.nextPortion(holdings, 'ziyadah', 'madinah'), holdings, 'ziyadah');
         expect(path).not.toEqual([]);
         expect(hifz.stretchesInside(path, holdings.known)).toEqual([]);
@@ -142,11 +160,15 @@ describe('the map', () => {
     [30, 'unrevised'],
   ])("%i days after a tasmi', its juz is %s", (ago, shade) => {
     const holdings = hifz.holdingsOf(after([logOf(juz(30), { kind: 'tasmi', date: plusDays(TODAY, -ago) })]));
-    expect(hifz.hifzMapOf(holdings, TODAY)(hifz.juzStretch(30, 'madinah'))).toMatchObject({ isTested: true, shaded: [{ shade }] });
+    expect(hifz.hifzMapOf(holdings, TODAY)(hifz.juzStretch(30, 'madinah'))).toMatchObject({
+      isTested: true,
+      shaded: [{ shade }],
+    });
   });
 
   test('only a passed murojaah refreshes', () => {
-    const revised = (grade: Recital['grade']) => after([logOf(juz(30), { kind: 'murojaah', grade })], arrivedWith(juz(30), '2027-01-01'));
+    const revised = (grade: Recital['grade']) =>
+      after([logOf(juz(30), { kind: 'murojaah', grade })], arrivedWith(juz(30), '2027-01-01'));
     expect(hifz.unrevisedOn(hifz.holdingsOf(revised('C')), TODAY)).toEqual([]);
     expect(hifz.unrevisedOn(hifz.holdingsOf(revised('repeat')), TODAY)).toEqual(juz(30));
   });
@@ -184,7 +206,8 @@ describe('pace', () => {
 
   test("an exception outranks the grade's target, for its own semester", () => {
     const targets = { ...school, due_on: '2027-06-30', grades: [{ level: 10, pages: 20 }] };
-    const targetWith = (own_targets: Record<string, number>) => hifz.targetPagesOf(after([], { own_targets }), school, targets, 10);
+    const targetWith = (own_targets: Record<string, number>) =>
+      hifz.targetPagesOf(after([], { own_targets }), school, targets, 10);
     expect(targetWith({ '2026-2027-2': 0 })).toBe(0);
     expect(targetWith({ '2026-2027-1': 5 })).toBe(20);
   });

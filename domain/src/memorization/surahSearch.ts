@@ -46,17 +46,18 @@ const CLOSEST_FIRST: ((name: string, typed: string) => boolean)[] = [
   (name, typed) => consonantsOf(typed).length > 1 && consonantsOf(name) === consonantsOf(typed),
 ];
 
+let spoken: { surah: number; sounds: string[] }[] | undefined;
+
 /** Surah numbers for a name in any usual spelling, or for a number. The best match is first. */
 export function findSurahs(text: string): number[] {
   const typed = text.trim().replace(/^(sura[th]|q\.?s)\b[.\s]*/i, '');
-  const all = surahNames().map((name, index) => ({ surah: index + 1, name }));
+  spoken ??= surahNames().map((name, index) => ({ surah: index + 1, sounds: [name, ...(OTHER_NAMES[index + 1] ?? [])].flatMap(soundsOf) }));
   if (/^\d*$/.test(typed))
-    return all.map(({ surah }) => surah).filter((surah) => String(surah).startsWith(typed.replace(/^0+/, '')));
+    return spoken.map(({ surah }) => surah).filter((surah) => String(surah).startsWith(typed.replace(/^0+/, '')));
 
   const wanted = soundsOf(typed).slice(0, 2);
-  return all
-    .map(({ surah, name }) => {
-      const sounds = [name, ...(OTHER_NAMES[surah] ?? [])].flatMap(soundsOf);
+  return spoken
+    .map(({ surah, sounds }) => {
       const rank = CLOSEST_FIRST.findIndex((fits) => sounds.some((sound) => wanted.some((each) => fits(sound, each))));
       return { surah, rank };
     })

@@ -25,7 +25,6 @@ import { headSigner, paragraph, placeAndDate, PRINT_COLORS, signatures, type Blo
 import { fileOnce, validDocuments, type Dated } from './filing';
 import { needOwnCircle, readLearner } from './learner';
 
-
 export const LOST_TASMI = "Tasmi' yang menjadi dasarnya telah diubah atau dihapus.";
 
 interface CertificateFacts {
@@ -112,7 +111,10 @@ export const certificateLayout: LayoutOf<Dated<CertificateFacts>> = (document) =
       centred("yang telah lulus tasmi' hafalan Al-Qur'an", { size: 12 }, 0),
       centred(`Juz ${juz}`, { size: 24, bold: true, color: accent }, 0),
       centred(`${portionText([stretch])}, pada ${dayText(passed_on)}${result}`, { size: 12 }, 16),
-      signatures({ above: ['Penguji'], name: examiner ?? '' }, headSigner(document.letterhead, placeAndDate(document.letterhead, document.facts.issued_on))),
+      signatures(
+        { above: ['Penguji'], name: examiner ?? '' },
+        headSigner(document.letterhead, placeAndDate(document.letterhead, document.facts.issued_on)),
+      ),
     ],
   };
 };

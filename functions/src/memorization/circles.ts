@@ -87,6 +87,11 @@ export const closeCircle: Handler<'closeCircle'> = ({ id }, { db }) =>
 /** Call after a teacher is renamed. Past logs keep the name that they were made under. */
 export const renameCircleTeacher = ({ db }: ServerContext, teacher: Pick<Account, 'id' | 'name'>): Promise<void> =>
   db.transaction(async (tx) => {
-    for (const { id, teacher_ids, teacher_names } of await list(db.all('circles').where('teacher_ids', 'array-contains', teacher.id), tx))
-      tx.update(db.ref('circles', id), { teacher_names: teacher_names.with(teacher_ids.indexOf(teacher.id), teacher.name) });
+    for (const { id, teacher_ids, teacher_names } of await list(
+      db.all('circles').where('teacher_ids', 'array-contains', teacher.id),
+      tx,
+    ))
+      tx.update(db.ref('circles', id), {
+        teacher_names: teacher_names.with(teacher_ids.indexOf(teacher.id), teacher.name),
+      });
   });

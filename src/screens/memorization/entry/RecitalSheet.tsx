@@ -70,7 +70,10 @@ function SendBar({ entry: { form, range, send }, isCorrection }: { entry: Entry;
   const disabled = isCutOff || range.count === 0;
   return (
     <>
-      <ProblemNotice problem={problem} action={form.overwrite && { label: t('common:overwrite'), onPress: () => send(values.grade, form.overwrite) }} />
+      <ProblemNotice
+        problem={problem}
+        action={form.overwrite && { label: t('common:overwrite'), onPress: () => send(values.grade, form.overwrite) }}
+      />
       {form.hasFieldErrors && <Notice tone="bad" text={t('common:checkFields')} />}
       {isCorrection ? (
         <Button label={t('common:save')} busy={saving} disabled={disabled} onPress={() => send(values.grade)} />

@@ -7,8 +7,6 @@ import { useWords } from '../../../hooks/useWords';
 import { useNavigator } from '../../../navigation/types';
 import { useHifzTargets, useSaveHifzTargets } from '../../../services/memorization/plans';
 
-
-
 function TargetsForm({ stored }: { stored: SemesterTargets | null }) {
   const { t, show } = useWords('memorization');
   const school = useSchool();

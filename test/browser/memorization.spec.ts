@@ -1,0 +1,83 @@
+import { list, need } from '@rehal/functions/core/database';
+import { studentId } from '../../dev/school/cast';
+import { AISYAH, formCircle, mulk, recite } from '../server/memorizationSetup';
+import { pdfText, workbookOf } from '../support/files';
+import { button, downloadFrom, expect, field, test, text } from './fixtures';
+
+test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it on the map', async ({ open, school }) => {
+  await formCircle(school);
+  await school.db.ref('students', studentId(1, 2)).update({ active: false });
+  await recite(school, { id: 'earlier', date: '2026-01-05', ranges: mulk(1, 6) });
+  const today = () => list(school.db.all('memorization_logs').where('date', '==', school.today()));
+  const page = await open('teacher', '/halaqah');
+  const aisyah = button(page, /^Aisyah Putri Hakim/);
+  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).click();
+  await expect(text(page, '0 dari 29 disimak')).toBeVisible();
+  await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
+
+  await aisyah.click();
+  await choose('Al-Mulk 14');
+  await button(page, 'Nilai B').click();
+  await expect(text(page, '1 dari 29 disimak')).toBeVisible();
+  await expect(aisyah).toContainText('Terakhir sampai Al-Mulk 14');
+  expect(await today()).toMatchObject([{ unit: 'Al-Mulk', range: '7–14', grade: 'B', kind: 'ziyadah' }]);
+  await button(page, 'Urungkan').click();
+  await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
+  expect(await today()).toEqual([]);
+
+  await aisyah.click();
+  await choose("Tasmi'");
+  await field(page, 'Skor (opsional)').fill('92,5');
+  await button(page, 'Pilih rentang').click();
+  await button(page, 'Dari surah').click();
+  await field(page, 'Cari nama atau nomor surah').fill('fatehah');
+  await button(page, '1. Al-Fatihah').click();
+  await field(page, 'Sampai ayat').fill('8');
+  await expect(text(page, 'Al-Fatihah terdiri dari 7 ayat')).toBeVisible();
+  await choose('Juz');
+  await field(page, 'Dari juz').fill('30');
+  await field(page, 'Sampai juz').fill('30');
+  await button(page, 'Pakai rentang ini').click();
+  await page.route('**/command', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Nilai A').click();
+  await expect(text(page, 'Tidak ada koneksi internet')).toBeVisible();
+  await button(page, 'Nilai A').click();
+  await expect(button(page, 'Urungkan')).toBeVisible();
+  expect(await today()).toMatchObject([{ kind: 'tasmi', score: 92.5, examiner: 'Ahmad Fauzi', revision: 1 }]);
+
+  await button(page, 'Capaian Aisyah').click();
+  await button(page, /^Al-Mulk 1–6/).click();
+  await field(page, 'Catatan').fill('Perhatikan mad');
+  await button(page, 'Simpan').click();
+  await button(page, 'Juz 30 · 100% hafal').click();
+  expect(await pdfText(await downloadFrom(page, button(page, 'Cetak syahadah')))).toContain('Juz 30');
+
+  const parent = await open('parent', '/pesan');
+  await button(parent, 'Juz 30 selesai dihafal').click();
+  await expect(button(parent, "Juz 30 · 100% hafal · Lulus tasmi'")).toBeVisible();
+  await expect(text(parent, /^23,5$/)).toBeVisible();
+  await expect(text(parent, 'Perhatikan mad')).toBeVisible();
+  await button(parent, /^Juz 29 .* Perlu murojaah/).click();
+  await expect(text(parent, '6 dari 30 ayat · Perlu murojaah')).toBeVisible();
+});
+
+test('staff make a class a circle in one step, move a student, and export the month', async ({ open, school }) => {
+  await formCircle(school, { class_id: null });
+  const page = await open('staff', '/halaqah');
+  await button(page, 'Buat halaqah').click();
+  await field(page, 'Anggota').selectOption({ label: 'Seluruh kelas X-1' });
+  await page.getByRole('checkbox', { name: 'Nur Halimah' }).click();
+  await button(page, 'Simpan').click();
+  await expect(text(page, '0 dari 30 disimak')).toBeVisible();
+
+  await button(page, 'Menu halaqah').click();
+  const [totals] = await workbookOf(await downloadFrom(page, button(page, 'Unduh XLSX')));
+  expect(totals?.data.flat()).toContain('Aisyah Putri Hakim');
+  await button(page, 'Anggota halaqah').click();
+  await page.getByRole('checkbox', { name: 'Aisyah Putri Hakim' }).click();
+  await button(page, 'Pindahkan 1 siswa').click();
+  await button(page.getByRole('dialog'), 'Halaqah Ashim').click();
+  await button(page, 'Kembali').click();
+  await expect(text(page, '0 dari 29 disimak')).toBeVisible();
+  expect((await need(school.db.ref('memorization_progress', AISYAH))).circle_id).toBe('ashim');
+});
