@@ -4,7 +4,10 @@ import { AISYAH, formCircle, mulk, recite } from '../server/memorizationSetup';
 import { pdfText, workbookOf } from '../support/files';
 import { button, downloadFrom, expect, field, test, text } from './fixtures';
 
-test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it on the map', async ({ open, school }) => {
+test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it on the map', async ({
+  open,
+  school,
+}) => {
   await formCircle(school);
   await school.db.ref('students', studentId(1, 2)).update({ active: false });
   await recite(school, { id: 'earlier', date: '2026-01-05', ranges: mulk(1, 6) });

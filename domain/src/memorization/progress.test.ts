@@ -88,7 +88,7 @@ describe('the next portion', () => {
   });
 
   test("goes on in the student's own order, about as long as their last and to the end of a page or surah", () => {
-expect(next(after([logOf(between([2, 6], [2, 16]))]))).toBe('Al-Baqarah 17–24');
+    expect(next(after([logOf(between([2, 6], [2, 16]))]))).toBe('Al-Baqarah 17–24');
     expect(next(after([logOf(between([67, 1], [67, 12]))]))).toBe('Al-Mulk 13–30');
     expect(next(after([logOf(between([67, 19], [67, 30]))]))).toMatch(/^At-Tahrim 1–/);
     expect(next(after([logOf(between([67, 19], [67, 30]))], { order: 'forward' }))).toMatch(/^Al-Qalam 1–/);

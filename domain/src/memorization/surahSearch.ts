@@ -51,7 +51,10 @@ let spoken: { surah: number; sounds: string[] }[] | undefined;
 /** Surah numbers for a name in any usual spelling, or for a number. The best match is first. */
 export function findSurahs(text: string): number[] {
   const typed = text.trim().replace(/^(sura[th]|q\.?s)\b[.\s]*/i, '');
-  spoken ??= surahNames().map((name, index) => ({ surah: index + 1, sounds: [name, ...(OTHER_NAMES[index + 1] ?? [])].flatMap(soundsOf) }));
+  spoken ??= surahNames().map((name, index) => ({
+    surah: index + 1,
+    sounds: [name, ...(OTHER_NAMES[index + 1] ?? [])].flatMap(soundsOf),
+  }));
   if (/^\d*$/.test(typed))
     return spoken.map(({ surah }) => surah).filter((surah) => String(surah).startsWith(typed.replace(/^0+/, '')));
 
