@@ -31,10 +31,6 @@ const id = {
     restore: 'Pakai teks bawaan',
     restoreHint: 'Judul, kode, dan isi di formulir ini akan diganti.',
     replace: 'Ganti',
-    newer: 'Ada versi yang lebih baru.',
-    see: 'Lihat',
-    takeNewer: 'Pakai versi ini',
-    keepMine: 'Pakai tulisan saya',
   },
   void: {
     action: 'Batalkan surat',
@@ -100,10 +96,6 @@ const en: typeof id = {
     restore: 'Use the standard wording',
     restoreHint: 'The title, code and wording in this form will be replaced.',
     replace: 'Replace',
-    newer: 'There is a newer version.',
-    see: 'See it',
-    takeNewer: 'Use this version',
-    keepMine: 'Keep mine',
   },
   void: {
     action: 'Void the letter',

@@ -1,3 +1,38 @@
-import type { AccessTable } from './table';
+import { classId } from '../../dev/school/cast';
+import { slipPrintsOfYear } from '../../src/services/enrolment/queries';
+import type { TestSchool } from '../support/school';
+import { queryRow, STAFF, type AccessTable } from './table';
 
-export const enrolment: AccessTable = {};
+const file = { name: 'siswa.csv', base64: btoa('Nama;NIS;Kelas;HP Ortu\nHana Salsabila;00123;X-2;080000009001') };
+const slips = { id: 'first', class_id: classId(1), is_reprint: false };
+
+async function confirmation(school: TestSchool) {
+  const { fingerprint } = await school.as('staff').run('previewImport', { file, language: 'id' });
+  return { id: 'list', file, fingerprint, sibling_phones: [] };
+}
+const confirm = async (school: TestSchool) => school.as('staff').run('confirmImport', await confirmation(school));
+
+export const enrolment: AccessTable = {
+  collections: {
+    import_parts: { arrange: (school) => confirm(school).then(() => 'list_0'), allowed: [] },
+    slip_prints: {
+      arrange: (school) =>
+        school
+          .as('staff')
+          .run('printSlips', slips)
+          .then(() => slips.class_id),
+      allowed: STAFF,
+    },
+  },
+  queries: [queryRow(slipPrintsOfYear, { academic_year: '2026/2027' }, STAFF)],
+  commands: {
+    makeImportTemplate: { arrange: () => ({}), allowed: STAFF },
+    previewImport: { arrange: () => ({ file, language: 'id' }), allowed: STAFF },
+    confirmImport: { arrange: confirmation, allowed: STAFF },
+    runImport: {
+      arrange: (school) => confirm(school).then(() => ({ id: 'list', file_name: file.name })),
+      allowed: STAFF,
+    },
+    printSlips: { arrange: () => slips, allowed: STAFF },
+  },
+};

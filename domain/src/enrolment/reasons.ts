@@ -1,1 +1,6 @@
-export const ENROLMENT_REASONS = [] as const;
+export const ENROLMENT_REASONS = [
+  'nothing-to-import',
+  'preview-outdated',
+  'slips-already-printed',
+  'no-slips-needed',
+] as const;

@@ -60,6 +60,7 @@ export interface ImportEntry {
   login: ImportedLogin;
   /** Null leaves the stored value as it is. */
   facts: ImportedFacts;
+  renamed: boolean;
   /** The class to join, unless the student stays where they are. */
   joins: { id: string; name: string; from: Day } | null;
   parents: (ImportedLogin & { name: string; phone: string })[];

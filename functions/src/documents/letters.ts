@@ -6,10 +6,10 @@ import {
   type LetterContent,
   type LetterKind,
 } from '@rehal/domain';
-import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { openCounter } from '../core/counters';
 import { need, read, type Database } from '../core/database';
+import { isNewEdit } from '../core/edits';
 import type { Handler } from '../core/topic';
 import { familyOf, notify } from '../notifications/notify';
 import { fileDocument } from './issue';
@@ -62,11 +62,10 @@ export const voidLetter: Handler<'voidLetter'> = ({ id, reason }, { db }) =>
     if (document.void_reason === null) tx.update(ref, { void_reason: reason });
   });
 
-export const saveLetterTemplate: Handler<'saveLetterTemplate'> = (edited, { db }) =>
+export const saveLetterTemplate: Handler<'saveLetterTemplate'> = ({ revision, ...edited }, { db }) =>
   db.transaction(async (tx) => {
     const current = await templateOf(db, tx, edited.id);
-    if (isEqual(current, { ...edited, revision: current.revision })) return current;
-    if (edited.revision !== current.revision) throw new Problem('stale');
+    if (!isNewEdit(current, revision, edited)) return current;
     const saved = { ...edited, revision: current.revision + 1 };
     tx.set(db.ref('letter_templates', saved.id), saved);
     return saved;

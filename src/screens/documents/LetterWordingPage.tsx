@@ -1,6 +1,6 @@
 import { LETTER_KINDS, letterFactNames, STANDARD_LETTERS, type LetterTemplate } from '@rehal/domain';
 import { documentsCommands } from '@rehal/domain/documents/commands';
-import { askUser, Button, Card, FormPage, Group, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
+import { askUser, Button, Card, FormPage, Group, Loaded, Page, Text, TextField, toast } from '../../components';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -19,30 +19,23 @@ function WordingForm({ template }: { template: LetterTemplate }) {
     },
   });
 
-  function startFrom(source: LetterTemplate) {
-    for (const name of ['title', 'code', 'wording'] as const) form.set(name, source[name]);
-  }
   async function restore() {
     const question = { title: t('template.restore'), body: t('template.restoreHint'), confirm: t('template.replace') };
-    if (await askUser(question)) startFrom(STANDARD_LETTERS[template.id]);
-  }
-  async function compare() {
-    const choices = { confirm: t('template.takeNewer'), cancel: t('template.keepMine') };
-    if (await askUser({ title: template.title, body: template.wording, ...choices })) startFrom(template);
-    form.set('revision', template.revision);
+    if (!(await askUser(question))) return;
+    for (const name of ['title', 'code', 'wording'] as const) form.set(name, STANDARD_LETTERS[template.id][name]);
   }
 
-  const isBehind = template.revision > form.values.revision && !form.saving && !form.isSaved();
   return (
-    <FormPage
-      form={form}
-      title={t('template.edit')}
-      subtitle={t('template.scope')}
-      footer={isBehind && <Notice text={t('template.newer')} action={{ label: t('template.see'), onPress: compare }} />}
-    >
+    <FormPage form={form} title={t('template.edit')} subtitle={t('template.scope')}>
       <TextField label={t('common:title')} {...form.field('title')} />
       <TextField kind="code" label={t('template.code')} hint={t('template.codeHint')} {...form.field('code')} />
-      <TextField kind="paragraphs" label={t('template.wording')} hint={t('template.hint')} {...form.field('wording')} />
+      <TextField
+        kind="paragraphs"
+        lines={16}
+        label={t('template.wording')}
+        hint={t('template.hint')}
+        {...form.field('wording')}
+      />
       <Group label={t('template.placeholders')}>
         <Card>
           <Text selectable>

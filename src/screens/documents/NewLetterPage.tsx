@@ -24,15 +24,27 @@ import { derive, together } from '../../utils/loadable';
 import { newId } from '../../utils/newId';
 import { DocumentCard } from './DocumentCard';
 
-function MissingFacts({ missing }: { missing: LetterFact[] }) {
+function MissingFacts({ missing, studentId }: { missing: LetterFact[]; studentId: string }) {
   const { t } = useWords('documents');
+  const navigation = useNavigator();
+  const label = t('letter.complete');
   const ofSchool = missing.filter((fact) => LETTER_SCHOOL_FACTS.includes(fact));
   const ofStudent = missing.filter((fact) => fact !== 'keperluan' && !ofSchool.includes(fact));
   const named = (facts: LetterFact[]) => ({ names: facts.map((fact) => t(`facts.${fact}`)).join(', ') });
   return (
     <>
-      {ofStudent.length > 0 && <Notice text={t('letter.studentLacks', named(ofStudent))} />}
-      {ofSchool.length > 0 && <Notice text={t('letter.schoolLacks', named(ofSchool))} />}
+      {ofStudent.length > 0 && (
+        <Notice
+          text={t('letter.studentLacks', named(ofStudent))}
+          action={{ label, onPress: () => navigation.navigate('EditStudent', { id: studentId }) }}
+        />
+      )}
+      {ofSchool.length > 0 && (
+        <Notice
+          text={t('letter.schoolLacks', named(ofSchool))}
+          action={{ label, onPress: () => navigation.navigate('SchoolSettings') }}
+        />
+      )}
     </>
   );
 }
@@ -60,7 +72,7 @@ function LetterForm({ onIssued }: { onIssued: (letter: IssuedDocument) => void }
       subtitle={dotted(student.data?.name, student.data?.class_name)}
       submitLabel={t('letter.issue')}
     >
-      <MissingFacts missing={draft.data?.missing ?? []} />
+      <MissingFacts missing={draft.data?.missing ?? []} studentId={studentId} />
       <ChoiceField
         label={t('letter.kind')}
         choices={LETTER_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}

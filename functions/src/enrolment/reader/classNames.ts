@@ -1,3 +1,4 @@
+import { classNameKey } from '@rehal/domain';
 import { codeText, type Cell } from './cells';
 
 export interface ListedClass {
@@ -32,12 +33,8 @@ function classOf(grade_level: number, words: string[]): ListedClass {
     .map((word) => (/^[a-z]{1,4}$/.test(word) ? word.toUpperCase() : word));
   const numeral = `X${'I'.repeat(Math.max(0, grade_level - 10))}`;
   const isShort = label.length === 1 && /^(\d+|.)$/.test(label[0] ?? '');
-  return {
-    key: [grade_level, ...label].join(' ').toUpperCase().replace(/['’]/g, ''),
-    name: [numeral, ...label].join(isShort ? '-' : ' '),
-    grade_level,
-    label,
-  };
+  const name = [numeral, ...label].join(isShort ? '-' : ' ');
+  return { key: classNameKey(name), name, grade_level, label };
 }
 
 /** `X-1`, `x.1`, `10 1` and `Kelas 10 - 01` give one class. Null unless it starts with a grade. */
@@ -59,7 +56,7 @@ export function joinClass(pieces: string[], stream: string, titled: ListedClass 
   const others = pieces.filter((_, index) => !parsed[index]);
   const said = named.key.split(' ');
   const words = wordsOf([named.label.length > 0 ? '' : stream, ...others].join(' '));
-  const added = new Set(words.filter((word) => !said.includes(word.toUpperCase())));
+  const added = new Set(words.filter((word) => !said.includes(word.toLowerCase())));
   return classOf(named.grade_level, [...named.label, ...added]);
 }
 

@@ -34,7 +34,7 @@ export interface SheetHabits {
   named: ListedClass | null;
 }
 
-const LONGEST = { name: 100, place: 60, address: 300, class: 40 };
+const LONGEST = { name: 100, place: 100, address: 300, class: 30 };
 const PARENT_NAMES = ['parentName', 'guardianName', 'fatherName', 'motherName'] as const;
 const NAMES_FOR_PHONE = {
   fatherPhone: ['fatherName'],
