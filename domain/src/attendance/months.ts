@@ -5,6 +5,7 @@ import type { AttendanceMonth } from './records';
 
 export interface MarkedLesson {
   session_id: string;
+  class_id: string;
   subject: string;
   start: TimeOfDay;
   mark: Mark;

@@ -1,4 +1,4 @@
-import type { Day, Instant, Month, TimeOfDay } from '../core/days';
+import type { Day, Instant, Month } from '../core/days';
 import type { Mark, MarkTally } from '../core/marks';
 import type { Lesson, StudentStamp, Term } from '../school/records';
 
@@ -38,7 +38,7 @@ export interface AttendanceMonth extends StudentStamp {
   id: string;
   month: Month;
   /** By session id. */
-  lessons: Record<string, { subject: string; start: TimeOfDay }>;
+  lessons: Record<string, Pick<Lesson, 'class_id' | 'subject' | 'start'>>;
   /** By date, then by session id. */
   days: Record<Day, Record<string, Mark>>;
 }

@@ -50,8 +50,8 @@ export function absenteesOn(sheets: readonly AttendanceSheet[]): Absentee[] {
   return [...students.values()]
     .map((student) => ({
       ...student,
-      lessons: inOrder.flatMap(({ session_id, subject, start, marks: { [student.id]: mark } }) =>
-        mark ? [{ session_id, subject, start, mark }] : [],
+      lessons: inOrder.flatMap(({ session_id, class_id, subject, start, marks: { [student.id]: mark } }) =>
+        mark ? [{ session_id, class_id, subject, start, mark }] : [],
       ),
     }))
     .sort((a, b) => byName({ name: a.class_name }, { name: b.class_name }) || byName(a, b));

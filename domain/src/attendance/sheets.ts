@@ -23,6 +23,18 @@ export const rosterOfSheet = (
 ): Student[] =>
   students.filter((student) => classOn(student, day) === classId || sheet?.marks[student.id]).sort(byName);
 
+/** Those on the sheet whom the class's list no longer holds, as when a wrong first placement was put right. */
+export const unlistedOnSheet = (students: readonly Student[], sheet: AttendanceSheet | null): string[] =>
+  Object.keys(sheet?.marks ?? {})
+    .filter((id) => !students.some((student) => student.id === id))
+    .sort();
+
+/** Why a day's attendance cannot be saved. A teacher has until 23:59 of that day; staff have any day that has come. */
+export function sheetLock(date: Day, today: Day, isStaff: boolean) {
+  if (date > today) return 'future-date';
+  return date < today && !isStaff ? 'attendance-locked' : null;
+}
+
 interface Recording {
   lesson: Lesson;
   date: Day;
@@ -72,22 +84,22 @@ export function lessonMarkOf(sheet: AttendanceSheet, studentId: string, status: 
 
 /** A month that holds this one mark. Merging it into the stored month needs no read. */
 export function monthPartOf(sheet: AttendanceSheet, studentId: string, mark: Mark): AttendanceMonth {
-  const { session_id, date, subject, start } = sheet;
+  const { session_id, date, class_id, subject, start } = sheet;
   const month = monthOf(date);
   return {
     id: attendanceMonthId(studentId, month),
     ...stampOnSheet(sheet, studentId),
     month,
-    lessons: { [session_id]: { subject, start } },
+    lessons: { [session_id]: { class_id, subject, start } },
     days: { [date]: { [session_id]: mark } },
   };
 }
 
 /** A student's lessons on the sheet's day, once this mark is among them. */
 export function dayWithMark(month: AttendanceMonth | undefined, sheet: AttendanceSheet, mark: Mark): MarkedLesson[] {
-  const { session_id, date, subject, start } = sheet;
+  const { session_id, date, class_id, subject, start } = sheet;
   const others = markedLessonsOn(month, date).filter((lesson) => lesson.session_id !== session_id);
-  return [...others, { session_id, subject, start, mark }].sort(byStartTime);
+  return [...others, { session_id, class_id, subject, start, mark }].sort(byStartTime);
 }
 
 /** Who was sick or permitted at an earlier lesson of the class's day, and has not been present since. */

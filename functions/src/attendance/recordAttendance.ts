@@ -12,7 +12,9 @@ import {
   nextSheet,
   Problem,
   rosterOfSheet,
+  sheetLock,
   termOn,
+  unlistedOnSheet,
   withDayMarks,
   type Day,
   type Lesson,
@@ -52,9 +54,9 @@ export const recordAttendance: Handler<'recordAttendance'> = ({ session_id, date
 
     const changed = Object.keys(marks).filter((id) => marks[id] !== before?.marks[id]);
     if (before && changed.length === 0) return before;
-    if (date > today) throw new Problem('future-date');
     if (!before) checkHeld(lesson, events, date);
-    if (date < today && !isStaff) throw new Problem('attendance-locked');
+    const lock = sheetLock(date, today, isStaff);
+    if (lock) throw new Problem(lock);
     if (revision !== (before?.revision ?? 0)) throw new Problem('stale');
 
     const missing = changed.filter((id) => isMissed(marks[id]) || isMissed(before?.marks[id]));
@@ -65,7 +67,8 @@ export const recordAttendance: Handler<'recordAttendance'> = ({ session_id, date
       readMany(missing.map(monthRef), tx),
       read(registerRef, tx),
     ]);
-    const roster = rosterOfSheet(students, lesson.class_id, date, before);
+    const unlisted = await readMany(unlistedOnSheet(students, before).map((id) => db.ref('students', id)));
+    const roster = rosterOfSheet([...students, ...unlisted], lesson.class_id, date, before);
     const enrolled = new Set(roster.map(({ id }) => id));
     if (roster.some(({ id }) => !marks[id]) || changed.some((id) => !enrolled.has(id)))
       throw new Problem('attendance-roster-changed');
@@ -81,7 +84,7 @@ export const recordAttendance: Handler<'recordAttendance'> = ({ session_id, date
 
       const storedMonth = months.find(({ student_id }) => student_id === student.id);
       const lessons = dayWithMark(storedMonth, sheet, mark);
-      dayMarks[student.id] = lessons.map((each) => each.mark);
+      dayMarks[student.id] = lessons.filter((each) => each.class_id === sheet.class_id).map((each) => each.mark);
       if (missing.includes(student.id)) notify(context, tx, parentsOf(student), absenceNotice(student, date, lessons));
     }
 

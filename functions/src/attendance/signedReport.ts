@@ -1,6 +1,7 @@
 import { dayText, type GeneratedFile } from '@rehal/domain';
 import type { ServerContext } from '../core/context';
 import {
+  headAndAuthor,
   heading,
   paragraph,
   pdfFile,
@@ -27,19 +28,10 @@ const MOST_UPRIGHT_COLUMNS = 10;
 
 /** The same signed tables as a PDF or as a spreadsheet. */
 export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', report: Report): Promise<GeneratedFile> {
-  const { school, today } = context;
   const { title, about, key, author } = report;
   const [main, ...appendices] = report.tables;
   const fileTitle = `${title} ${about}`;
-  const head = {
-    above: ['Mengetahui,', 'Kepala Madrasah'],
-    name: school.head_name,
-    below: school.head_number && `NIP ${school.head_number}`,
-  };
-  const writer = {
-    above: [[school.city, dayText(today)].filter(Boolean).join(', '), author.office],
-    name: author.name,
-  };
+  const [head, writer] = headAndAuthor(context, author.office, author.name);
   const isWide = main.columns.length > MOST_UPRIGHT_COLUMNS;
 
   if (format === 'pdf') {
@@ -57,8 +49,8 @@ export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', rep
   }
 
   const between = Array<null>(main.columns.length - (isWide ? 12 : 4)).fill(null);
-  const left = [...head.above, null, null, head.name, head.below];
+  const left = [...head.above, null, null, head.name, head.below ?? null];
   const right = [...writer.above, null, null, writer.name];
   const footer = [[key], [], ...left.map((line, index) => [null, line, ...between, right[index] ?? null])];
-  return spreadsheetFile(fileTitle, { ...main, titles: [school.name, title, about], footer }, ...appendices);
+  return spreadsheetFile(fileTitle, { ...main, titles: [context.school.name, title, about], footer }, ...appendices);
 }
