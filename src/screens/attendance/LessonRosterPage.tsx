@@ -1,0 +1,145 @@
+import { attendanceSheetId, isDay, sheetLock, tallyMarks, type Day } from '@rehal/domain';
+import Lock from 'lucide-react-native/icons/lock';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Users from 'lucide-react-native/icons/users';
+import {
+  Blank,
+  Button,
+  dotted,
+  Failure,
+  Line,
+  ListPage,
+  Notice,
+  Page,
+  ProblemNotice,
+  RosterLine,
+  RosterTally,
+} from '../../components';
+import { useToday } from '../../context/school';
+import { useSession } from '../../context/session';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useWords } from '../../hooks/useWords';
+import { useNavigator, useParams } from '../../navigation/types';
+import { useLessonRoster, type LessonRoster } from '../../services/attendance/roster';
+import { PreviousTopic } from '../agenda/PreviousTopic';
+
+/** Offered until the lesson is first saved. */
+function CarryOver({ roster: { lines, setMark } }: { roster: LessonRoster }) {
+  const { t } = useWords('attendance');
+  const excused = (lines.data ?? []).flatMap(({ earlier, ...line }) => (earlier ? [{ ...line, earlier }] : []));
+  const waiting = excused.filter(({ mark }) => mark === 'present');
+  const names = excused.map(({ name, earlier }) => `${name} (${t(`common:marks.${earlier}`)})`).join(', ');
+  const carry = () => waiting.forEach(({ id, earlier }) => setMark(id, earlier));
+  return (
+    <Notice
+      tone="neutral"
+      text={t('roster.excused', { names })}
+      action={waiting.length > 0 ? { label: t('roster.carry'), onPress: carry } : undefined}
+    />
+  );
+}
+
+function NextStep({ roster, date }: { roster: LessonRoster; date: Day }) {
+  const { t } = useWords('attendance');
+  const { account } = useSession();
+  const navigation = useNavigator();
+  const { lesson } = roster;
+  const isOwn = lesson?.teacher_id === account.id;
+  return (
+    <>
+      {isOwn && <PreviousTopic session={lesson.id} date={date} />}
+      <Line>
+        <Button kind="soft" size="share" label={t('common:done')} onPress={navigation.goBack} />
+        {isOwn && (
+          <Button
+            size="share"
+            icon={NotebookPen}
+            label={t('roster.agenda')}
+            onPress={() => navigation.replace('AgendaForLesson', { session: lesson.id, date })}
+          />
+        )}
+      </Line>
+    </>
+  );
+}
+
+function RosterFooter({ roster, date, isLocked }: { roster: LessonRoster; date: Day; isLocked: boolean }) {
+  const { t, show } = useWords('attendance');
+  const { lines, sheet, isSaved, problem, submit, sending } = roster;
+  return (
+    <>
+      <RosterTally tally={tallyMarks(lines.data?.map(({ mark }) => mark) ?? [])} />
+      {sheet && isSaved && (
+        <>
+          <Notice
+            tone="good"
+            text={t('roster.saved', { name: sheet.recorded_by_name, at: show.instant(sheet.recorded_at) })}
+          />
+          <NextStep roster={roster} date={date} />
+        </>
+      )}
+      {!isSaved && !isLocked && (
+        <>
+          <ProblemNotice problem={problem} />
+          <Button label={t('roster.submit')} onPress={submit} busy={sending} needsNetwork={!problem} />
+        </>
+      )}
+    </>
+  );
+}
+
+function OpenRoster({ session, date }: { session: string; date: Day }) {
+  const { t, show } = useWords('attendance');
+  const { account } = useSession();
+  const today = useToday();
+  const roster = useLessonRoster(session, date);
+  const { lesson, sheet, lines, hasUnsent, setMark } = roster;
+  const isStaff = account.roles.includes('staff');
+  const lock =
+    lesson && (isStaff || lesson.teacher_id === account.id ? sheetLock(date, today, isStaff) : 'not-authorized');
+  // Marks that missed the day's end stay on the phone, for the teacher to pass on to staff.
+  useLeaveGuard(hasUnsent && !lock, { onDiscard: roster.discard });
+
+  const heading = {
+    title: lesson ? dotted(lesson.subject, lesson.class_name) : t('lessons.title'),
+    subtitle: dotted(show.fullDay(date), lesson && show.hours(lesson)),
+  };
+  if (lock && lines.data && !sheet && !hasUnsent) {
+    return (
+      <Page {...heading}>
+        <Blank icon={Lock} tone="waiting" title={t('roster.unrecorded')} hint={show.problem({ reason: lock })} />
+      </Page>
+    );
+  }
+
+  return (
+    <ListPage
+      {...heading}
+      dense
+      read={lines}
+      toolbar={lock && <Notice icon={Lock} text={show.problem({ reason: lock })} />}
+      above={!sheet && !lock && lines.data?.some(({ earlier }) => earlier) && <CarryOver roster={roster} />}
+      empty={{ icon: Users, title: t('roster.empty'), hint: t('roster.emptyHint') }}
+      footer={Boolean(lines.data?.length) && <RosterFooter roster={roster} date={date} isLocked={Boolean(lock)} />}
+      row={({ id, name, mark, earlier, isUnsent }) => {
+        // On a saved or locked roster, a mark would otherwise pass for a stored one.
+        const looksSaved = sheet ? sheet.marks[id] !== mark : lock && isUnsent;
+        const note = looksSaved
+          ? t('roster.unsent')
+          : earlier && t('roster.earlier', { mark: t(`common:marks.${earlier}`) });
+        return <RosterLine id={id} name={name} note={note} mark={mark} onMark={setMark} locked={Boolean(lock)} />;
+      }}
+    />
+  );
+}
+
+export function LessonRosterPage() {
+  const { t } = useWords('attendance');
+  const { session, date } = useParams<'LessonRoster'>();
+  if (isDay(date)) return <OpenRoster key={attendanceSheetId(session, date)} session={session} date={date} />;
+  return (
+    <Page title={t('lessons.title')}>
+      <Failure problem={{ reason: 'not-found' }} />
+    </Page>
+  );
+}
