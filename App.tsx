@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +12,8 @@ import { CrashPage } from './src/screens/home/CrashPage';
 import type { Services } from './src/services/ports';
 import { PaletteProvider } from './src/theme';
 
-export function App({ services }: { services: Services }) {
+/** `children` are drawn beside the screens once someone is signed in. */
+export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
@@ -20,7 +22,7 @@ export function App({ services }: { services: Services }) {
             <AppFrame>
               <ErrorBoundary FallbackComponent={CrashPage}>
                 <SessionProvider signedOut={(entrance) => <SignInPage {...entrance} />}>
-                  <SignedInApp />
+                  <SignedInApp>{children}</SignedInApp>
                 </SessionProvider>
               </ErrorBoundary>
             </AppFrame>

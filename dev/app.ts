@@ -7,6 +7,7 @@ import { buildServices } from '../adapters';
 import { openFirebase } from '../src/services/firebase';
 import { gatewayUrl } from './gatewayUrl';
 import { DEV_PROJECT, DEV_REGION } from './project';
+import { TestHandles } from './TestHandles';
 
 const { origin, hostname, port } = gatewayUrl();
 const firebase = openFirebase({
@@ -18,4 +19,4 @@ connectAuthEmulator(firebase.auth, origin, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, hostname, Number(port));
 
 const services = buildServices(firebase);
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { services }, createElement(TestHandles)));

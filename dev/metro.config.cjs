@@ -1,1 +1,1 @@
-module.exports = require('../metro.base')(__dirname);
+module.exports = require('../metro.base.cjs')(__dirname);

@@ -13,22 +13,26 @@ interface GatewayOptions {
   port?: number;
 }
 
-/** Puts the app and the emulators behind one address, so the dev app needs no settings and a phone one port. */
-export async function startGateway({ emulators, app, host = '127.0.0.1', port = 0 }: GatewayOptions) {
+const proxy = createProxyServer({ agent: new Agent({ keepAlive: true, timeout: 2000 }) });
+
+export function gatewayRoutes(emulators: EmulatorAddresses, app: GatewayOptions['app']): RequestListener {
   const backends = Object.entries({
     '/identitytoolkit.googleapis.com/': emulators.auth,
     '/securetoken.googleapis.com/': emulators.auth,
     '/v1/projects/': emulators.firestore,
     [`/${DEV_PROJECT}/`]: emulators.functions,
   });
-  const proxy = createProxyServer({ agent: new Agent({ keepAlive: true, timeout: 2000 }) });
-
-  const server = createServer((request, response) => {
+  return (request, response) => {
     const target = backends.find(([prefix]) => request.url?.startsWith(prefix))?.[1] ?? app;
     if (typeof target === 'string')
       proxy.web(request, response, { target: `http://${target}` }, () => response.destroy());
     else target(request, response);
-  });
+  };
+}
+
+/** Puts the app and the emulators behind one address, so the dev app needs no settings and a phone one port. */
+export async function startGateway({ emulators, app, host = '127.0.0.1', port = 0 }: GatewayOptions) {
+  const server = createServer(gatewayRoutes(emulators, app));
   if (typeof app === 'string') {
     server.on('upgrade', (request, socket, head) =>
       proxy.ws(request, socket, head, { target: `http://${app}` }, () => socket.destroy()),

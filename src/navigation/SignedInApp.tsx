@@ -68,7 +68,7 @@ function OpeningPage({ read }: { read: Loadable<unknown> }) {
   );
 }
 
-export function SignedInApp() {
+export function SignedInApp({ children }: { children?: ReactNode }) {
   const { account } = useSession();
   const { page } = usePalette();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
@@ -78,6 +78,7 @@ export function SignedInApp() {
     <SchoolProvider waiting={(read) => <OpeningPage read={read} />}>
       <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
         {stack}
+        {children}
       </NavigationContainer>
     </SchoolProvider>
   );

@@ -41,6 +41,8 @@ export async function downloadFrom(page: Page, opener: Locator): Promise<Buffer>
 interface Fixtures {
   /** Set with `test.use` for a school with one staff account and nothing else. */
   emptySchool: boolean;
+  /** Set with `test.use` to leave the stored school as it is. */
+  keepSchool: boolean;
   /** A fresh school with classes of 30, 40 and 2, and no history. */
   school: School;
   /** Opens the app in a new browser profile, signed in if someone is named. */
@@ -49,6 +51,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { appUrl: string }>({
   emptySchool: [false, { option: true }],
+  keepSchool: [false, { option: true }],
   appUrl: [
     async ({}, provide) => {
       const gateway = await startGateway({
@@ -62,10 +65,12 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
   ],
   baseURL: ({ appUrl }, provide) => provide(appUrl),
   school: [
-    async ({ emptySchool }, provide) => {
+    async ({ emptySchool, keepSchool }, provide) => {
       const school = connectSchool(runningEmulators(), DEV_PROJECT);
-      await school.wipe();
-      await (emptySchool ? writeEmptySchool(school) : writeSchool(school, [30, 40, 2]));
+      if (!keepSchool) {
+        await school.wipe();
+        await (emptySchool ? writeEmptySchool(school) : writeSchool(school, [30, 40, 2]));
+      }
       await provide(school);
       await school.close();
     },

@@ -9,6 +9,11 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
+  // The tour goes first: it needs the demo school, which every other test wipes.
+  projects: [
+    { name: 'tour', testMatch: 'tour.spec.ts' },
+    { name: 'journeys', testIgnore: 'tour.spec.ts' },
+  ],
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },

@@ -9,3 +9,14 @@ export interface TourStop<Params = object | undefined> {
 }
 
 export type Tour<Routes> = { [Name in keyof Routes]: TourStop<Routes[Name]> };
+
+export interface TourLink {
+  name: string;
+  who: CastName;
+  path: string;
+  params?: object;
+}
+
+/** What a screen says when it crashed, failed, was refused, or shows a gap or a string's key. */
+export const BROKEN_SCREEN =
+  /gagal ditampilkan|Belum bisa dimuat|Tidak diizinkan|tidak punya akses|\bundefined\b|\bnull\b|NaN|\{\{|^[a-z]\w+\.[a-z][\w.]+$/;
