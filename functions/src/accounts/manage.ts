@@ -1,6 +1,7 @@
 import { Problem, type CheckedInput } from '@rehal/domain';
 import { union, without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
+import { renameClubAdvisor } from '../clubs/rosterUpkeep';
 import { need, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
 import { spreadName } from '../school/copiedNames';
@@ -35,7 +36,7 @@ export const editAccount: Handler<'editAccount'> = async (changes, context) => {
     const after = { ...before, ...changes };
     return store(changesIdentifiers ? wantedFrom(after) : after);
   });
-  if (changes.name) await spreadName(db, 'users', account.id);
+  if (changes.name) await Promise.all([spreadName(db, 'users', account.id), renameClubAdvisor(context, account)]);
   return account;
 };
 

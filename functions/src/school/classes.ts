@@ -1,18 +1,18 @@
 import { classNameKey, Problem, type Classroom } from '@rehal/domain';
-import { refreshAccess } from '../accounts/access';
+import { refreshClubRosters } from '../clubs/rosterUpkeep';
 import { list, read, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
 import { spreadName } from './copiedNames';
 import { planEnding } from './lessonEnding';
 import { needActiveTeacher, openClassesOf } from './lookups';
+import { refreshTeachersOf } from './teacherAccess';
 
-/** Found by what they may read now, so that a repeated command still reaches whoever lost the class. */
-export async function refreshTeachersOf(db: Database, classId: string, newcomer: string | null = null) {
-  const holders = await list(db.all('users').where('class_ids', 'array-contains', classId));
-  await refreshAccess(db, [newcomer, ...holders.map(({ id }) => id)]);
-}
+const studentsIn = (db: Database, classId: string) =>
+  db.all('students').where('class_id', '==', classId).where('active', '==', true);
 
-export const saveClassroom: Handler<'saveClassroom'> = async (input, { db, school: { academic_year } }) => {
+export const saveClassroom: Handler<'saveClassroom'> = async (input, context) => {
+  const { db } = context;
+  const { academic_year } = context.school;
   const { id, name, homeroom_teacher_id: teacherId } = input;
   const saved = await db.transaction(async (tx) => {
     const ref = db.ref('classes', id);
@@ -30,6 +30,10 @@ export const saveClassroom: Handler<'saveClassroom'> = async (input, { db, schoo
   });
   await spreadName(db, 'classes', id);
   await refreshTeachersOf(db, id, teacherId);
+  await refreshClubRosters(
+    context,
+    (await list(studentsIn(db, id))).map((student) => student.id),
+  );
   return saved;
 };
 
@@ -39,7 +43,7 @@ export const archiveClassroom: Handler<'archiveClassroom'> = async ({ id }, cont
     const ref = db.ref('classes', id);
     const [room, students, lessons] = await Promise.all([
       read(ref, tx),
-      list(db.all('students').where('class_id', '==', id).where('active', '==', true), tx),
+      list(studentsIn(db, id), tx),
       list(db.all('sessions').where('class_id', '==', id).where('to', '==', null), tx),
     ]);
     if (!room) return;

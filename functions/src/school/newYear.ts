@@ -21,6 +21,7 @@ import {
 import { once } from 'es-toolkit';
 import { refreshAccess } from '../accounts/access';
 import { settleAuthUser } from '../accounts/authUsers';
+import { refreshClubRosters } from '../clubs/rosterUpkeep';
 import { audit } from '../core/audit';
 import type { CommandContext } from '../core/context';
 import { list, readMany } from '../core/database';
@@ -30,6 +31,7 @@ import { planEnding } from './lessonEnding';
 import { openClassesOf } from './lookups';
 import { withTermBegun } from './semesters';
 import { changeSchool } from './settings';
+import { refreshEveryTeacher } from './teacherAccess';
 
 interface Year extends CheckedInput<'beginYear'> {
   context: CommandContext;
@@ -137,14 +139,6 @@ async function carryClass(year: Year, heir: NextClass, firstDay: Day) {
   await carryStudents(year, students, firstDay);
 }
 
-async function refreshEveryTeacher({ db }: CommandContext) {
-  const teachers = await list(db.all('users').where('roles', 'array-contains', 'teacher'));
-  await refreshAccess(
-    db,
-    teachers.map(({ id }) => id),
-  );
-}
-
 export const beginYear: Handler<'beginYear'> = async (input, context) => {
   const term: Term = { academic_year: input.academic_year, semester: 1 };
   const oldClasses = await openClassesOf(context.db, shiftedYear(input.academic_year, -1));
@@ -156,7 +150,7 @@ export const beginYear: Handler<'beginYear'> = async (input, context) => {
       key: `class ${room.key}`,
       run: (firstDay: Day) => carryClass(year, room, firstDay),
     })),
-    { key: 'school', run: () => refreshEveryTeacher(context) },
+    { key: 'school', run: () => refreshEveryTeacher(context.db).then(() => refreshClubRosters(context)) },
   ];
   // One at a time: classes share parents and teachers, so their transactions would only block each other.
   let previous = Promise.resolve();

@@ -13,6 +13,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { refreshAccess } from '../accounts/access';
 import { changeAccounts, type WantedAccount } from '../accounts/changeAccounts';
 import { asParent } from '../accounts/manage';
+import { refreshClubRosters } from '../clubs/rosterUpkeep';
 import type { CommandContext } from '../core/context';
 import { read, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
@@ -43,6 +44,7 @@ async function storeStudent(
     return record;
   });
   await refreshAccess(db, saved.parent_ids);
+  await refreshClubRosters(context, [id]);
   return saved;
 }
 

@@ -4,9 +4,9 @@ import { refreshAccess } from '../accounts/access';
 import type { CommandContext } from '../core/context';
 import { list, read, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
-import { refreshTeachersOf } from './classes';
 import { planEnding } from './lessonEnding';
 import { needActiveTeacher, needOpenClass } from './lookups';
+import { refreshEveryTeacher, refreshTeachersOf } from './teacherAccess';
 
 type Slot = Omit<CheckedInput<'placeLesson'>, 'id' | 'replaces'>;
 
@@ -17,10 +17,8 @@ async function draftLesson(context: CommandContext, tx: Transaction, id: string,
   const { db, school, today } = context;
   if (!school.subjects.includes(slot.subject)) throw new Problem('unknown-subject', {}, 'subject');
   if (!school.school_days.includes(slot.weekday)) throw new Problem('not-a-school-day', {}, 'weekday');
-  const [room, teacher] = await Promise.all([
-    needOpenClass(context, tx, slot.class_id),
-    needActiveTeacher(db, tx, slot.teacher_id, 'teacher_id'),
-  ]);
+  const room = await needOpenClass(context, tx, slot.class_id);
+  const teacher = await needActiveTeacher(db, tx, slot.teacher_id, 'teacher_id');
   const { academic_year } = room;
   return { id, ...slot, class_name: room.name, teacher_name: teacher.name, academic_year, from: today, to: null };
 }
@@ -56,10 +54,8 @@ export const placeLesson: Handler<'placeLesson'> = async ({ id, replaces, ...slo
     if (old && (placed || old.to === null) && fills(old, slot)) return { lesson: old };
     if (old ? old.to !== null : replaces) throw new Problem('lesson-changed');
 
-    const [draft, ending] = await Promise.all([
-      draftLesson(context, tx, id, slot),
-      old && planEnding(context, tx, old),
-    ]);
+    const draft = await draftLesson(context, tx, id, slot);
+    const ending = old && (await planEnding(context, tx, old));
     if (placed && ending?.hasMet) throw new Problem('lesson-changed');
     const fitted = await fitIn(db, tx, { ...draft, from: ending?.successorFrom ?? draft.from }, old?.id);
     if (!placed) ending?.write();
@@ -77,5 +73,6 @@ export const endLesson: Handler<'endLesson'> = async ({ id }, context) => {
     if (lesson?.to === null) (await planEnding(context, tx, lesson)).write();
     return lesson;
   });
-  await refreshAccess(db, [ended?.teacher_id ?? null]);
+  // A lesson that an earlier try deleted no longer says whose it was.
+  await (ended ? refreshAccess(db, [ended.teacher_id]) : refreshEveryTeacher(db));
 };

@@ -1,11 +1,11 @@
 import { ADULT_ROLES, type Account } from '@rehal/domain';
 import { accountsCommands } from '@rehal/domain/accounts/commands';
 import { FormPage, ManyChoiceField, Notice, TextField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useAccount, useEditAccount, useOpenAccount } from '../../services/accounts/manage';
 import { newId } from '../../utils/newId';
-import { OnceLoaded } from '../school/OnceLoaded';
 import { useEditForm } from '../school/useEditForm';
 
 function AccountForm({ account, role = 'teacher' }: { account?: Account; role?: string }) {
@@ -65,8 +65,8 @@ export const NewAccountPage = () => <AccountForm role={useParams<'NewAccount'>()
 export function EditAccountPage() {
   const { t } = useWords('accounts');
   return (
-    <OnceLoaded title={t('form.edit')} read={useAccount(useParams<'EditAccount'>().id)}>
+    <WhenLoaded title={t('form.edit')} read={useAccount(useParams<'EditAccount'>().id)}>
       {(account) => <AccountForm account={account} />}
-    </OnceLoaded>
+    </WhenLoaded>
   );
 }

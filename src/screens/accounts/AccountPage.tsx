@@ -5,11 +5,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { askUser, Button, Page, RoundButton, RowItem, Rows } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useAccount, useChildrenOf, useEditAccount } from '../../services/accounts/manage';
-import { OnceLoaded } from '../school/OnceLoaded';
 import { AccountCard } from './AccountCard';
 import { IssuePasswordButton } from './IssuePasswordButton';
 import { LinkedChildren } from './LinkedChildren';
@@ -34,7 +34,7 @@ export function AccountPage() {
   const children = useChildrenOf(id);
 
   return (
-    <OnceLoaded title={t('list.title')} read={useAccount(id)}>
+    <WhenLoaded title={t('list.title')} read={useAccount(id)}>
       {(account) => (
         <Page
           title={t('list.title')}
@@ -76,6 +76,6 @@ export function AccountPage() {
           <ActivityButton account={account} />
         </Page>
       )}
-    </OnceLoaded>
+    </WhenLoaded>
   );
 }

@@ -18,7 +18,7 @@ export function FamilyAccounts({ student, read }: { student: Student; read: Load
   const { t } = useWords('accounts');
   const navigation = useNavigator();
   const ownId = useSession().account.id;
-  const change = useParentLink();
+  const { change, busy } = useParentLink();
   const [sheet, setSheet] = useState<'search' | 'new'>();
   const close = () => setSheet(undefined);
   const isParent = ({ id }: Account) => id !== student.user_id;
@@ -52,7 +52,7 @@ export function FamilyAccounts({ student, read }: { student: Student; read: Load
           onClose={close}
           footer={<Button kind="soft" icon={UserPlus} label={t('links.newParent')} onPress={() => setSheet('new')} />}
         >
-          <ParentSearch onPick={async (parent) => (await change('link', parent, student)) && close()} />
+          <ParentSearch busy={busy} onPick={async (parent) => (await change('link', parent, student)) && close()} />
         </Sheet>
       )}
       {sheet === 'new' && <NewParentSheet student={student} onClose={close} />}

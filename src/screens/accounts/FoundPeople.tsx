@@ -1,6 +1,6 @@
 import { searchKeyOf, type Account } from '@rehal/domain';
 import { useState } from 'react';
-import { Button, dotted, Loaded, RowItem, Rows, SearchPill, Text } from '../../components';
+import { Button, dotted, Loaded, Placeholders, RowItem, Rows, SearchPill, Text } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useAccountSearch } from '../../services/accounts/manage';
 import { derive, type Loadable } from '../../utils/loadable';
@@ -9,11 +9,19 @@ interface Props<Person> {
   read: Loadable<Person[]>;
   factsOf: (person: Person) => string;
   onPick: (person: Person) => unknown;
+  /** While the pick is being saved. */
+  busy?: boolean;
 }
 
 /** A search's results, to pick one from. */
-export function FoundPeople<Person extends { id: string; name: string }>({ read, factsOf, onPick }: Props<Person>) {
+export function FoundPeople<Person extends { id: string; name: string }>({
+  read,
+  factsOf,
+  onPick,
+  busy,
+}: Props<Person>) {
   const { t } = useWords('accounts');
+  if (busy) return <Placeholders count={1} />;
   return (
     <Loaded read={read} small>
       {(people) => (
@@ -35,7 +43,7 @@ export function FoundPeople<Person extends { id: string; name: string }>({ read,
 }
 
 /** Finds an adult's account, to be a student's parent. */
-export function ParentSearch({ onPick }: { onPick: (account: Account) => unknown }) {
+export function ParentSearch(picking: Pick<Props<Account>, 'onPick' | 'busy'>) {
   const { t } = useWords('accounts');
   const [typed, setTyped] = useState('');
   const found = derive(useAccountSearch(typed), (all) =>
@@ -45,7 +53,7 @@ export function ParentSearch({ onPick }: { onPick: (account: Account) => unknown
   return (
     <>
       <SearchPill label={t('list.search')} value={typed} onChange={setTyped} />
-      {searchKeyOf(typed) !== null && <FoundPeople read={found} factsOf={factsOf} onPick={onPick} />}
+      {searchKeyOf(typed) !== null && <FoundPeople read={found} factsOf={factsOf} {...picking} />}
     </>
   );
 }

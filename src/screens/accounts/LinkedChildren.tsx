@@ -15,13 +15,14 @@ function ChildSheet({ parent, onClose }: { parent: Account; onClose: () => void 
   const { t } = useWords('accounts');
   const [typed, setTyped] = useState('');
   const found = useStudentSearch(typed);
-  const change = useParentLink();
+  const { change, busy } = useParentLink();
   return (
     <Sheet title={t('links.addChild')} subtitle={parent.name} onClose={onClose}>
       <SearchPill label={t('common:students.search')} value={typed} onChange={setTyped} />
       {searchKeyOf(typed) !== null && (
         <FoundPeople
           read={found}
+          busy={busy}
           factsOf={factsOf}
           onPick={async (child) => (await change('link', parent, child)) && onClose()}
         />
@@ -33,7 +34,7 @@ function ChildSheet({ parent, onClose }: { parent: Account; onClose: () => void 
 export function LinkedChildren({ parent, read }: { parent: Account; read: Loadable<Student[]> }) {
   const { t } = useWords('accounts');
   const [isLinking, setLinking] = useState(false);
-  const change = useParentLink();
+  const { change, busy } = useParentLink();
   return (
     <Group label={t('profile.children')}>
       <Loaded read={read} small>
@@ -49,6 +50,7 @@ export function LinkedChildren({ parent, read }: { parent: Account; read: Loadab
                   <RoundButton
                     kind="quiet"
                     icon={Unlink}
+                    busy={busy}
                     label={t('links.unlinkNamed', { name: child.name })}
                     needsNetwork
                     onPress={() => change('unlink', parent, child)}

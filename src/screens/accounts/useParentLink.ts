@@ -7,8 +7,8 @@ type Named = { id: string; name: string };
 /** Asks first either way, since a wrong link shows a child to a stranger. Gives whether it was done. */
 export function useParentLink() {
   const { t } = useWords('accounts');
-  const { run } = useSetParentLink();
-  return async (change: 'link' | 'unlink', parent: Named, child: Named) => {
+  const { run, busy } = useSetParentLink();
+  async function askAndChange(change: 'link' | 'unlink', parent: Named, child: Named) {
     const names = { parent: parent.name, child: child.name };
     const agreed = await askUser({
       title: t(`links.${change}Title`),
@@ -20,5 +20,6 @@ export function useParentLink() {
     await run({ student_id: child.id, parent_id: parent.id, linked: change === 'link' });
     toast(t('common:saved'));
     return true;
-  };
+  }
+  return { change: askAndChange, busy };
 }

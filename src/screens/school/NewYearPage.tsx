@@ -14,6 +14,7 @@ import {
   TickField,
   toast,
 } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSchool } from '../../context/school';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
@@ -22,7 +23,6 @@ import { useClasses } from '../../services/school/directory';
 import { useBeginYear, useStudentsAtSchool } from '../../services/school/manage';
 import { together } from '../../utils/loadable';
 import { ExceptionsSheet } from './ExceptionsSheet';
-import { OnceLoaded } from './OnceLoaded';
 import { YearPreview } from './YearPreview';
 
 interface EndingYear {
@@ -120,10 +120,10 @@ export function NewYearPage() {
   const [started, setStarted] = useState<EndingYear>();
   const data = started ?? (read.data && { year, ...read.data });
   return (
-    <OnceLoaded title={t('year.prepare')} read={{ ...read, data }}>
+    <WhenLoaded title={t('year.prepare')} read={{ ...read, data }}>
       {(ending) => (
         <NewYearForm key={String(ending.classes.map(({ id }) => id))} {...ending} onStart={() => setStarted(ending)} />
       )}
-    </OnceLoaded>
+    </WhenLoaded>
   );
 }

@@ -9,12 +9,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { Group, Page, RoundButton, RowItem, Rows } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useFamilyAccounts } from '../../services/accounts/manage';
 import { useStudent } from '../../services/school/directory';
 import { FamilyAccounts } from '../accounts/FamilyAccounts';
-import { OnceLoaded } from './OnceLoaded';
 import { LeavingSheet, MoveSheet } from './StaySheets';
 import { StudentHeading } from './StudentsPage';
 
@@ -73,7 +73,7 @@ export function StudentFilePage() {
   const accounts = useFamilyAccounts(id);
   const edit = () => navigation.navigate('EditStudent', { id });
   return (
-    <OnceLoaded title={t('students.title')} read={useStudent(id)}>
+    <WhenLoaded title={t('students.title')} read={useStudent(id)}>
       {(student) => (
         <Page
           title={t('students.title')}
@@ -85,6 +85,6 @@ export function StudentFilePage() {
           <PersonalFacts student={student} />
         </Page>
       )}
-    </OnceLoaded>
+    </WhenLoaded>
   );
 }

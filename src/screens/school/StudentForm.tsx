@@ -1,6 +1,7 @@
 import type { Student } from '@rehal/domain';
 import { schoolCommands } from '@rehal/domain/school/commands';
 import { ChoiceField, DayField, FormPage, Group, TextField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -9,7 +10,6 @@ import { useEditStudent, useRegisterStudent } from '../../services/school/manage
 import { newId } from '../../utils/newId';
 import { FirstParentFields } from './FirstParentFields';
 import { NamedPicker } from './NamedPicker';
-import { OnceLoaded } from './OnceLoaded';
 import { useEditForm } from './useEditForm';
 
 const UNFILLED = { name: '', nis: '', nisn: '', gender: null, birth_place: '', birth_date: '', address: '' };
@@ -63,8 +63,8 @@ export const NewStudentPage = () => <StudentForm classId={useParams<'NewStudent'
 export function EditStudentPage() {
   const { t } = useWords('school');
   return (
-    <OnceLoaded title={t('students.edit')} read={useStudent(useParams<'EditStudent'>().id)}>
+    <WhenLoaded title={t('students.edit')} read={useStudent(useParams<'EditStudent'>().id)}>
       {(student) => <StudentForm student={student} />}
-    </OnceLoaded>
+    </WhenLoaded>
   );
 }
