@@ -14,14 +14,12 @@ const previewOf = (school: TestSchool, file: ListFixture) =>
 async function confirm(school: TestSchool, id: string, file: ListFixture, sibling_phones?: string[]) {
   const preview = await previewOf(school, file);
   const { fingerprint, siblings } = preview;
-  await school
-    .as('staff')
-    .run('confirmImport', {
-      id,
-      file: sent(file),
-      fingerprint,
-      sibling_phones: sibling_phones ?? siblings.map(({ phone }) => phone),
-    });
+  await school.as('staff').run('confirmImport', {
+    id,
+    file: sent(file),
+    fingerprint,
+    sibling_phones: sibling_phones ?? siblings.map(({ phone }) => phone),
+  });
   return preview;
 }
 
@@ -183,6 +181,13 @@ test('students who share a phone are linked only once staff confirm it', async (
   expect((await accountAt(school, CAST.parent.login)).student_ids).toHaveLength(4);
 });
 
+test("the office's number on every row makes nobody's parent", async () => {
+  const rows = Array.from({ length: 11 }, (_, index) => `Santri;${index + 101};;X-1;;Pondok;080000009001`);
+  const preview = await previewOf(await testSchool(), csvOf(HEADINGS, ...rows));
+  expect(preview).toMatchObject({ siblings: [], without_parent: 11 });
+  expect(preview.problems[0]).toMatchObject({ row: 2, column: 'G', skipped: false });
+});
+
 test('a cut run resumes, and never hands importUsers an existing account', async () => {
   const school = await testSchool();
   await confirm(school, 'cut', await emisListOf(60));
@@ -204,7 +209,7 @@ test('a cut run resumes, and never hands importUsers an existing account', async
   const { users } = await school.auth.listUsers();
   for (const login of await list(school.db.all('login_ids')))
     expect(users.find(({ uid }) => uid === login.user_id)?.email).toBe(login.email);
-  // These two siblings fall into different parts.
+  // These two siblings are the list's 50th and 51st, where a part ends.
   expect((await accountAt(school, '080010000049')).student_ids).toHaveLength(2);
   expect((await list(school.db.all('import_parts'))).flatMap(({ entries }) => entries)).toEqual([]);
 });

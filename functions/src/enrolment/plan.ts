@@ -1,5 +1,5 @@
 import { IMPORTED_FIELDS, loginKey, type ImportChange, type SiblingProposal, type Student } from '@rehal/domain';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, countBy, groupBy, uniq } from 'es-toolkit';
 import { numbersOf, type Known } from './known';
 import { nameKey, namesakeFinder } from './matching';
 import { ListFault } from './reader/faults';
@@ -28,6 +28,8 @@ export interface ImportPlan {
   faults: ListFault[];
 }
 
+const MOST_SIBLINGS = 10;
+
 function obstacleTo(row: ListedStudent, known: Known, namesake: Student | undefined): ListFault | null {
   const stored = known.matches.get(row);
   const column = row.numberColumns.nisn ?? row.numberColumns.nis;
@@ -42,6 +44,20 @@ function obstacleTo(row: ListedStudent, known: Known, namesake: Student | undefi
   if (stored || !namesake) return null;
   const value = namesake.nisn ? `NISN ${namesake.nisn}` : `NIS ${namesake.nis}`;
   return new ListFault('enrolled-under-other-number', { name: namesake.name, value }).at({ column });
+}
+
+/** Gives a test for phones that the list itself shows to be no parent's. */
+function phoneChecker(rows: ListedStudent[]): (phone: string) => ListFault | null {
+  const names = new Map(rows.flatMap(({ facts }) => numbersOf(facts).map((number) => [loginKey(number), facts.name])));
+  const uses = countBy(
+    rows.flatMap(({ parents }) => parents),
+    ({ phone }) => phone,
+  );
+  return (value) => {
+    const [name, count = 0] = [names.get(value), uses[value]];
+    if (name) return new ListFault('phone-taken', { value, name });
+    return count > MOST_SIBLINGS ? new ListFault('phone-of-many', { value, count }) : null;
+  };
 }
 
 function planParent(parent: ListedParent, stored: Student | null, known: Known): PlannedParent | ListFault {
@@ -93,9 +109,7 @@ function proposeSiblings(students: PlannedStudent[], known: Known): SiblingPropo
 /** What a list would do to the school. The preview shows it, and confirming carries it out. */
 export function planImport(rows: ListedStudent[], known: Known): ImportPlan {
   const findNamesake = namesakeFinder(known.unmatched);
-  const listedNames = new Map(
-    rows.flatMap(({ facts }) => numbersOf(facts).map((number) => [loginKey(number), facts.name])),
-  );
+  const doubtAbout = phoneChecker(rows);
   const faults: ListFault[] = [];
   const students: PlannedStudent[] = [];
   for (const listed of rows) {
@@ -108,10 +122,7 @@ export function planImport(rows: ListedStudent[], known: Known): ImportPlan {
     const stored = known.matches.get(listed) ?? null;
     const parents: PlannedParent[] = [];
     for (const parent of listed.parents) {
-      const name = listedNames.get(parent.phone);
-      const planned = name
-        ? new ListFault('phone-taken', { value: parent.phone, name })
-        : planParent(parent, stored, known);
+      const planned = doubtAbout(parent.phone) ?? planParent(parent, stored, known);
       if (planned instanceof ListFault) faults.push(planned.at({ ...place, column: parent.column }));
       else parents.push(planned);
     }

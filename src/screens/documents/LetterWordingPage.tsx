@@ -1,6 +1,7 @@
 import { LETTER_KINDS, letterFactNames, STANDARD_LETTERS, type LetterTemplate } from '@rehal/domain';
 import { documentsCommands } from '@rehal/domain/documents/commands';
-import { askUser, Button, Card, FormPage, Group, Loaded, Page, Text, TextField, toast } from '../../components';
+import { askUser, Button, Card, FormPage, Group, Text, TextField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -54,10 +55,9 @@ export function LetterWordingPage() {
   const { t } = useWords('documents');
   const { kind } = useParams<'LetterWording'>();
   const template = useLetterTemplate(LETTER_KINDS.find((known) => known === kind) ?? 'enrolment');
-  if (template.data) return <WordingForm template={template.data} />;
   return (
-    <Page title={t('template.edit')}>
-      <Loaded read={template}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('template.edit')} read={template}>
+      {(data) => <WordingForm template={data} />}
+    </WhenLoaded>
   );
 }

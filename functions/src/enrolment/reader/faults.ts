@@ -133,6 +133,10 @@ const SENTENCES = {
     id: 'Nomor {value} milik {name}, yang bukan akun orang tua aktif, jadi tidak ditautkan. Periksa akun itu.',
     en: 'The number {value} belongs to {name}, who is not an active parent, so it is not linked. Check that account.',
   },
+  'phone-of-many': {
+    id: 'Nomor {value} tercantum untuk {count} siswa, jadi tidak ditautkan. Isi nomor orang tua siswa ini.',
+    en: "The number {value} is given for {count} students, so it is not linked. Give this student's own parent's number.",
+  },
   'parent-has-other-phone': {
     id: '{name} sudah punya akun dengan {value}, jadi nomor ini tidak dipakai. Ganti nomornya di akun itu jika perlu.',
     en: '{name} already has an account under {value}, so this number is not used. Change it on that account if needed.',
@@ -161,7 +165,7 @@ export class ListFault extends Error {
   }
 
   get costsOnlyTheCell(): boolean {
-    return ['bad-gender', 'bad-phone', 'phone-taken', 'parent-has-other-phone'].includes(this.kind);
+    return ['bad-gender', 'bad-phone', 'phone-taken', 'phone-of-many', 'parent-has-other-phone'].includes(this.kind);
   }
 
   at(place: Place): this {
