@@ -40,7 +40,7 @@ const id = {
     noClosedHint: 'Tagihan yang sudah lunas akan tersimpan di sini bersama kwitansinya.',
   },
   bill: {
-    toPay: 'Yang harus dibayar',
+    left: 'Sisa tagihan',
     amount: 'Jumlah tagihan',
     paidSoFar: 'Sudah dibayar',
     paidOf: '{{paid}} dari {{amount}}',
@@ -255,7 +255,7 @@ const en: typeof id = {
     noClosedHint: 'Paid bills are kept here with their receipts.',
   },
   bill: {
-    toPay: 'To pay',
+    left: 'Left to pay',
     amount: 'Amount billed',
     paidSoFar: 'Paid so far',
     paidOf: '{{paid}} of {{amount}}',

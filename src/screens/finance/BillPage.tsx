@@ -20,7 +20,7 @@ function BillSummary({ bill }: { bill: Bill }) {
       <Stack gap="xs">
         <Line>
           <Text kind="label" ink="muted" grow>
-            {t(bill.open ? 'bill.toPay' : 'bill.amount')}
+            {t(bill.open && bill.paid_amount > 0 ? 'bill.left' : 'bill.amount')}
           </Text>
           <Pill {...useBillStatus()(bill)} />
         </Line>

@@ -1,6 +1,6 @@
 import type { PaymentProof } from '@rehal/domain';
 import { useRef } from 'react';
-import { Loaded, Page } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { usePayment } from '../../services/finance/payments';
@@ -27,11 +27,15 @@ export function PaymentPage() {
     navigation.setParams({ id: next.id });
   }
 
-  if (read.data?.review === 'pending') return <ProofReview key={id} proof={read.data} onReviewed={goToNext} />;
-  if (read.data) return <PaymentRecord key={id} payment={read.data} />;
   return (
-    <Page title={t('payment.title')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('payment.title')} read={read}>
+      {(payment) =>
+        payment.review === 'pending' ? (
+          <ProofReview key={id} proof={payment} onReviewed={goToNext} />
+        ) : (
+          <PaymentRecord key={id} payment={payment} />
+        )
+      }
+    </WhenLoaded>
   );
 }

@@ -1,7 +1,8 @@
 import { owedOn, sumRupiah, type Bill } from '@rehal/domain';
 import { financeCommands } from '@rehal/domain/finance/commands';
 import { useState } from 'react';
-import { DayField, FormPage, Loaded, Notice, Page, toast } from '../../components';
+import { DayField, FormPage, Notice, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
@@ -91,10 +92,9 @@ export function SendProofPage() {
     others: useBillsToTick(useSession().account.student_ids),
     bank: useUsualBank(),
   });
-  if (read.data) return <ProofForm key={read.data.bill.id} {...read.data} />;
   return (
-    <Page title={t('proof.send')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('proof.send')} read={read}>
+      {(found) => <ProofForm key={found.bill.id} {...found} />}
+    </WhenLoaded>
   );
 }

@@ -1,7 +1,8 @@
 import { debtOf, isBillPayable, owedOn, sumRupiah, WAYS_TO_PAY, type Bill, type WayToPay } from '@rehal/domain';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
-import { Blank, ChoiceField, FormPage, Loaded, Page } from '../../components';
+import { Blank, ChoiceField, FormPage, Page } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -61,11 +62,9 @@ function OfficePaymentForm({ bills, billId }: { bills: Bill[]; billId?: string }
 export function TakePaymentPage() {
   const { t } = useWords('finance');
   const { studentId, billId } = useParams<'TakePayment'>();
-  const read = useBillsToTick([studentId]);
-  if (read.data) return <OfficePaymentForm key={studentId} bills={read.data} billId={billId} />;
   return (
-    <Page title={t('payment.take')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('payment.take')} read={useBillsToTick([studentId])}>
+      {(bills) => <OfficePaymentForm key={studentId} bills={bills} billId={billId} />}
+    </WhenLoaded>
   );
 }
