@@ -15,6 +15,8 @@ test('billing 29 active students and 1 who left, sent twice, makes 29 bills', as
   expect(await issue(school, wholeClass)).toEqual({ done: 29, total: 29, finished: true });
   await issue(school, wholeClass);
   await issue(school, { ...wholeClass, id: 'again', fee: ' s.p.p. ', amount: 1 });
+  await issue(school, { ...wholeClass, id: 'with-month', fee: 'SPP  bulan januari 2027' });
+  await expectRefusal(issue(school, { fee: 'SPP Februari' }), 'fee-names-month');
 
   const bills = await list(school.db.all('bills'));
   expect(bills.map((bill) => [bill.title, bill.amount])).toEqual(Array(29).fill(['SPP Januari 2027', 500_000]));

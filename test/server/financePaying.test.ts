@@ -1,7 +1,7 @@
 import { MEGABYTE, owedOn, sumRupiah } from '@rehal/domain';
 import { list } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
-import { classId } from '../../dev/school/cast';
+import { classId, studentId } from '../../dev/school/cast';
 import { payCash, sendSlip } from '../../dev/school/financeActs';
 import { slipPicture } from '../../dev/school/pictures';
 import { pdfText } from '../support/files';
@@ -134,6 +134,22 @@ test('an excess must be confirmed, and the kwitansi prints it as its own line', 
     'Tasikmalaya, 11 Januari 2027 Petugas Siti Rahmawati',
   ])
     expect(printed).toContain(part);
+});
+
+test("staff put an excess on a bill that the payer forgot to tick, but only on the family's own", async () => {
+  const school = await testSchool();
+  const stranger = studentId(2, 2);
+  await issue(school, { student_ids: [AISYAH, MARYAM, KHADIJAH, stranger] });
+  await sendSlip(school, 'parent', [sppOf(KHADIJAH)], 500_000);
+  const proof = await sendSlip(school, 'parent', [JANUARY], 1_000_000);
+  const approveWith = (student: string) =>
+    school.as('staff').run('approveProof', { ...proof, added_bill_ids: [sppOf(student)] });
+
+  await expectRefusal(approveWith(stranger), 'not-authorized');
+  await expectRefusal(approveWith(KHADIJAH), 'bill-pending');
+  const outcome = await approveWith(MARYAM);
+  expect(outcome).toMatchObject({ payment: { excess: 0 }, bills: [{ status: 'paid' }, { status: 'paid' }] });
+  expect(await approveWith(MARYAM)).toEqual(outcome);
 });
 
 test('a void leaves later payments standing, and a clerk with the old figures is stopped', async () => {

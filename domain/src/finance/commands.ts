@@ -12,6 +12,7 @@ import {
   type PaymentTotals,
   type StudentArrears,
 } from './records';
+import { MOST_BILLS_PER_PAYMENT } from './split';
 
 /** A payment and its bills as they now stand, so that the next screen need not read them. */
 export interface PaymentOutcome {
@@ -41,7 +42,14 @@ export const financeCommands = {
       sender_bank: field.text(60),
     }),
   ).returns<PaymentOutcome>(),
-  approveProof: command(['staff'], bookingInput.extend({ id: field.id })).returns<PaymentOutcome>(),
+  approveProof: command(
+    ['staff'],
+    bookingInput.extend({
+      id: field.id,
+      /** Bills of the same family that the transfer covers but the payer did not tick. */
+      added_bill_ids: z.array(field.id).max(MOST_BILLS_PER_PAYMENT).default([]),
+    }),
+  ).returns<PaymentOutcome>(),
   rejectProof: command(['staff'], reasonedInput).returns<PaymentOutcome>(),
   /** Cash at the office, or a transfer that staff found on the bank statement. */
   takePayment: command(

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { daysApart } from '../core/days';
 import * as field from '../core/fields';
-import { rupiahText } from '../core/wording';
+import { monthText, rupiahText } from '../core/wording';
 import { readRupiah } from './rupiah';
-import { MOST_BILLED_MONTHS } from './schedule';
+import { feeWithoutMonth, MOST_BILLED_MONTHS } from './schedule';
 import { MOST_BILLS_PER_PAYMENT } from './split';
 
 const LARGEST_AMOUNT = 1_000_000_000;
@@ -74,7 +74,14 @@ export const billingInput = z
   .refine(
     (input) => input.class_ids.length + input.student_ids.length > 0,
     field.because('nobody-to-bill', 'class_ids'),
-  );
+  )
+  .transform((input, context) => {
+    const fee = feeWithoutMonth(input.fee, input.first_month);
+    if (fee !== null) return { ...input, fee };
+    const params = { month: monthText(input.first_month) };
+    context.addIssue({ code: 'custom', message: 'fee-names-month', path: ['fee'], params });
+    return z.NEVER;
+  });
 
 export const concessionInput = (usual: number) =>
   z.object({

@@ -4,6 +4,7 @@ export const FINANCE_REASONS = [
   'amount-unreadable',
   'amount-too-large',
   'amount-below-paid',
+  'fee-names-month',
   'nobody-to-bill',
   'no-bill-chosen',
   'concession-too-high',

@@ -73,7 +73,7 @@ export interface Allocation extends Debt {
 /** A family's proof of transfer, or a payment that staff took at the office, which has no image. */
 export interface PaymentProof {
   id: string;
-  /** The first of `allocations`. */
+  /** The oldest of the bills that the payer chose. */
   bill_id: string;
   /** Oldest due first. */
   allocations: Allocation[];

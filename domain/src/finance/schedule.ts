@@ -1,5 +1,5 @@
 import { monthOf, monthSpan, plusMonths, type Day, type Month } from '../core/days';
-import { monthText, type Language } from '../core/wording';
+import { APP_LANGUAGES, monthText, type Language } from '../core/wording';
 
 export const MOST_BILLED_MONTHS = 12;
 
@@ -26,6 +26,18 @@ export const billedMonthsText = (schedule: BillingSchedule, language: Language =
   [...new Set([schedule.first_month, lastBilledMonth(schedule)])]
     .map((month) => monthText(month, language))
     .join(' – ');
+
+/** People type `SPP Januari` for January's `SPP`, and it must not become a second fee. Null if it names another month. */
+export function feeWithoutMonth(fee: string, period: Month): string | null {
+  // After a number, as in `Lomba 17 Agustus`, a month is part of the name.
+  const [, name, word, year = period.slice(0, 4)] = /^(.*?\D) (?:bulan )?([a-z]+)(?: (20\d\d))?$/i.exec(fee) ?? [];
+  const spelled = `${word} ${year}`.toLowerCase();
+  const named = Array.from({ length: 12 }, (_, index) => plusMonths(`${year}-01`, index)).find((month) =>
+    APP_LANGUAGES.some((language) => monthText(month, language).toLowerCase() === spelled),
+  );
+  if (!name || !named) return fee;
+  return named === period ? name : null;
+}
 
 /** The tenth, or the month's end once the tenth has passed, so that this month's bill does not start overdue. */
 export const usualDueDay = (month: Month, today: Day): Day =>

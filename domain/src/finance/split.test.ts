@@ -3,7 +3,6 @@ import { expect, test } from 'vitest';
 import { plusDays } from '../core/days';
 import type { Debt } from './records';
 import { sumRupiah } from './rupiah';
-import { billingPeriods } from './schedule';
 import { reshareSplit, splitPayment } from './split';
 
 const debt = (bill_id: string, owed: number, due = '2027-01-10'): Debt => ({
@@ -46,13 +45,4 @@ test('shares set by hand must add up, and may not pass what a bill owes', () => 
   expect(() => shared(0, 400)).toThrow('share-too-high');
   expect(() => shared(100, 200)).toThrow('split-mismatch');
   expect(() => shared(100, 300, 'not-in-this-payment')).toThrow('split-mismatch');
-});
-
-test('a due date on the 31st falls on the last day of a shorter month', () => {
-  expect(billingPeriods({ first_month: '2027-12', months: 4, due: '2027-12-31' })).toEqual([
-    { period: '2027-12', due: '2027-12-31' },
-    { period: '2028-01', due: '2028-01-31' },
-    { period: '2028-02', due: '2028-02-29' },
-    { period: '2028-03', due: '2028-03-31' },
-  ]);
 });

@@ -1,7 +1,5 @@
 import {
-  billRefusal,
   checkSplitConfirmed,
-  isBillPayable,
   Problem,
   reshareSplit,
   splitPayment,
@@ -11,20 +9,31 @@ import {
   type PaymentSplit,
 } from '@rehal/domain';
 import type { PaymentOutcome } from '@rehal/domain/finance/commands';
-import { isEqual, Mutex, xor } from 'es-toolkit';
+import { isEqual, Mutex, union, xor } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { audit } from '../core/audit';
+import { allowIf, isFamilyOf } from '../core/caller';
 import type { CommandContext } from '../core/context';
 import { openCounter } from '../core/counters';
 import { need, read } from '../core/database';
 import type { Handler } from '../core/topic';
-import { actOf, billIdsOf, changeBill, checkPaidByToday, debtsOf, needBills, shareOf, studentsOfBills } from './ledger';
+import {
+  actOf,
+  billIdsOf,
+  changeBill,
+  checkPaidByToday,
+  checkPayable,
+  debtsOf,
+  needBills,
+  shareOf,
+  studentsOfBills,
+} from './ledger';
 import { blankPayment } from './newRecords';
 import { tellResult } from './notices';
 import { alreadyReviewed } from './proofs';
 import { fileReceipts, receiptCounterOn } from './receipts';
 
-type Booking = CheckedInput<'approveProof'>;
+type Booking = Omit<CheckedInput<'approveProof'>, 'added_bill_ids'>;
 
 const counterQueue = new Mutex();
 
@@ -95,12 +104,22 @@ async function book(
   return { payment, bills: bills.map(settle) };
 }
 
+/** The payer can read the proof, so it may name only the payer's own children. */
+async function checkAddedBills({ db }: CommandContext, proof: PaymentProof, bills: Bill[]): Promise<void> {
+  const added = bills.filter((bill) => bill.pending_proof_id !== proof.id);
+  if (added.length === 0) return;
+  const payer = await need(db.ref('users', proof.uploaded_by));
+  allowIf(added.every((bill) => isFamilyOf(payer, bill.student_id)));
+  checkPayable(added);
+}
+
 export const approveProof: Handler<'approveProof'> = (input, context) =>
   inTurn(context, async (tx) => {
     const proof = await need(context.db.ref('payment_proofs', input.id), tx);
-    const bills = await needBills(context.db, billIdsOf(proof), tx);
+    const bills = await needBills(context.db, union(billIdsOf(proof), input.added_bill_ids), tx);
     if (isRepeat(context, proof, input)) return { payment: proof, bills };
     if (proof.review !== 'pending') throw alreadyReviewed(proof);
+    await checkAddedBills(context, proof, bills);
     return book(context, tx, bills, input, () => proof);
   });
 
@@ -116,6 +135,6 @@ export const takePayment: Handler<'takePayment'> = (input, context) =>
       if (!isSame || !isRepeat(context, taken, input)) throw new Problem('payment-already-sent');
       return { payment: taken, bills };
     }
-    for (const bill of bills) if (!isBillPayable(bill)) throw billRefusal(bill);
+    checkPayable(bills);
     return book(context, tx, bills, input, (split) => blankPayment(input, split, context));
   });

@@ -1,7 +1,17 @@
-import { billRefusal, isBillCancellable, isBillEditable, Problem, rupiahText } from '@rehal/domain';
+import {
+  billRefusal,
+  isBillCancellable,
+  isBillEditable,
+  monthOf,
+  Problem,
+  rupiahText,
+  type Bill,
+  type Day,
+} from '@rehal/domain';
 import { pick } from 'es-toolkit';
 import { audit } from '../core/audit';
-import { list, need } from '../core/database';
+import type { CommandContext } from '../core/context';
+import { list, need, type Writer } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
 import { familyOf, notify } from '../notifications/notify';
@@ -36,19 +46,32 @@ export const cancelBill: Handler<'cancelBill'> = ({ id, reason }, context) =>
     return changeBill(context, tx, bill, { kind: 'cancelled', reason });
   });
 
+function withdrawUntouched(context: CommandContext, writer: Writer, bills: Bill[], reason: string): void {
+  const untouched = bills.filter(isBillCancellable);
+  for (const bill of untouched) changeBill(context, writer, bill, { kind: 'withdrawn', reason });
+  const bill_ids = untouched.map(({ id }) => id);
+  if (bill_ids[0]) audit(context, writer, { type: 'bills', id: bill_ids[0] }, { bill_ids, reason });
+}
+
 export const withdrawBills: Handler<'withdrawBills'> = ({ id, issue_id, reason }, context) => {
   const { db } = context;
   return advanceRun(context, {
     id,
     label: `Pembatalan tagihan: ${reason}`,
-    items: async () => (await list(db.all('bills').where('issue_id', '==', issue_id))).map((bill) => bill.id),
+    items: async () =>
+      (await db.all('bills').where('issue_id', '==', issue_id).select().get()).docs.map((bill) => bill.id),
     keyOf: (billId) => billId,
     chunkSize: BILLS_PER_TRANSACTION,
-    work: (ids) =>
-      db.transaction(async (tx) => {
-        const bills = (await needBills(db, ids, tx)).filter(isBillCancellable);
-        for (const bill of bills) changeBill(context, tx, bill, { kind: 'withdrawn', reason });
-        if (bills.length > 0) audit(context, tx, { type: 'bills', id: issue_id }, { bills: bills.length, reason });
-      }),
+    work: (ids) => db.transaction(async (tx) => withdrawUntouched(context, tx, await needBills(db, ids, tx), reason)),
   });
 };
+
+/** Bills issued ahead, for months after a student's last, would otherwise turn into arrears that nobody owes. */
+export function withdrawBillsAfterLeaving(context: CommandContext, studentId: string, lastDay: Day): Promise<void> {
+  const { db } = context;
+  return db.transaction(async (tx) => {
+    const open = await list(db.all('bills').where('student_id', '==', studentId).where('open', '==', true), tx);
+    const later = open.filter((bill) => bill.period > monthOf(lastDay));
+    withdrawUntouched(context, tx, later, 'Siswa sudah keluar');
+  });
+}

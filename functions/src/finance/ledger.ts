@@ -1,6 +1,8 @@
 import {
   billAfter,
+  billRefusal,
   debtOf,
+  isBillPayable,
   Problem,
   type Bill,
   type BillChange,
@@ -44,6 +46,10 @@ export function changeBill({ db, caller, now }: CommandContext, writer: Writer, 
   const changed = billAfter(bill, { ...change, at: now, by_name: caller.name });
   writer.set(db.ref('bills', bill.id), changed);
   return changed;
+}
+
+export function checkPayable(bills: Bill[]): void {
+  for (const bill of bills) if (!isBillPayable(bill)) throw billRefusal(bill);
 }
 
 export function checkPaidByToday({ today }: CommandContext, transferDate: string): void {

@@ -1,11 +1,21 @@
-import { billRefusal, isBillPayable, Problem, splitPayment, type PaymentProof } from '@rehal/domain';
+import { Problem, splitPayment, type PaymentProof } from '@rehal/domain';
 import { xor } from 'es-toolkit';
 import { audit } from '../core/audit';
 import { allowIf, isFamilyOf } from '../core/caller';
 import { list, need, read, type Database } from '../core/database';
 import type { Handler, MediaPolicy } from '../core/topic';
 import { needUploads } from '../media/uploads';
-import { actOf, billIdsOf, changeBill, checkPaidByToday, debtsOf, needBills, shareOf, studentsOfBills } from './ledger';
+import {
+  actOf,
+  billIdsOf,
+  changeBill,
+  checkPaidByToday,
+  checkPayable,
+  debtsOf,
+  needBills,
+  shareOf,
+  studentsOfBills,
+} from './ledger';
 import { blankPayment } from './newRecords';
 import { tellResult } from './notices';
 
@@ -39,7 +49,7 @@ export const submitProof: Handler<'submitProof'> = (input, context) => {
       return { payment: sent, bills };
     }
     checkPaidByToday(context, transfer_date);
-    for (const bill of bills) if (!isBillPayable(bill)) throw billRefusal(bill);
+    checkPayable(bills);
 
     const [image] = await needUploads(db, { collection: 'payment_proofs', record: id }, [image_url], tx);
     const image_sha256 = image?.sha256 ?? '';

@@ -1,20 +1,19 @@
 import { isBillPayable, owedOn, type Bill } from '@rehal/domain';
 import { useState } from 'react';
-import { Button, dotted, FieldFrame, Rows, Text, TickRow, toggled } from '../../components';
+import { Button, dotted, FieldFrame, Rows, Text, TickRow, toggled, type Labelled } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useBillStatus } from './BillCard';
 
 const SHOWN_AT_FIRST = 3;
 
-interface Props {
+interface Props extends Labelled {
   bills: Bill[];
   ticked: Bill[];
   onChange: (ticked: Bill[]) => void;
-  error?: string;
 }
 
 /** A year of bills for three children is long, so the later ones wait behind a button. */
-export function BillTicks({ bills, ticked, onChange, error }: Props) {
+export function BillTicks({ bills, ticked, onChange, ...frame }: Props) {
   const { t, show } = useWords('finance');
   const statusOf = useBillStatus();
   const [showsAll, setShowsAll] = useState(false);
@@ -23,7 +22,7 @@ export function BillTicks({ bills, ticked, onChange, error }: Props) {
     (bill, index) => showsAll || index < SHOWN_AT_FIRST || tickedAtFirst.includes(bill.id) || ticked.includes(bill),
   );
   return (
-    <FieldFrame label={t('proof.covers')} error={error}>
+    <FieldFrame {...frame}>
       <Rows>
         {shown.map((bill) => (
           <TickRow

@@ -1,16 +1,18 @@
-import type { PaymentProof } from '@rehal/domain';
+import { debtOf, type PaymentProof } from '@rehal/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, dotted, FormPage, Line, Notice, Stack, Text, toast } from '../../components';
+import { Button, dotted, FormPage, Line, Loaded, Notice, Stack, Text, toast } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useApproveProof, useProofQueue, useRejectProof } from '../../services/finance/payments';
 import { useIsDesktop } from '../../theme';
 import { StoredPicture } from '../files/StoredPicture';
+import { BillTicks } from './BillTicks';
 import { AmountAndDate, SplitFields } from './BookingFields';
 import { studentNamesOf } from './PaymentCard';
 import { ReasonSheet } from './ReasonSheet';
 import { useBookingForm } from './useBookingForm';
+import { useUntickedBills } from './useUntickedBills';
 
 const USUAL_REASONS = ['blurred', 'missing', 'used'] as const;
 
@@ -29,12 +31,38 @@ export function ProofReview({
   const reject = useRejectProof();
   const [isRejecting, setRejecting] = useState(false);
   const { id, amount, transfer_date, image_url, same_image_as } = proof;
+  const unticked = useUntickedBills(proof);
   const form = useBookingForm({
-    debts: proof.allocations,
+    debts: [...proof.allocations, ...unticked.added.map(debtOf)],
     initial: { amount, transfer_date },
-    save: (booking) => approve.run({ ...booking, id }),
+    save: (booking) => approve.run({ ...booking, id, added_bill_ids: unticked.added.map((bill) => bill.id) }),
     onBooked: () => onReviewed(queue),
   });
+
+  const split = (
+    <>
+      <SplitFields form={form} />
+      {!unticked.read && form.split.excess > 0 && (
+        <Button kind="soft" label={t('review.spendExcess')} onPress={unticked.reveal} />
+      )}
+      {unticked.read && (
+        <Loaded read={unticked.read} small>
+          {(bills) => (
+            <BillTicks
+              label={t('review.otherBills')}
+              hint={bills.length === 0 ? t('list.noOpen') : undefined}
+              bills={bills}
+              ticked={unticked.added}
+              onChange={(added) => {
+                unticked.setAdded(added);
+                form.set('shares', []);
+              }}
+            />
+          )}
+        </Loaded>
+      )}
+    </>
+  );
 
   return (
     <FormPage
@@ -74,10 +102,10 @@ export function ProofReview({
             {t('review.claimed', { amount: show.rupiah(amount), bank: proof.sender_bank })}
           </Text>
           <AmountAndDate form={form} />
-          {isDesktop && <SplitFields form={form} />}
+          {isDesktop && split}
         </Stack>
       </Line>
-      {!isDesktop && <SplitFields form={form} />}
+      {!isDesktop && split}
       {isRejecting && (
         <ReasonSheet
           title={t('review.rejectTitle')}

@@ -65,7 +65,13 @@ function ProofForm({ bill, others, bank }: { bill: Bill; others: Bill[]; bank: s
       form={form}
       submitLabel={t('common:send')}
     >
-      <BillTicks bills={bills} ticked={ticked} onChange={tick} error={form.field('bill_ids').error} />
+      <BillTicks
+        label={t('proof.covers')}
+        bills={bills}
+        ticked={ticked}
+        onChange={tick}
+        error={form.field('bill_ids').error}
+      />
       <OneFileField
         collection="payment_proofs"
         record={form.values.id}

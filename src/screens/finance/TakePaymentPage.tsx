@@ -46,7 +46,7 @@ function OfficePaymentForm({ bills, billId }: { bills: Bill[]; billId?: string }
   }
   return (
     <FormPage title={t('payment.take')} subtitle={bills[0]?.student_name} form={form} submitLabel={t('payment.save')}>
-      <BillTicks bills={bills} ticked={ticked} onChange={tick} />
+      <BillTicks label={t('proof.covers')} bills={bills} ticked={ticked} onChange={tick} />
       <AmountAndDate form={form} />
       <ChoiceField
         label={t('method.label')}
