@@ -3,6 +3,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { dotted, Group, Loaded, MARK_TONES, Pill, RowItem, Rows } from '../../components';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
+import { useNavigator } from '../../navigation/types';
 import { useLearningDay, useTeachingDay } from '../../services/attendance/lessons';
 import { useAttendanceMonth } from '../../services/attendance/months';
 import { useClubTimesToday } from '../../services/clubs/today';
@@ -26,12 +27,14 @@ interface Props<Item> {
 
 function DaySchedule<Item extends Lesson>({ read, detailsOf, studentId }: Props<Item>) {
   const { t } = useWords('attendance');
+  const navigation = useNavigator();
   const clubs = (useClubTimesToday(studentId).data ?? []).map(({ id, name, start, end, place }): ScheduleRow => ({
     id,
     subject: name,
     start,
     end,
     facts: dotted(t('home.club'), place),
+    onPress: () => navigation.navigate('Club', { id }),
   }));
   return (
     <Group label={t('home.schedule')}>
