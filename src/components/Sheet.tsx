@@ -8,6 +8,7 @@ import { useReducedMotion } from '../theme/motion';
 import { RoundButton } from './Button';
 import { Line, Stack } from './layout';
 import { OverlayHost } from './OverlayHost';
+import { openToast } from './overlays';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -25,6 +26,8 @@ export function Sheet({ title, subtitle, onClose, footer, children }: SheetProps
   const { bottom } = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
   const isStill = useReducedMotion();
+  // A toast from before would cover the sheet's last field.
+  useEffect(() => openToast.set(null), []);
   const [translateY] = useState(() => new Animated.Value(isStill ? 0 : 80));
   useEffect(
     () => Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' }).start(),

@@ -31,6 +31,13 @@ const FONT_FILES = {
 const ARABIC_RUN =
   /(\p{Script=Arabic}[\p{Script=Arabic}\p{Mn}،ـ]*(?: +\p{Script=Arabic}[\p{Script=Arabic}\p{Mn}،ـ]*)*)/u;
 
+// pdfkit hands features to fontkit, which also takes a table of switches.
+const shaping = (features: Record<string, boolean>) => ({ features }) as unknown as PDFKit.Mixins.TextOptions;
+// With features given, the whole run is shaped at once, so Arabic words keep their order.
+const ARABIC_SHAPING = shaping({ rtla: true });
+// Noto Sans would draw ṣ as two glyphs, and the name could no longer be searched or copied.
+const WHOLE_LETTERS = shaping({ ccmp: false });
+
 export function registerFonts(pdf: Pdf): void {
   for (const [name, file] of Object.entries(FONT_FILES)) pdf.registerFont(name, locate(file));
 }
@@ -46,8 +53,7 @@ function eachRun(
     if (!run) return;
     const isArabic = index % 2 === 1;
     pdf.font(`${isArabic ? 'arabic' : 'latin'}${style.bold ? 'Bold' : ''}`).fontSize(style.size ?? BODY_SIZE);
-    // With features given, pdfkit shapes the whole run at once, so Arabic words keep their order.
-    visit(run, isArabic ? { features: ['rtla'] } : {});
+    visit(run, isArabic ? ARABIC_SHAPING : /[\u0100-\u1eff]/.test(run) ? WHOLE_LETTERS : {});
   });
 }
 
