@@ -6,6 +6,8 @@ script(async (atEnd) => {
   // Fail now if Chromium is missing, not after the other suites.
   chromiumOptions();
   await Promise.all([startTestEmulators(atEnd), buildWebApp()]);
-  await runToEnd('vitest', ['run', '--project', 'unit', '--project', 'server']);
+  await runToEnd('vitest', ['run']);
+  await runToEnd('tsx', ['test/support/seedTour.ts']);
+  await runToEnd('jest', ['--maxWorkers', '2']);
   await runToEnd('playwright', ['test', '--config', 'test/browser']);
 });

@@ -20,3 +20,8 @@ jest.mock('expo-crypto', () => ({
 const dialogLeftOpen = { open: () => new Promise(() => undefined), dismiss: () => Promise.resolve(true) };
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
   NativeModules[`RNC${name}`] = dialogLeftOpen;
+
+// Node's fetch parses outside Jest's sandbox, and Firestore does not recognise arrays from there.
+Response.prototype.json = async function (this: Response) {
+  return JSON.parse(await this.text());
+};
