@@ -49,7 +49,7 @@ export async function writeClubLog(school: School, plan: SchoolPlan, club: DemoC
   for (const inTerm of Object.values(groupBy(meetings, termKey))) {
     const term = termOf(pickFrom(inTerm, 0));
     const marksAt = (week: number) =>
-      Object.fromEntries(members.map(({ id }, seat) => [id, pickFrom(MARK_CYCLE, 5 * seat + 12 * week)]));
+      Object.fromEntries(members.map(({ id }, seat) => [id, pickFrom(MARK_CYCLE, 5 * seat + 7 * week + 10)]));
     const register = inTerm.reduce(
       (page, meeting, week) => registerWith(page, meeting, marksAt(week)),
       blankClubRegister(clubTermId(club_id, term)),

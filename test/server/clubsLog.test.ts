@@ -50,6 +50,10 @@ test('someone who leaves and rejoins is not absent in between, and keeps their h
   await advisor.run('saveClubMeeting', meetingOn('2027-01-11', { [AISYAH]: 'absent' }));
   await advisor.run('endClubMemberships', { club_id, student_ids: [AISYAH], to: '2027-01-05' });
   await advisor.run('saveClubMeeting', meetingOn('2027-01-18', { [AISYAH]: 'absent' }));
+  await expectRefusal(
+    advisor.run('editClubMember', { club_id, student_id: AISYAH, office: 'Ketua', from: '2027-01-01', to: null }),
+    'stale',
+  );
   await addMembers(school, [AISYAH], '2027-01-25');
   await advisor.run('saveClubMeeting', meetingOn('2027-01-25'));
 
@@ -86,6 +90,17 @@ test('a day is logged once, a late retry undoes no correction, and a new date mo
   });
   expect(await list(school.db.all('club_attendance').where('student_id', '==', BAGAS))).toEqual([]);
   expect(await need(school.db.ref('clubs', club_id))).toMatchObject({ last_met_on: '2026-12-28' });
+});
+
+test('a correction keeps the marks that it did not tap, and a member who was not shown stays unmarked', async () => {
+  const school = await testSchool();
+  const meeting = { ...meetingOn('2027-01-04', { [AISYAH]: 'absent' }), shown_ids: [AISYAH, CLASSMATE] };
+  await foundClub(school, [AISYAH, CLASSMATE, BAGAS]);
+  await school.as('teacher').run('saveClubMeeting', meeting);
+  await school.as('staff').run('saveClubMeeting', { ...meeting, revision: 1, topic: 'Sandi', marks: {} });
+  expect((await list(school.db.all('club_registers'))).map(({ rows }) => rows)).toEqual([
+    { [AISYAH]: 'A', [CLASSMATE]: 'H' },
+  ]);
 });
 
 test('members and parents are told of a cancellation once, and again when it is taken back', async () => {

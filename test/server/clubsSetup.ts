@@ -47,6 +47,7 @@ export const meetingOn = (
   notes: '',
   photo_urls: [],
   marks,
+  shown_ids: [],
 });
 
 export const AWARD: CommandInput<'saveClubAchievement'> = {

@@ -56,11 +56,11 @@ export const clubsCommands = {
     ADVISORS,
     z.object({ club_id: field.id, student_ids: ids(0, 500), class_ids: ids(0, 60), from: field.day }),
   ),
-  /** The dates are those of the member's latest stay. */
+  /** The dates are those of the member's latest stay. It neither ends nor reopens that stay. */
   editClubMember: command(
     ADVISORS,
     z
-      .object({ ...ofMember, office: field.optionalText(40), from: field.day, to: field.blankOr(field.day) })
+      .object({ ...ofMember, office: field.optionalText(40), from: field.day, to: field.day.nullable() })
       .refine(({ from, to }) => to === null || from <= to, field.because('end-before-start', 'to')),
   ),
   endClubMemberships: command(
@@ -72,6 +72,7 @@ export const clubsCommands = {
   withdrawClubRequest: command(['student'], z.object(ofMember)),
   answerClubRequest: command(ADVISORS, z.object({ ...ofMember, accept: z.boolean(), reason: field.optionalText(200) })),
 
+  /** `marks` holds only what was tapped. The rest of `shown_ids` keep their stored mark, or are present. */
   saveClubMeeting: command(
     ADVISORS,
     z.object({
@@ -81,6 +82,7 @@ export const clubsCommands = {
       notes: field.optionalText(2000),
       photo_urls: z.array(field.mediaPath).max(MOST_MEETING_PHOTOS),
       marks: byStudent(z.enum(MARKS)),
+      shown_ids: ids(0, MOST_LINES),
     }),
   ),
   /** A logged meeting, or with a new id one that has not been logged. */

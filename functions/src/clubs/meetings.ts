@@ -1,5 +1,5 @@
 import { isInClubOn, Problem, type ClubMeeting, type Mark } from '@rehal/domain';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { read } from '../core/database';
@@ -17,7 +17,10 @@ function checkDayIsFree({ othersThatDay }: OpenMeeting) {
   if (othersThatDay.some(({ cancelled }) => !cancelled)) throw new Problem('club-day-taken', {}, 'date');
 }
 
-export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, revision, ...input }, context) =>
+export const saveClubMeeting: Handler<'saveClubMeeting'> = (
+  { marks: tapped, shown_ids, revision, ...input },
+  context,
+) =>
   context.db.transaction(async (tx) => {
     const log = await openMeeting(context, tx, input);
     const { club, stored, storedMarks, roster, term } = log;
@@ -26,9 +29,12 @@ export const saveClubMeeting: Handler<'saveClubMeeting'> = ({ marks: sent, revis
 
     // A member whom the phone did not show stays unmarked, rather than present unseen.
     const marks: Record<string, Mark> = {};
+    const shown = new Set(shown_ids);
     for (const line of roster) {
-      const mark = (isInClubOn(line, input.date) && sent[line.id]) || storedMarks[line.id];
-      if (mark) marks[line.id] = mark;
+      const { id } = line;
+      const wanted = tapped[id] ?? storedMarks[id] ?? (shown.has(id) ? 'present' : null);
+      const mark = isInClubOn(line, input.date) ? wanted : storedMarks[id];
+      if (mark) marks[id] = mark;
     }
     if (!isNewEdit(stored && { ...stored, marks: storedMarks }, revision, { ...input, marks })) return;
 

@@ -5,6 +5,7 @@ import {
   spansAfterJoining,
   spansAfterLeaving,
   type Club,
+  type Day,
   type Student,
 } from '@rehal/domain';
 import { keyBy, uniqBy } from 'es-toolkit';
@@ -17,22 +18,19 @@ import { readMeetingsOn } from './log';
 import { checkNotArchived, needOwnClub } from './rights';
 import { readRoster, readStudents, refreshFamilyAccess, rosterFacts, writeRoster } from './roster';
 
-function checkMayJoin(club: Club, students: Student[]) {
-  checkNotArchived(club);
-  const leaver = students.find(({ active }) => !active);
-  if (leaver) throw new Problem('club-student-left', { name: leaver.name });
-}
-
 /** Makes members of those who are not, all of them or none, and accepts any request that they had made. */
 export async function admitStudents(
   context: ServerContext,
   tx: Transaction,
   club: Club,
   students: Student[],
-  from: string,
+  from: Day,
 ) {
   const { db } = context;
-  checkMayJoin(club, students);
+  checkNotArchived(club);
+  const leaver = students.find(({ active }) => !active);
+  if (leaver) throw new Problem('club-student-left', { name: leaver.name });
+
   const [roster, requests, memberships] = await Promise.all([
     readRoster(db, club.id, tx),
     readPendingRequests(db, club.id, tx),
@@ -83,7 +81,7 @@ export const editClubMember: Handler<'editClubMember'> = ({ club_id, student_id,
     const line = roster.find(({ id }) => id === student_id);
     if (!line) throw new Problem('club-not-member', { name: student.name });
     if ((to ?? from) > today) throw new Problem('future-date', {}, from > today ? 'from' : 'to');
-    if (to === null && !isStillInClub(line)) checkMayJoin(club, [student]);
+    if ((to === null) !== isStillInClub(line)) throw new Problem('stale');
 
     const earlier = line.spans.slice(0, -1);
     if (from <= (earlier.at(-1)?.to ?? '')) throw new Problem('club-stays-overlap', {}, 'from');

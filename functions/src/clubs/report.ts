@@ -89,7 +89,7 @@ const awardSection = ({ awards }: ReportFacts) =>
 
 const memberSection = ({ lines, grades }: ReportFacts) =>
   section(
-    'Anggota dan nilai',
+    'Lampiran: anggota dan nilai',
     [
       { header: 'Nama', width: 33 },
       { header: 'Kelas', width: 11 },
@@ -113,9 +113,9 @@ export const printClubReport: Handler<'printClubReport'> = async ({ club_id, ter
       summary(club, semester),
       ...meetingSection(semester),
       ...awardSection(semester),
-      ...memberSection(semester),
       gap(8),
       signatures(...headAndAuthor(context, 'Pembina', club.advisor_names[0] ?? '')),
+      ...memberSection(semester),
       ...(await photoBlocks(context.blobs, semester.meetings)),
     ],
   });

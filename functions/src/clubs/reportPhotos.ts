@@ -28,7 +28,7 @@ async function meetingPhotos(blobs: BlobStore, { date, topic, photo_urls }: Club
 export async function photoBlocks(blobs: BlobStore, meetings: ClubMeeting[]): Promise<Block[]> {
   const pictured = meetings.filter(({ cancelled, photo_urls }) => !cancelled && photo_urls.length > 0);
   if (pictured.length === 0) return [];
-  const blocks = [keepRoom(SUBHEADING_HEIGHT + CAPTION_AND_ROW_HEIGHT), subheading('Dokumentasi')];
+  const blocks = [keepRoom(SUBHEADING_HEIGHT + CAPTION_AND_ROW_HEIGHT), subheading('Lampiran: dokumentasi')];
   for (const some of chunk(pictured, MEETINGS_AT_ONCE))
     blocks.push(...(await Promise.all(some.map((meeting) => meetingPhotos(blobs, meeting)))).flat());
   return blocks;

@@ -9,7 +9,7 @@ import {
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { dotted, Glyph, Line, Stack, Text, Touch } from '../../components';
+import { Card, dotted, Glyph, Line, Stack, Text, Touch } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, SPACE, themed, THUMB, type Tone } from '../../theme';
 
@@ -20,6 +20,8 @@ export const PREDICATE_TONES: Record<ClubPredicate, Tone> = {
   needs_guidance: 'waiting',
 };
 
+const initialsOf = (words: string) => words.replace(/[^A-Z]/g, '');
+
 interface CellsProps {
   name: string;
   facts: string;
@@ -28,7 +30,7 @@ interface CellsProps {
 }
 
 /** A name, and the four predicates by their initials. */
-export function PredicateCells({ name, facts, value, onChange }: CellsProps) {
+function PredicateCells({ name, facts, value, onChange }: CellsProps) {
   const { language } = useWords('clubs');
   const styles = useStyles();
   return (
@@ -52,12 +54,28 @@ export function PredicateCells({ name, facts, value, onChange }: CellsProps) {
             style={[styles.cell, isChosen && styles.chosen]}
           >
             <Text kind="label" ink={isChosen ? 'onSolid' : 'accent'} maxFontSizeMultiplier={1.3}>
-              {label.replace(/[^A-Z]/g, '')}
+              {initialsOf(label)}
             </Text>
           </Touch>
         );
       })}
     </Line>
+  );
+}
+
+/** Grades everyone shown, and says what the initials stand for. */
+export function GradeAllCard({ count, onGrade }: { count: number; onGrade: CellsProps['onChange'] }) {
+  const { t, language } = useWords('clubs');
+  const key = CLUB_PREDICATES.map((predicate) => clubPredicateText(predicate, language)).map(
+    (words) => `${initialsOf(words)} ${words}`,
+  );
+  return (
+    <Card>
+      <PredicateCells name={t('results.setAll')} facts={t('members', { count })} onChange={onGrade} />
+      <Text kind="small" ink="muted">
+        {dotted(...key)}
+      </Text>
+    </Card>
   );
 }
 

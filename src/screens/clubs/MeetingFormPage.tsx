@@ -73,9 +73,17 @@ function MeetingEditor(sources: MeetingSources) {
   const { form, roll, onMark } = useMeetingForm(sources);
   const filter = useMemberFilter(roll);
   useLeaveGuard(form.isDirty, { isSaved: form.isSaved, onDiscard: form.discard });
+  // A new key returns the list to its top, where the missing topic is, from hundreds of rows down.
+  const [listKey, setListKey] = useState(0);
+  function submit() {
+    if (!form.values.topic.trim()) setListKey(listKey + 1);
+    form.submit();
+  }
+
   if (!form.isReady) return null;
   return (
     <ListPage
+      key={listKey}
       dense
       title={t(sources.meeting ? 'log.edit' : 'log.add')}
       subtitle={sources.club.name}
@@ -86,7 +94,12 @@ function MeetingEditor(sources: MeetingSources) {
       row={({ id, name, class_name, mark }) => (
         <RosterLine id={id} name={name} note={class_name} mark={mark} onMark={onMark} />
       )}
-      footer={<SubmitBar form={form} footer={<RosterTally tally={tallyMarks(roll.map(({ mark }) => mark))} />} />}
+      footer={
+        <SubmitBar
+          form={{ ...form, submit }}
+          footer={<RosterTally tally={tallyMarks(roll.map(({ mark }) => mark))} />}
+        />
+      }
     />
   );
 }

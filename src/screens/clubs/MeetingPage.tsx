@@ -84,10 +84,11 @@ export function MeetingPage() {
     subtitle: club?.name,
     footer: mayRun && club && isOpen && <MeetingActions club={club} meeting={meeting} />,
   };
-  if (!meeting || meeting.cancelled)
+  // The roster no longer holds all the members of an older semester. Its marks are in the activity report.
+  if (!isOpen || meeting.cancelled)
     return (
       <Page {...frame}>
-        <Loaded read={read}>{(cancelled) => <MeetingStory meeting={cancelled} />}</Loaded>
+        <Loaded read={read}>{(found) => <MeetingStory meeting={found} />}</Loaded>
       </Page>
     );
   return (

@@ -20,7 +20,7 @@ import { useWords } from '../../hooks/useWords';
 import { useParams } from '../../navigation/types';
 import { useClubGrid } from '../../services/clubs/results';
 import { ready } from '../../utils/loadable';
-import { GradeLine, PredicateCells } from './GradeLine';
+import { GradeAllCard, GradeLine } from './GradeLine';
 import { SentenceSheet } from './SentenceSheet';
 import { useGridForm } from './useGridForm';
 import { useMemberFilter } from './useMemberFilter';
@@ -121,13 +121,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
         above={
           <>
             {filter.toolbar}
-            {due.length > 1 && (
-              <PredicateCells
-                name={t('results.setAll')}
-                facts={t('members', { count: due.length })}
-                onChange={gradeAll}
-              />
-            )}
+            {due.length > 1 && <GradeAllCard count={due.length} onGrade={gradeAll} />}
           </>
         }
         footer={lines.length > 0 && <GridFooter {...grid} form={form} />}

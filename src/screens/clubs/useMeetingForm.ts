@@ -17,16 +17,13 @@ export type MeetingSources = {
   storedMarks: Record<string, Mark>;
 };
 
-/** The form holds only the marks that were tapped. The others follow the register, or default to present. */
+/** Only tapped marks are held and sent, so a cached register never overwrites a newer one. */
 export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSources) {
   const { t } = useWords('clubs');
   const navigation = useNavigator();
   const today = useToday();
   const command = useSaveClubMeeting();
-  const rollOn = (day: Day, tapped: Record<string, Mark>) =>
-    roster
-      .filter((line) => isInClubOn(line, day))
-      .map((line) => ({ ...line, mark: tapped[line.id] ?? storedMarks[line.id] ?? 'present' }));
+  const membersOn = (day: Day) => roster.filter((line) => isInClubOn(line, day));
 
   const form = useSavingForm({
     schema: clubsCommands.saveClubMeeting.input,
@@ -40,20 +37,19 @@ export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSo
       photo_urls: [],
       ...meeting,
       marks: {},
+      shown_ids: [],
     },
     keepAs: `${useSession().account.id}/club-meeting/${meeting?.id ?? club.id}`,
-    save: (typed) =>
-      command.run({
-        ...typed,
-        marks: Object.fromEntries(rollOn(typed.date, typed.marks).map(({ id, mark }) => [id, mark])),
-      }),
+    save: (typed) => command.run({ ...typed, shown_ids: membersOn(typed.date).map(({ id }) => id) }),
     onSaved() {
       toast(t('log.saved'));
       navigation.goBack();
     },
   });
   const onMark = useSteadyCallback((id: string, mark: Mark) => form.set(`marks.${id}`, mark));
-  return { form, onMark, roll: rollOn(form.values.date, form.values.marks) };
+  const { date, marks } = form.values;
+  const roll = membersOn(date).map((line) => ({ ...line, mark: marks[line.id] ?? storedMarks[line.id] ?? 'present' }));
+  return { form, onMark, roll };
 }
 
 export type MeetingForm = ReturnType<typeof useMeetingForm>['form'];
