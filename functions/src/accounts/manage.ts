@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { renameClubAdvisor } from '../clubs/rosterUpkeep';
 import { need, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
+import { renameCircleTeacher } from '../memorization/circles';
 import { spreadName } from '../school/copiedNames';
 import { changeAccounts, type WantedAccount } from './changeAccounts';
 
@@ -36,7 +37,12 @@ export const editAccount: Handler<'editAccount'> = async (changes, context) => {
     const after = { ...before, ...changes };
     return store(changesIdentifiers ? wantedFrom(after) : after);
   });
-  if (changes.name) await Promise.all([spreadName(db, 'users', account.id), renameClubAdvisor(context, account)]);
+  if (changes.name)
+    await Promise.all([
+      spreadName(db, 'users', account.id),
+      renameClubAdvisor(context, account),
+      renameCircleTeacher(context, account),
+    ]);
   return account;
 };
 

@@ -38,6 +38,15 @@ export function StudentsPage() {
       subtitle={
         room && read.data ? dotted(room.name, t('students.count', { count: read.data.length })) : t('students.subtitle')
       }
+      actions={
+        <Button
+          kind="soft"
+          size="compact"
+          label={t('students.import')}
+          needsNetwork
+          onPress={() => navigation.navigate('ImportStudents')}
+        />
+      }
       toolbar={toolbar}
       read={read}
       row={(student) => (
