@@ -6,8 +6,8 @@ import type { Handler } from '../core/topic';
 import { settleAuthUser } from './authUsers';
 
 const RECENT_SIGN_IN_SECONDS = 5 * 60;
-// No 0, o, 1, l or i: these are read from a paper slip.
-const SLIP_LETTERS = 'abcdefghjkmnpqrstuvwxyz23456789';
+// No 0, 1 or l, since these are read from a paper slip, and no vowels, so that none spells a word.
+const SLIP_LETTERS = 'bcdfghjkmnpqrstvwxyz23456789';
 
 export const temporaryPassword = (): string =>
   Array.from({ length: 10 }, () => SLIP_LETTERS[randomInt(SLIP_LETTERS.length)]).join('');
