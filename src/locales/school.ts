@@ -115,7 +115,8 @@ const id = {
     moveHint: 'Presensi dan nilai yang sudah dicatat tetap di kelas lama.',
     left: 'Keluar',
     leave: 'Keluar dari madrasah',
-    leaveBody: 'Akun siswa dinonaktifkan dan tidak ada tagihan baru. Orang tua tetap melihat riwayat dan tunggakannya.',
+    leaveBody:
+      'Akun siswa dinonaktifkan, dan tagihan bulan-bulan berikutnya yang belum dibayar dibatalkan. Orang tua tetap melihat riwayat dan tunggakannya.',
     lastDay: 'Hari terakhir',
     leaveConfirm: 'Catat keluar',
   },
@@ -294,7 +295,8 @@ const en: typeof id = {
     moveHint: 'Attendance and grades already recorded stay with the old class.',
     left: 'Leaver',
     leave: 'Leaves the school',
-    leaveBody: "The student's account is deactivated and gets no new bills. Parents still see their history and debts.",
+    leaveBody:
+      "The student's account is deactivated, and unpaid bills for later months are cancelled. Parents still see their history and debts.",
     lastDay: 'Last day',
     leaveConfirm: 'Record as left',
   },

@@ -27,6 +27,7 @@ import type { CommandContext } from '../core/context';
 import { list, readMany } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
+import { withdrawLaterBills } from './leavers';
 import { planEnding } from './lessonEnding';
 import { openClassesOf } from './lookups';
 import { withTermBegun } from './semesters';
@@ -100,9 +101,9 @@ async function carryStudents(year: Year, students: Student[], firstDay: Day) {
       if (!room) tx.update(db.ref('users', student.user_id), { active: false });
     }
   });
-  const leaving = students.filter((student) => !year.plan.placeOf(student).room);
-  const accounts = await readMany(leaving.map(({ user_id }) => db.ref('users', user_id)));
-  await Promise.all(accounts.filter(({ active }) => !active).map(({ id }) => settleAuthUser(year.context, id)));
+  const leavers = (await readMany(refs)).filter(({ active }) => !active);
+  await Promise.all(leavers.map(({ user_id }) => settleAuthUser(year.context, user_id)));
+  await withdrawLaterBills(year.context, leavers);
   await refreshAccess(
     db,
     students.flatMap(({ user_id, parent_ids }) => [user_id, ...parent_ids]),

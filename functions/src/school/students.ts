@@ -18,6 +18,7 @@ import type { CommandContext } from '../core/context';
 import { read, type Database } from '../core/database';
 import type { Handler } from '../core/topic';
 import { spreadName } from './copiedNames';
+import { withdrawLaterBills } from './leavers';
 import { needOpenClass } from './lookups';
 
 type Change = { student: Omit<Student, 'search_keys'>; parents?: WantedAccount[] };
@@ -102,8 +103,11 @@ export const moveStudent: Handler<'moveStudent'> = ({ id, class_id, from }, cont
     return movedTo(student, await needOpenClass(context, tx, class_id), from);
   });
 
-export const releaseStudent: Handler<'releaseStudent'> = ({ id, last_day }, context) =>
-  changeStudent(context, id, (student) => {
+export const releaseStudent: Handler<'releaseStudent'> = async ({ id, last_day }, context) => {
+  const leaver = await changeStudent(context, id, (student) => {
     checkDate(student, last_day, context.today, 'last_day');
     return leftAfter(student, last_day);
   });
+  await withdrawLaterBills(context, [leaver]);
+  return leaver;
+};

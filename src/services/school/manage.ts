@@ -34,9 +34,10 @@ const keepStudent = (cache: Cache, student: Student) => cache.putRecord('student
 export const useRegisterStudent = () => useCommand('registerStudent', WITH_ACCOUNTS, keepStudent);
 export const useEditStudent = () => useCommand('editStudent', WITH_ACCOUNTS, keepStudent);
 export const useMoveStudent = () => useCommand('moveStudent', WITH_ACCOUNTS, keepStudent);
-export const useReleaseStudent = () => useCommand('releaseStudent', WITH_ACCOUNTS, keepStudent);
+export const useReleaseStudent = () => useCommand('releaseStudent', [...WITH_ACCOUNTS, 'bills'], keepStudent);
 
 /** The whole school, which only the yearly preview needs. */
 export const useStudentsAtSchool = () => useList(studentsAtSchool, { active: true });
 export const useSwitchSemester = () => useCommand('switchSemester', ['school'], keepSchool);
-export const useBeginYear = () => useLongCommand('beginYear', ['school', 'classes', 'sessions', ...WITH_ACCOUNTS]);
+export const useBeginYear = () =>
+  useLongCommand('beginYear', ['school', 'classes', 'sessions', 'bills', ...WITH_ACCOUNTS]);
