@@ -48,7 +48,7 @@ const id = {
   siblings: {
     title: 'Kakak beradik?',
     hint: 'Nomor HP orang tua mereka sama. Centang hanya jika benar sekeluarga, karena pemilik nomor akan melihat data semuanya.',
-    linked: 'sudah tertaut',
+    linked: 'Sudah tertaut: {{names}}',
     differ: 'nama orang tua berbeda: {{names}}',
     tickPlain: 'Centang {{families}} yang nama orang tuanya sama',
     unticked_one: '{{count}} nomor belum dicentang',
@@ -136,7 +136,7 @@ const en: typeof id = {
   siblings: {
     title: 'Siblings?',
     hint: "They share a parent's mobile number. Tick only real families, since the number's owner will see all of their records.",
-    linked: 'already linked',
+    linked: 'Already linked: {{names}}',
     differ: "parents' names differ: {{names}}",
     tickPlain: "Tick the {{families}} whose parents' names agree",
     unticked_one: '{{count}} number is not ticked',

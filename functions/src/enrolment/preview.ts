@@ -5,11 +5,10 @@ import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/topic';
 import { knownOf, numbersOf } from './known';
 import { planImport, type ImportPlan, type PlannedStudent } from './plan';
+import { readStudentList } from './reader';
 import { describeFault } from './reader/faults';
 
 export async function readAndPlan(context: ServerContext, { name, base64 }: CheckedInput<'previewImport'>['file']) {
-  // Loaded on demand, so that a cold start for attendance does not pay for it.
-  const { readStudentList } = await import('./reader');
   const list = await readStudentList(name, Buffer.from(base64, 'base64'), context.today);
   return { list, plan: planImport(list.students, await knownOf(context, list.students)) };
 }

@@ -24,12 +24,14 @@ export function SiblingChoices({ proposals, ticked, onChange, isLocked }: Props)
   function row({ phone, children, account_name, names_agree }: SiblingProposal) {
     const parents = [...new Set([account_name, ...children.map(({ parent_name }) => parent_name)])].filter(Boolean);
     const differ = !names_agree && parents.length > 1;
+    const named = (linked: boolean) =>
+      children.filter((child) => child.linked === linked).map((child) => `${child.name} (${child.class_name})`);
+    const owner = dotted(phone, differ ? t('siblings.differ', { names: parents.join(' / ') }) : parents[0]);
+    const present = named(true).join(', ');
     return (
       <TickRow
-        title={children
-          .map((child) => dotted(child.name, child.class_name, child.linked && t('siblings.linked')))
-          .join('\n')}
-        facts={dotted(phone, differ ? t('siblings.differ', { names: parents.join(' / ') }) : parents[0])}
+        title={named(false).join('\n')}
+        facts={present ? `${owner}\n${t('siblings.linked', { names: present })}` : owner}
         value={ticked.includes(phone)}
         disabled={isLocked}
         onChange={() => onChange(toggled(ticked, phone))}

@@ -8,6 +8,7 @@ const MONTHS = 'jan [fp]eb ma?r apr me?i|may jun jul ag|aug sep o[kc]t no[vp] de
   .split(' ')
   .map((start) => new RegExp(`^(?:${start})`, 'i'));
 const NUMERIC = /^(\d{1,2})\W+(\d{1,2})\W+(?:\d\d|\d{4})\b/;
+const WEEKDAY = /\b(?:senin|selasa|rabu|kamis|jum'?at|sabtu|ahad|^minggu),/i;
 const EXCEL_DAY_ZERO = '1899-12-30';
 const [YOUNGEST, OLDEST] = [5, 60];
 
@@ -29,7 +30,7 @@ export function dateOrderOf(dates: string[]): DateOrder | null {
 
 /** `Garut, 17 Agustus 2010` as its place and its date. Either may be missing. */
 export function splitBirth(text: string): { place: string; date: string } {
-  const [, before = '', rest = ''] = /^(\D*)(.*)$/.exec(text) ?? [];
+  const [, before = '', rest = ''] = /^(\D*)(.*)$/.exec(text.replace(WEEKDAY, '')) ?? [];
   const month = /^\d+\W+\d{4}$/.test(rest) ? (/[a-z]+\W*$/i.exec(before)?.[0] ?? '') : '';
   return { place: before.slice(0, before.length - month.length).replace(/[\s,./;-]+$/, ''), date: month + rest };
 }

@@ -11,12 +11,17 @@ export interface ListedClass {
 }
 
 const GRADES: Record<string, number> = { X: 10, XI: 11, XII: 12, 10: 10, 11: 11, 12: 12 };
-// Streams that start with I are told from the numeral first: `XIPA` is X IPA, and `XIIPA` is XI IPA.
-const JOINED_GRADE = /^(XI{0,2}?)(I(?:PA|PS|IS|IK|BB)|[A-HJ-UW-Z][A-Z]*)$/i;
+const STREAM = 'm?ipa|mia|ips|iis|iik|ibb|agama|keagamaan|bahasa';
+// Only a known stream is split from its numeral: `XIPA` is X IPA, `XIIPA` is XI IPA, and Xavier is a student.
+const JOINED_GRADE = new RegExp(`^(XI{0,2}?)(${STREAM}|[A-HJ-N])$`, 'i');
+const LABEL_ALONE = new RegExp(`^(?:|[a-n]|[1-6]|(?:${STREAM})\\W*\\d?)$`, 'i');
+
+/** Under a title such as "Kelas X", the class column may hold just `A` or `IPA 2`, but never another grade. */
+export const isLabelAlone = (text: string): boolean => LABEL_ALONE.test(text);
 
 function wordsOf(text: string): string[] {
   const words = codeText(text)
-    .replace(/\((?:sepuluh|sebelas|dua ?belas)\)/i, '')
+    .replace(/^kelas|\((?:sepuluh|sebelas|dua ?belas)\)/gi, '')
     .match(/[\p{L}'’]+|\d+/gu);
   return (words ?? [])
     .filter((word) => !/^(?:kelas|kls|rombel|tingkat|class|grade)$/i.test(word))
@@ -61,7 +66,7 @@ export function joinClass(pieces: string[], stream: string, titled: ListedClass 
 }
 
 const AFTER_CLASS =
-  /\b(?:tahun|thn?|t\.? ?[ap]|tapel|semester|smt|ganjil|genap|wali|jumlah|mata|mapel|bulan|ma[ns]?|sma|madrasah|csv)\b|\b20\d\d|\b2\d[/-]2\d\b|[,(]/i;
+  /\b(?:tahun|thn?|t\.? ?[ap]|tapel|semester|smt|ganjil|genap|wali|jumlah|mata|mapel|bulan|ma[ns]?|sma|madrasah|csv)\b|\b20\d\d|\b2\d[/-]2\d\b|,|\(\d/i;
 
 /** The class that a title names, as in `DAFTAR SISWA KELAS XI IPA 2 TAHUN 2026/2027` or `Kelas : X-1`. */
 export function classInTitle(cells: Cell[]): ListedClass | null {
@@ -73,6 +78,8 @@ export function classInTitle(cells: Cell[]): ListedClass | null {
   const named =
     /(?<!wali )\b(?:kelas|kls|rombel)\b(?: ?\/ ?\w+)?[\s:.|]*((?:x|1[012])[^|]*)/i.exec(line)?.[1] ??
     /^(?:(?:data|daftar|siswa|absensi?)[ -])*((?:x|1[012])[^|]*)$/i.exec(line)?.[1];
-  if (!named || /^\d+\W\w+\W\d{4}|^\w+\W+(?:dan |s\.?d\.? )?(?:xii?|1[12]\W+(?:dan )?12)\b/i.test(named)) return null;
+  if (!named || /^\d+\W\w+\W\d{4}(?!\W\d{4})/.test(named)) return null;
+  const grades = new Set(named.match(/\bxi{0,2}\b|^1[012]|(?<=(?:,|&|dan|s\W?d\W?) )1[12]\b/gi)?.map(gradeOf));
+  if (grades.size > 1) return null;
   return parseClass(named.split(AFTER_CLASS)[0]?.split(' / ')[0] ?? '');
 }

@@ -45,6 +45,6 @@ export async function gridsOf(name: string, bytes: Uint8Array): Promise<Grid[]> 
   const type = (await fileTypeFromBuffer(bytes.subarray(0, 8)))?.ext;
   if (type === 'zip') return workbookGrids(bytes);
   if (type === 'cfb' || /\.xls$/i.test(name)) throw new ListFault('old-excel');
-  if (type || /\.xlsx$/i.test(name)) throw new ListFault('not-a-spreadsheet');
+  if (type ? !/\.(?:csv|tsv|txt)$/i.test(name) : /\.xlsx$/i.test(name)) throw new ListFault('not-a-spreadsheet');
   return [csvGrid(name, bytes)];
 }

@@ -24,21 +24,40 @@ function fieldUnder(group: string, heading: string): Field | undefined {
   return together ?? (isAboutRelative(group) ? undefined : alone);
 }
 
+/** In `Ayah, HP, Ibu, HP`, each phone is that of the parent named before it. A single one is the family's. */
+function withOwnedPhones(fields: (Field | undefined)[]): (Field | undefined)[] {
+  let owner: Field | undefined;
+  const owned = fields.map((field) => {
+    if (field?.endsWith('Name')) owner = field.replace('Name', 'Phone') as Field;
+    return field === 'phone' ? (owner ?? field) : field;
+  });
+  return new Set(owned.filter((_, column) => fields[column] === 'phone')).size > 1 ? owned : fields;
+}
+
 function headerOf(upper: string[], lower: string[], end: number): Header {
-  const header: Header = { columns: {}, width: Math.max(upper.length, lower.length), end, unread: [], unheaded: [] };
+  const width = Math.max(upper.length, lower.length);
+  const header: Header = { columns: {}, width, end, unread: [], unheaded: [] };
   let group = '';
-  for (let column = 0; column < header.width; column++) {
+  const fields = Array.from({ length: width }, (_, column) => {
     const [above = '', below = ''] = [upper[column], lower[column]];
     // A merged heading is stored in its first column alone.
     group = above || (below && group);
     const isNote = /^[([]|^\W*$/.test(below);
     const field = isNote ? fieldOf(`${above} ${below}`) : fieldUnder(group, below);
+    if (!above && !below) header.unheaded.push(column);
+    else if (!field) header.unread.push(isNote ? above : below);
+    return field;
+  });
+  for (const [column, field] of withOwnedPhones(fields).entries())
     if (field) (header.columns[field] ??= []).push(column);
-    else if (above || below) header.unread.push(isNote ? above : below);
-    else header.unheaded.push(column);
-  }
   return header;
 }
+
+/** Of three rows, each column keeps its lowest two headings. */
+const lowestTwo = (top: string[], middle: string[], bottom: string[]): [string[], string[]] => [
+  top.map((heading, column) => (bottom[column] && middle[column]) || heading),
+  top.map((_, column) => bottom[column] || middle[column] || ''),
+];
 
 /** The lower half of a header has nothing of a student's under the headings that are known. */
 function continuesHeader(headings: string[], next: string[]): boolean {
@@ -54,15 +73,18 @@ function continuesHeader(headings: string[], next: string[]): boolean {
 
 const isList = ({ columns }: Header) => columns.name && NUMBER_FIELDS.some((field) => columns[field]);
 
-/** The header of a student list, of one row or two, if this row holds its name heading. */
+/** The header of a student list, of up to three rows, if this row holds its name heading. */
 export function headerAt(rows: Cell[][], index: number): Header | null {
   const textsAt = (at: number) => (rows[at] ?? []).map(cellText);
   const headings = textsAt(index);
   if (!headings.some((heading) => fieldOf(heading) === 'name')) return null;
 
-  const [above, below] = [textsAt(index - 1), textsAt(index + 1)];
+  const [above, second, third] = [textsAt(index - 1), textsAt(index + 1), textsAt(index + 2)];
+  const hasSecond = continuesHeader(headings, second);
+  const hasThird = hasSecond && continuesHeader(headings, third);
   const readings = [
-    ...(continuesHeader(headings, below) ? [headerOf(headings, below, index + 1)] : []),
+    ...(hasSecond ? [headerOf(headings, second, index + 1)] : []),
+    ...(hasThird ? [headerOf(...lowestTwo(headings, second, third), index + 2)] : []),
     headerOf(above, headings, index),
     headerOf(headings, [], index),
   ].filter(isList);

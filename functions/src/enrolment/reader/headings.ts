@@ -19,21 +19,22 @@ const phoneOf = (who: string) => `${PHONE}(?:orangtua|ortu)??(?:${who})(?:${PHON
 const SPELLINGS = {
   serial: `${NUMBER}(?:urut|absen)?|urut`,
   name: `(?:full)?${NAME}(?:sesuai\\w+)?`,
-  nis: `${NUMBER}?(?:nis|nipd|induk)(?:lokal|sekolah)?`,
+  nis: `${NUMBER}?(?:nis|nipd|induk|stambuk)(?:lokal|sekolah|nism?|nipd)?`,
   nism: `${NUMBER}?(?:nism|(?:nis|induk)madrasah)`,
   nisn: `${NUMBER}?(?:nisn|(?:nis|induk)nasional)`,
   nisThenNisn: `${NUMBER}?(?:nism?|nipd|induk)(?:dan|atau)?nisn`,
   nisnThenNis: 'nisn(?:dan|atau)?(?:nism?|nipd)',
-  gender: '(?:j|jenis|jns|jen)?(?:kelamin)(?:lp)?|jk|jkel|jenkel|lp|pl|lkpr|gender|sex',
+  gender: '(?:j|jenis|jns|jen)?kelamin(?:lp)?|jk|(?:j|jenis|jns|jen)kel|lp|pl|lkpr|gender|sex',
   male: 'l|lk|lakilaki',
   female: 'p|pr|perempuan',
   birthPlace: `${PLACE}${BIRTH}|${BIRTH}${PLACE}|tempat|birthplace|placeofbirth`,
-  birthDate: `${DATE}(?:bulantahun|blnthn)?${BIRTH}(?:[dmy]+)?|${BIRTH}${DATE}?|birthdate|birthday|dateofbirth|dob`,
+  birthDate: `${DATE}(?:bulantahun|blnthn)?${BIRTH}(?:[dmy]+|${DATE})?|${BIRTH}${DATE}?|birthdate|birthday|dateofbirth|dob`,
   birthMonth: `${DATE}?${BIRTH}(?:bulan|bln)|(?:bulan|bln)${BIRTH}`,
   birthYear: `${DATE}?${BIRTH}(?:tahun|thn|th)|(?:tahun|thn|th)${BIRTH}`,
   birth: `ttl|${PLACE}${BIRTH}?(?:dan)?${DATE}${BIRTH}`,
   grade: '(?:tingkat|tk|jenjang)(?:kelas|pendidikan)?|grade(?:level)?',
-  class: '(?:nama)?(?:kelas|kls|class)(?:name|rombel|jurusan|saatini|sekarang|baru|aktif)?|tingkat(?:kelas)?rombel',
+  class:
+    '(?:nama|ruang)?(?:kelas|kls|class)(?:name|rombel|jurusan|saatini|sekarang|baru|aktif)?|tingkat(?:kelas)?rombel',
   group: '(?:nama)?(?:rombel|rombonganbelajar|(?:kelas)?paralel)(?:kelas|saatini|sekarang)?',
   stream: 'jurusan|peminatan|program(?:studi|peminatan)?',
   address: '(?:alamat|address)(?:lengkap|rumah|tinggal|tempattinggal|domisili)?',
@@ -66,6 +67,7 @@ function fieldSpelled(heading: string): Field | undefined {
   const essence = essenceOf(heading);
   const letters = lettersOf(heading);
   if (!essence) return letters && !FILLER.test(letters) ? 'name' : undefined;
+  if (essence === 'id' && letters !== 'id') return 'nis';
   const field = PATTERNS.find(([, pattern]) => pattern.test(essence))?.[0];
   // "HP Siswa" must not open a parent's account.
   return field === 'phone' && essence !== letters ? undefined : field;

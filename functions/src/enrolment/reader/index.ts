@@ -1,8 +1,8 @@
 import { loginKey, STUDENT_LIST_LIMITS, type Day } from '@rehal/domain';
-import { sumBy, uniq } from 'es-toolkit';
+import { memoize, sumBy, uniq } from 'es-toolkit';
 import { dateOrderOf } from './birthDates';
 import { lettersOf, type Grid } from './cells';
-import { classInTitle } from './classNames';
+import { classInTitle, type ListedClass } from './classNames';
 import { ListFault } from './faults';
 import { gridsOf } from './grids';
 import { cellAt, hasLeft, listRowsOf, type ListRow } from './listRows';
@@ -61,6 +61,7 @@ function listIn(grids: Grid[], today: Day): StudentList {
 
   const usualOrder = dateOrderOf(sheets.flatMap(({ dates }) => dates)) ?? 'day-first';
   const holders = new Map<string, ListedStudent>();
+  const firstSpelling = memoize((room: ListedClass) => room, { getCacheKey: ({ key }) => key });
   const students: ListedStudent[] = [];
   const faults = sheets.flatMap((sheet) => sheet.faults);
   for (const { name, active, dates } of sheets) {
@@ -74,6 +75,7 @@ function listIn(grids: Grid[], today: Day): StudentList {
       try {
         const lesser: ListFault[] = [];
         const student = readStudent(row, habits, lesser);
+        student.room = firstSpelling(student.room);
         if (claimNumbers(holders, student)) students.push(student);
         faults.push(...lesser);
       } catch (error) {

@@ -271,6 +271,68 @@ describe('typed lists', () => {
     expect(found).toEqual(['destroyed-number B2', 'became-date C5']);
   });
 
+  test('a name or a remark that resembles a total, a class or a leaver loses nobody', async () => {
+    const { roll, found, inactive } = await read(
+      csvOf(
+        'Kelas XI-1',
+        'Nama;NIS;Ket',
+        'Sumber Rejeki;101;Lulusan MTs',
+        'Xavier',
+        'Total Abadi;102;Keluarga tidak mampu',
+        'Putri;103',
+        'Zaki;104;pindah ke Garut',
+        'Putra;1',
+        'Putri;2',
+        'Jumlah siswa;3',
+      ),
+    );
+    expect([roll, found, inactive]).toEqual([
+      ['Sumber Rejeki XI-1', 'Total Abadi XI-1', 'Putri XI-1'],
+      ['no-number B4'],
+      1,
+    ]);
+  });
+
+  test("a class lasts over an empty numbered row, and ends at a lower grade's title", async () => {
+    const { roll, found } = await read(
+      csvOf('Kelas XII-1', 'No;Nama;NIS', '10;;', '11;Hana;101', 'Kelas IX-A', '1;Zaki;102'),
+    );
+    expect([roll, found]).toEqual([['Hana XII-1'], ['no-class 6']]);
+  });
+
+  test('sheets keep their classes apart when the rows give only the grade', async () => {
+    const sheet = (name: string, nis: number) => [
+      ['Nama', 'NIS', 'Kelas'],
+      [name, nis, 'X'],
+    ];
+    const { roll } = await read(xlsxOf({ 'X (Putra)': sheet('Zaki', 101), 'X (Putri)': sheet('Hana', 102) }));
+    expect(roll).toEqual(['Zaki X Putra', 'Hana X Putri']);
+  });
+
+  test.each([
+    ['Nama;NIS;Kelas;Ayah;HP;Ibu;HP'],
+    ['Nama;NIS;Kelas;Orang Tua;;;', ';;;Ayah;;Ibu;', ';;;Nama;HP;Nama;HP'],
+  ])('each phone goes with its parent under %s', async (...header) => {
+    const { rows } = await read(csvOf(...header, 'Hana;101;X-1;Umar;080000000001;Siti;080000000002'));
+    expect(rows[0]?.parents).toEqual([
+      { name: 'Umar', phone: '080000000001' },
+      { name: 'Siti', phone: '080000000002' },
+    ]);
+  });
+
+  test("a class's sheet with no NIS or NISN column is reported", async () => {
+    const { problems } = await read(
+      xlsxOf({
+        'X-1': [
+          ['Nama', 'NIS'],
+          ['Hana', 101],
+        ],
+        'X-2': [[], ['Nama'], ['Zaki']],
+      }),
+    );
+    expect(problems).toMatchObject([{ sheet: 'X-2', row: 2 }]);
+  });
+
   test('a second list beside the first is reported', async () => {
     expect((await read(csvOf('Kelas X-1', 'NIS;Nama;;NIS;Nama', '101;Hana;;102;Zaki'))).found).toEqual([
       'side-by-side E2',

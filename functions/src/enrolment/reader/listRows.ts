@@ -2,7 +2,7 @@ import { cellText, codeText, isBlank, lettersOf, type Cell, type Grid } from './
 import { classInTitle, parseClass, type ListedClass } from './classNames';
 import { ListFault } from './faults';
 import { CLASS_FIELDS, headerAt, NUMBER_FIELDS, type Header } from './header';
-import type { Field } from './headings';
+import { fieldOf, type Field } from './headings';
 
 /** A row that is meant as a student, right or wrong. */
 export interface ListRow {
@@ -13,12 +13,14 @@ export interface ListRow {
   titled: ListedClass | null;
 }
 
-const TOTAL = /^(?:jumlah|jml|total|subtotal|rekap\w*)\b/i;
+const TOTAL =
+  /^(?:grand |sub ?)?(?:jumlah|jml|total|rekap\w*)(?:\W+(?:siswa|santri|murid|peserta|semua|seluruh\w*|keseluruhan|total|kelas|laki|perempuan|putr[ai]|[lp]|\d+)\b|\W*$)/i;
 const CLOSING =
-  /^(?:mengetahui|menyetujui|kepala|wali kelas|keterangan|ket|catatan|nb|nip|dicetak|sumber|laki\W*laki|perempuan)\b|, [\d. ]+\p{L}* 20\d\d$/iu;
+  /^(?:mengetahui|menyetujui|kepala|wali kelas|keterangan|catatan|nip|dicetak|laki\W*laki|perempuan)\b|^(?:ket|nb|sumber) ?(?:[:.]|$)|, [\d. ]+\p{L}* 20\d\d$/iu;
 const SUBTITLE = /^(?:putr[ai]|[lp]|(?:daftar|data|yayasan|kementerian|madrasah|ma[ns]?|tahun|semester|kelas)\b.*)$/i;
+const LOWER_GRADE = /(?<!wali )\bkelas\W+(?:ix|vi{0,3}|[1-9])[a-n]?\b/i;
 const HAS_LEFT =
-  /^(?:(?:tidak|tdk|non|in)a[ck]ti[fv]|keluar|dikeluarkan|lulus|alumni|tamat|pindah(?!an|masuk|dari|kelas)|mutasi(?!masuk|dari)|dropout|do$|berhenti|putussekolah|mengundurkandiri|meninggal|wafat)/;
+  /^(?:sudah|telah)?(?:(?:tidak|tdk|non|in)a[ck]ti[fv].*|(?:di)?keluar(?:kan|(?:per|sejak|tgl|tanggal).*)?|lulus(?:an)?|alumni|tamat|(?:pindah|mutasi)(?:sekolah|ke(?!las).*)?|dropout|do|berhenti|putussekolah|mengundurkandiri|meninggal(?:dunia)?|wafat)$/;
 // One student is never spread over merged rows, but a class or a parent may be.
 const NEVER_SHARED: Field[] = ['serial', 'name', ...NUMBER_FIELDS];
 
@@ -48,13 +50,28 @@ function kindOf(row: ListRow, cells: Cell[]): 'student' | 'lone' | 'other' {
     (field) => /^(?!nip|.*[a-z]{3}.* ).*\d/i.test(codeText(cellAt(row, field))) && !isBlank(cellAt(row, field)),
   );
   if (numbersColumns || (!hasName && !hasNumber) || /^[lp]$/i.test(name)) return 'other';
-  const hasMore =
-    (hasName && hasNumber) ||
+  const hasDetails =
     /^\d+\.?0?$/.test(codeText(cellAt(row, 'serial'))) ||
     /^(?:l|p|lakilaki|perempuan)$/.test(lettersOf(cellAt(row, 'gender'))) ||
     CLASS_FIELDS.some((field) => parseClass(cellText(cellAt(row, field))));
-  if (hasMore) return 'student';
+  if (hasDetails) return 'student';
+  // Putri is a name, but `Putri 20` is a count of the girls.
+  if (/^putr[ai]\W+\d\d?$/i.test([name, ...cells.map(cellText).filter((text) => text && text !== name)].join(' ')))
+    return 'other';
+  if (hasName && hasNumber) return 'student';
   return hasNumber || (/^[\p{L}'‘][\p{L}\p{M} .'’-]*$/u.test(name) && !SUBTITLE.test(name)) ? 'lone' : 'other';
+}
+
+/** Students who would otherwise be passed over in silence. */
+function unreadListsIn({ name: sheet, rows }: Grid, headers: Header[]): ListFault[] {
+  if (headers.length > 0)
+    return headers
+      .filter(({ columns }) => columns.name?.[1] && NUMBER_FIELDS.some((field) => columns[field]?.[1]))
+      .map(({ columns, end }) => new ListFault('side-by-side').at({ sheet, row: end + 1, column: columns.name?.[1] }));
+  const headed = classInTitle([sheet])
+    ? rows.findIndex((cells) => cells.some((cell) => fieldOf(cellText(cell)) === 'name'))
+    : -1;
+  return headed < 0 ? [] : [new ListFault('no-list').at({ sheet, row: headed + 1 })];
 }
 
 /** Finds a sheet's students among its titles, repeated headers, totals and signatures. */
@@ -75,20 +92,17 @@ export function listRowsOf(grid: Grid): { rows: ListRow[]; headers: Header[]; fa
       continue;
     }
     const nextHeader = headerAt(grid.rows, index);
-    const named = nextHeader ? null : classInTitle(cells);
+    const line = cells.map(cellText).join(' ').trim();
+    // A row that holds only its running number, such as 10, names no grade.
+    const named = nextHeader || /^\d+\.?$/.test(line) ? null : classInTitle(cells);
     if (nextHeader) {
       headers.push(nextHeader);
       isBelowList = false;
     } else if (TOTAL.test(cellText(cells.find(Boolean)))) isBelowList = true;
-    else if (named) titled = named;
+    else if (named || LOWER_GRADE.test(line)) titled = named;
     else if (cells.some((cell) => CLOSING.test(cellText(cell)))) isBelowList = true;
     else if (row && kind === 'lone' && !isBelowList) rows.push(row);
   }
 
-  const faults = headers
-    .filter(({ columns }) => columns.name?.[1] && NUMBER_FIELDS.some((field) => columns[field]?.[1]))
-    .map(({ columns, end }) =>
-      new ListFault('side-by-side').at({ sheet: grid.name, row: end + 1, column: columns.name?.[1] }),
-    );
-  return { rows, headers, faults };
+  return { rows, headers, faults: unreadListsIn(grid, headers) };
 }

@@ -2,7 +2,7 @@ import type { Day, ImportedFacts } from '@rehal/domain';
 import { uniqBy } from 'es-toolkit';
 import { monthNamed, readBirthDate, splitBirth, type DateOrder } from './birthDates';
 import { cellText, codeText, isBlank, lettersOf, type Cell } from './cells';
-import { joinClass, type ListedClass } from './classNames';
+import { isLabelAlone, joinClass, type ListedClass } from './classNames';
 import { ListFault, type Place } from './faults';
 import { CLASS_FIELDS, NUMBER_FIELDS } from './header';
 import type { Field } from './headings';
@@ -99,10 +99,9 @@ function classOf(row: ListRow, { named }: SheetHabits): ListedClass {
   const value = pieces.join(' ');
   if (cells.some(becameDate)) throw new ListFault('became-date', { value });
   const stream = textAt(row, 'stream');
-  // Under a title such as "Kelas X", the column may hold just `A` or `IPA 2`, but never another grade.
-  const mayLeanOnTitle = /^(?:|[a-h]|\d|(?:m?ip?a|i[ip]s|iik|ibb|agama|keagamaan|bahasa)\W*\d?)$/i.test(value);
-  const room =
-    joinClass(pieces, stream, null) ?? (mayLeanOnTitle ? joinClass(pieces, stream, classAround(row, named)) : null);
+  const own = joinClass(pieces, stream, null);
+  const around = (own ? own.label.length === 0 : isLabelAlone(value)) ? classAround(row, named) : null;
+  const room = own && own.grade_level === around?.grade_level ? around : joinClass(pieces, stream, around);
   const isLeftBlank = !textAt(row, 'class') && !textAt(row, 'group') && columnOf(row, 'class', 'group') !== undefined;
   if (!room && value) throw new ListFault('bad-class', { value });
   if (!room || (isLeftBlank && room.label.length === 0)) throw new ListFault('no-class');

@@ -1,7 +1,6 @@
 import { MEGABYTE, STUDENT_LIST_LIMITS } from '@rehal/domain';
 import { sumBy } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/universal';
 import { checkFilledRows, type Cell, type Grid } from './cells';
 import { ListFault } from './faults';
 import { sheetLayouts, type SheetLayout } from './sheetLayout';
@@ -37,6 +36,8 @@ function asShown(name: string, rows: Cell[][], layout: SheetLayout | undefined):
 }
 
 export async function workbookGrids(bytes: Uint8Array): Promise<Grid[]> {
+  // Loaded on demand, so that a cold start for attendance does not pay for it.
+  const { default: readExcelFile } = await import('read-excel-file/universal');
   try {
     checkUnpackedSize(bytes);
     const layouts = sheetLayouts((path) =>
