@@ -99,7 +99,7 @@ export const memorizationHistory: History = async (school, plan, { weeks, large 
         days,
         material: pickFrom(MATERIALS, seat),
         variant: index + seat,
-        revisesEvery: isLongest ? 1 : 3,
+        revisesEvery: seat === 0 ? 1 : 3,
         most: LONGEST_LOG.logs,
       });
     }),

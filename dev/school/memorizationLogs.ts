@@ -1,6 +1,7 @@
 import {
   countInStretches,
   describeRecital,
+  endsAlong,
   holdingsOf,
   juzReadyForTasmi,
   nextPortion,
@@ -71,7 +72,8 @@ export function followCourse(course: Course): { logs: RecitalLog[]; progress: Hi
     const suggested = nextPortion(holdings, kind, settings.juz_division);
     if (suggested.length === 0) return;
     const turn = variant + logs.length;
-    const nudge = kind === 'ziyadah' && !material ? pickFrom([0, 1, 0, -1, 0], turn) : 0;
+    const endsSurah = endsAlong(suggested, 'surah').includes(countInStretches(suggested));
+    const nudge = kind === 'ziyadah' && !material && !endsSurah ? pickFrom([0, 1, 0, -1, 0], turn) : 0;
     const portion = startOfPath(
       pathThrough(suggested, holdings, kind),
       Math.max(1, countInStretches(suggested) + nudge),

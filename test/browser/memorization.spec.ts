@@ -27,6 +27,8 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await button(page, 'Urungkan').click();
   await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
   expect(await today()).toEqual([]);
+  await choose('Murojaah');
+  await expect(aisyah).toContainText('Berikutnya: Al-Mulk 1–6');
 
   await aisyah.click();
   await choose("Tasmi'");

@@ -4,7 +4,7 @@ import { pdfText, workbookOf } from '../support/files';
 import { expectRefusal, testSchool } from '../support/school';
 import { AISYAH, CIRCLE, formCircle, JUZ_30, mulk, recite } from './memorizationSetup';
 
-test("a certificate needs a passed tasmi', is issued once, and is void when that tasmi' is deleted", async () => {
+test("a certificate needs a passed tasmi', is issued once, and is void when that tasmi' is corrected", async () => {
   const school = await testSchool();
   await formCircle(school);
   const issue = () => school.as('teacher').run('issueJuzCertificate', { student_id: AISYAH, juz: 30 });
@@ -26,8 +26,16 @@ test("a certificate needs a passed tasmi', is issued once, and is void when that
   ])
     expect(text).toContain(part);
 
-  await school.as('teacher').run('removeRecitalLog', { id: 'again', student_id: AISYAH });
-  expect(await list(school.db.all('documents'))).toMatchObject([{ void_reason: expect.stringContaining('dihapus') }]);
+  const correct = (revision: number, score: number) =>
+    recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, note: 'Lancar', revision, score });
+  await correct(1, 95);
+  expect(await issue()).toBe(path);
+  await correct(2, 85);
+  await issue();
+  expect(await list(school.db.all('documents'))).toMatchObject([
+    { void_reason: expect.stringContaining('diubah') },
+    { void_reason: null, facts: { score: 85 } },
+  ]);
 });
 
 test("a semester's report shows that semester alone", async () => {

@@ -78,9 +78,12 @@ export const lastRecitalOf = ({ summary }: HifzProgress): LatestLog | undefined 
     .filter((log) => log.grade !== null)
     .sort((a, b) => (recitalMoment(a) < recitalMoment(b) ? 1 : -1))[0];
 
-/** Today's latest recital, or else today's mark of not being heard. */
-export const hearingToday = (progress: HifzProgress, today: Day): LatestLog | undefined =>
-  [lastRecitalOf(progress), progress.summary.latest[UNHEARD_TRACK]].find((log) => log?.date === today);
+/** Today's latest recital, of any kind unless one is named, or else today's mark of not being heard. */
+export function hearingToday(progress: HifzProgress, today: Day, only?: RecitalKind): LatestLog | undefined {
+  const { latest } = progress.summary;
+  const recital = only ? latest[recitalTrack(null, only)] : lastRecitalOf(progress);
+  return [recital, latest[UNHEARD_TRACK]].find((log) => log?.date === today);
+}
 
 export function isSilentForAWeek(progress: HifzProgress, today: Day): boolean {
   const last = lastRecitalOf(progress);

@@ -4,11 +4,11 @@ import { endsAlong, inLearningOrder, pathAfter, splitPath, startOfPath } from '.
 import type { JuzDivision, RecitalKind, Stretch } from './records';
 import { countInStretches, stretchesCover, stretchesOutside } from './stretches';
 
-/** A portion is as long as the student's last of its kind, up to `most`. */
-const PORTION_PAGES: Record<RecitalKind, { first: number; most: number }> = {
-  ziyadah: { first: 0.5, most: 2 },
-  murojaah: { first: 5, most: 23 },
-  tasmi: { first: 5, most: 10 },
+/** A portion is as long as the student's last of its kind, within limits: that one may have been a short remainder. */
+const PORTION_PAGES: Record<RecitalKind, { first: number; least: number; most: number }> = {
+  ziyadah: { first: 0.5, least: 0.15, most: 2 },
+  murojaah: { first: 5, least: 2.5, most: 23 },
+  tasmi: { first: 5, least: 1, most: 10 },
 };
 /** How much longer or shorter a portion may be, to stop at the end of a surah or page. */
 const LEEWAY = 0.35;
@@ -30,9 +30,9 @@ function usualStartOf(path: readonly Stretch[], holdings: Holdings, kind: Recita
   const last = holdings.latest(kind)?.portion;
   if (!holdings.isQuran) return startOfPath(path, last ? countInStretches(last) : kind === 'ziyadah' ? 1 : 5);
 
-  const { first, most } = PORTION_PAGES[kind];
+  const { first, least, most } = PORTION_PAGES[kind];
   const near = startOfPath(path, MOST_AYAHS);
-  const count = ayahsFilling(near, last ? Math.min(most, exactPagesIn(last)) : first);
+  const count = ayahsFilling(near, last ? Math.max(least, Math.min(most, exactPagesIn(last))) : first);
   const closestEnd = (unit: 'surah' | 'page') =>
     endsAlong(startOfPath(near, 2 * count), unit)
       .filter((end) => Math.abs(end - count) <= count * LEEWAY)

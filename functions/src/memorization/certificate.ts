@@ -1,6 +1,5 @@
 import {
   dayText,
-  holdingsOf,
   isRecital,
   juzStretch,
   numberText,
@@ -11,25 +10,24 @@ import {
   recitalTrack,
   stretchesCover,
   stretchesInside,
-  wholeJuzIn,
   type Day,
-  type HifzProgress,
+  type RecitalLog,
   type Stretch,
 } from '@rehal/domain';
-import { compact, sortBy } from 'es-toolkit';
+import { compact, isEqual, pick, sortBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { ServerContext } from '../core/context';
-import { list } from '../core/database';
+import { list, type Database } from '../core/database';
 import type { Handler, LayoutOf } from '../core/topic';
 import { headSigner, paragraph, placeAndDate, PRINT_COLORS, signatures, type Block, type Lettering } from '../print';
 import { fileOnce, validDocuments, type Dated } from './filing';
-import { needOwnCircle, readLearner } from './learner';
+import { needOwnCircle, readLearner, type LogChange } from './learner';
 
 export const LOST_TASMI = "Tasmi' yang menjadi dasarnya telah diubah atau dihapus.";
 
 interface CertificateFacts {
   juz: number;
   stretch: Stretch;
+  log_ids: string[];
   nis: string | null;
   passed_on: Day;
   examiner: string | null;
@@ -52,12 +50,13 @@ export const issueJuzCertificate: Handler<'issueJuzCertificate'> = ({ student_id
     );
     const whole = passes.findLast((log) => stretchesCover(portionOfRecital(log), [stretch]));
     const last = whole ?? passes.at(-1);
-    if (!last || !wholeJuzIn(holdingsOf(progress).tested, school.juz_division).includes(juz))
+    if (!last || !stretchesCover(passes.flatMap(portionOfRecital), [stretch]))
       throw new Problem('juz-not-passed', { juz });
 
     const facts: CertificateFacts = {
       juz,
       stretch,
+      log_ids: (whole ? [whole] : passes).map(({ id }) => id),
       nis: student.nis,
       passed_on: last.date,
       examiner: last.examiner,
@@ -67,17 +66,14 @@ export const issueJuzCertificate: Handler<'issueJuzCertificate'> = ({ student_id
     return fileOnce(context, tx, student, { layout: 'juz_certificate', title: `Syahadah Tahfidz Juz ${juz}`, facts });
   });
 
-/** The certificates that a correction leaves without a passed tasmi'. */
-export async function certificatesLost(
-  { db }: ServerContext,
-  tx: Transaction,
-  before: HifzProgress,
-  after: HifzProgress,
-) {
-  const { tested } = holdingsOf(after);
-  if (stretchesCover(tested, holdingsOf(before).tested)) return [];
-  const issued = await validDocuments<CertificateFacts>(db, tx, after.student_id, 'juz_certificate');
-  return issued.filter(({ facts }) => !stretchesCover(tested, [facts.stretch]));
+const substanceOf = (log: RecitalLog | null) =>
+  log && isRecital(log) && pick(log, ['track', 'date', 'ranges', 'grade', 'score', 'examiner']);
+
+/** The certificates that would say something untrue once this log is corrected or deleted. */
+export async function certificatesLost(db: Database, tx: Transaction, { removed, added }: LogChange) {
+  if (removed?.kind !== 'tasmi' || isEqual(substanceOf(removed), substanceOf(added))) return [];
+  const issued = await validDocuments<CertificateFacts>(db, tx, removed.student_id, 'juz_certificate');
+  return issued.filter(({ facts }) => facts.log_ids.includes(removed.id));
 }
 
 const doubleBorder: Block = (pdf) => {

@@ -1,4 +1,4 @@
-import { blankHifzProgress, type HifzProgress, type Student, type StudyCircle } from '@rehal/domain';
+import { blankHifzProgress, type HifzProgress, type RecitalLog, type Student, type StudyCircle } from '@rehal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { allowIf } from '../core/caller';
 import type { CallerContext } from '../core/context';
@@ -8,6 +8,9 @@ export interface Learner {
   student: Student;
   progress: HifzProgress;
 }
+
+/** A correction removes one version and adds another. */
+export type LogChange = Record<'removed' | 'added', RecitalLog | null>;
 
 /** Every change to a student's logs reads their progress first, which puts concurrent changes in a line. */
 export async function readLearner({ db }: CallerContext, studentId: string, tx?: Transaction): Promise<Learner> {

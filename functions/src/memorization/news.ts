@@ -12,7 +12,7 @@ import { difference, isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { inboxItemRef, notify, parentsOf, type Notice } from '../notifications/notify';
-import type { Learner } from './learner';
+import type { Learner, LogChange } from './learner';
 
 const targetOf = (student: Student) => ({ type: 'memorization', id: student.id });
 const juzKey = (student: Student, juz: number) => `juz_${student.id}_${juz}`;
@@ -72,7 +72,7 @@ export function tellOfTasmi(
   context: ServerContext,
   tx: Transaction,
   student: Student,
-  { removed, added }: Record<'removed' | 'added', RecitalLog | null>,
+  { removed, added }: LogChange,
 ): void {
   const [before, after] = [tasmiNotice(context, student, removed), tasmiNotice(context, student, added)];
   if (after && !isEqual(before, after)) notify(context, tx, parentsOf(student), after);

@@ -2,6 +2,7 @@ import {
   isRecital,
   summaryBlanking,
   summaryWith,
+  UNHEARD_TRACK,
   unheardDayId,
   type HifzProgress,
   type RecitalLog,
@@ -11,7 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CommandContext } from '../core/context';
 import { list, listAmong, read, type Database } from '../core/database';
 import { certificatesLost, LOST_TASMI } from './certificate';
-import type { Learner } from './learner';
+import type { Learner, LogChange } from './learner';
 import { tellOfFinishedJuz, tellOfTasmi, withdrawJuzNews } from './news';
 import { latestOfTrack } from './queries';
 
@@ -30,27 +31,28 @@ async function neighboursOf(db: Database, tx: Transaction, log: RecitalLog): Pro
   return found.flat();
 }
 
+/** A student who recites after all is no longer marked as not heard that day. */
+async function markOutdatedBy(db: Database, tx: Transaction, { summary }: HifzProgress, log: RecitalLog) {
+  const mayExist = isRecital(log) && log.date <= (summary.latest[UNHEARD_TRACK]?.date ?? '');
+  return mayExist ? read(db.ref('memorization_logs', unheardDayId(log.student_id, log.date)), tx) : null;
+}
+
 /** Adds, corrects or deletes a log, together with the summary, the parents' news and any certificate that rested on it. */
 export async function replaceLog(
   context: CommandContext,
   tx: Transaction,
   learner: Learner,
-  change: Record<'removed' | 'added', RecitalLog | null>,
+  change: LogChange,
 ): Promise<HifzProgress> {
   const { db } = context;
   const { student, progress } = learner;
   const { removed, added } = change;
-  // A student who recites after all is no longer marked as not heard that day.
-  const outdatedMark =
-    added && isRecital(added)
-      ? await read(db.ref('memorization_logs', unheardDayId(student.id, added.date)), tx)
-      : null;
-  const gone = compact([removed, outdatedMark]);
+  const gone = compact([removed, added && (await markOutdatedBy(db, tx, progress, added))]);
   const neighbours = (await Promise.all(gone.map((log) => neighboursOf(db, tx, log)))).flat();
   const standing = neighbours.filter((log) => !gone.some(({ id }) => id === log.id));
   const summary = summaryWith(gone.reduce(summaryBlanking, progress.summary), compact([...standing, added]));
   const changed = { ...progress, summary };
-  const certificates = await certificatesLost(context, tx, progress, changed);
+  const certificates = await certificatesLost(db, tx, change);
 
   for (const { id } of gone) if (id !== added?.id) tx.delete(db.ref('memorization_logs', id));
   if (added) tx.set(db.ref('memorization_logs', added.id), added);

@@ -1,8 +1,8 @@
-import { hearingToday, type StudyCircle } from '@rehal/domain';
+import { hearingToday, type RecitalKind, type StudyCircle } from '@rehal/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
-import { ListPage, Meter, RoundButton } from '../../../components';
+import { dotted, ListPage, Meter, RoundButton, Stack } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useWords } from '../../../hooks/useWords';
@@ -10,21 +10,24 @@ import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
 import { useOtherMaterials } from '../../../services/memorization/plans';
 import { RecitalSheet } from '../entry/RecitalSheet';
+import { Segments } from '../Segments';
 import { CircleMenu } from './CircleMenu';
 import { ConcernCounts } from './ConcernCounts';
 import { ReciterRow } from './ReciterRow';
 import { WithCircle } from './WithCircle';
 
-function HeardMeter({ members }: { members: CircleMember[] }) {
+const ROUNDS = ['ziyadah', 'murojaah'] as const;
+
+function HeardMeter({ members, round }: { members: CircleMember[]; round?: RecitalKind }) {
   const { t } = useWords('memorization');
   const today = useToday();
-  const hearings = members.map(({ progress }) => hearingToday(progress, today));
+  const hearings = members.map(({ progress }) => hearingToday(progress, today, round));
   const tally = { done: hearings.filter((hearing) => hearing?.grade).length, total: members.length };
   const waiting = hearings.filter((hearing) => !hearing).length;
   return (
     <Meter
       {...tally}
-      label={t('day.heard', tally)}
+      label={dotted(round && t(`kinds.${round}`), t('day.heard', tally))}
       amount={waiting > 0 ? t('day.waiting', { waiting }) : t('common:done')}
     />
   );
@@ -38,6 +41,8 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const read = useCircleMembers(circle);
   const materials = useOtherMaterials().data ?? [];
   const [recitingId, setRecitingId] = useState<string | null>(null);
+  // A round of murojaah prefills and counts that kind alone.
+  const [round, setRound] = useState<RecitalKind>();
   const [showsMenu, setShowsMenu] = useState(false);
   const openStudent = useCallback((id: string) => navigation.navigate('StudentMemorization', { id }), [navigation]);
   const members = read.data?.length ? read.data : null;
@@ -58,8 +63,20 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
         actions={
           mayListen && <RoundButton icon={Ellipsis} label={t('circle.menu')} onPress={() => setShowsMenu(true)} />
         }
-        toolbar={members && <HeardMeter members={members} />}
-        above={members && <ConcernCounts circleId={circle.id} members={members} />}
+        toolbar={members && <HeardMeter members={members} round={round} />}
+        above={
+          members && (
+            <Stack gap="sm">
+              <ConcernCounts circleId={circle.id} members={members} />
+              <Segments
+                label={t('day.round')}
+                choices={ROUNDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
+                value={round ?? 'ziyadah'}
+                onChange={(kind) => setRound(kind === 'ziyadah' ? undefined : kind)}
+              />
+            </Stack>
+          )
+        }
         read={read}
         empty={{
           icon: Users,
@@ -72,6 +89,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
             student={student}
             progress={progress}
             today={today}
+            round={round}
             onListen={mayListen ? setRecitingId : openStudent}
             onOpen={openStudent}
           />
@@ -81,6 +99,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
         <RecitalSheet
           {...reciting}
           materials={materials}
+          kind={round}
           // A slow reply may come after the teacher has moved on to another student.
           onClose={() => setRecitingId((open) => (open === reciting.id ? null : open))}
         />

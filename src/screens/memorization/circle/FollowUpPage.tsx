@@ -1,11 +1,12 @@
 import type { StudyCircle } from '@rehal/domain';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useState } from 'react';
-import { Blank, Button, FilterChips, Group, Loaded, Notice, Page, RowItem, Rows, Text } from '../../../components';
+import { Blank, Button, Group, Loaded, Notice, Page, RowItem, Rows, Text } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, useCircles, type CircleMember } from '../../../services/memorization/circles';
 import { ready, type Loadable } from '../../../utils/loadable';
+import { Segments } from '../Segments';
 import { CONCERNS, useConcerns, type Concern } from './useConcerns';
 import { WithCircle } from './WithCircle';
 
@@ -55,7 +56,7 @@ function FollowUp({ circles, asked }: { circles: Loadable<StudyCircle[]>; asked?
   return (
     <Page
       title={t('followUp.title')}
-      toolbar={<FilterChips label={t('followUp.title')} choices={choices} value={concern} onChange={setConcern} />}
+      toolbar={<Segments label={t('followUp.title')} choices={choices} value={concern} onChange={setConcern} />}
     >
       <Text ink="muted">{t(`followUp.hints.${concern}`)}</Text>
       <Loaded read={circles}>

@@ -6,6 +6,7 @@ import {
   usualRecitalKind,
   type Day,
   type HifzProgress,
+  type RecitalKind,
   type Student,
 } from '@rehal/domain';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
@@ -18,20 +19,21 @@ interface Props {
   student: Student;
   progress: HifzProgress;
   today: Day;
+  round?: RecitalKind;
   /** Keep these stable, so that an entry redraws one row. */
   onListen: (studentId: string) => void;
   onOpen: (studentId: string) => void;
 }
 
 /** Where a student stopped, what comes next, and whether they were heard today. */
-export const ReciterRow = memo(function ReciterRow({ student, progress, today, onListen, onOpen }: Props) {
+export const ReciterRow = memo(function ReciterRow({ student, progress, today, round, onListen, onOpen }: Props) {
   const { t, show, division, portion, outcome } = useHifzWords();
   const styles = useStyles();
   const holdings = holdingsOf(progress);
-  const kind = usualRecitalKind(holdings);
+  const kind = round ?? usualRecitalKind(holdings);
   const last = holdings.latest(kind);
   const stopped = last?.portion.at(-1)?.to;
-  const heard = hearingToday(progress, today);
+  const heard = hearingToday(progress, today, round);
   const mustRepeat = last?.grade === 'repeat';
   return (
     <Line gap="none" style={[styles.row, heard && styles.settled]}>
@@ -43,7 +45,7 @@ export const ReciterRow = memo(function ReciterRow({ student, progress, today, o
           {heard && <Pill {...outcome(heard)} />}
         </Line>
         <Text kind="label" ink={mustRepeat ? 'bad' : 'accent'}>
-          {t(mustRepeat ? 'repeatNext' : 'next', { portion: portion(nextPortion(holdings, kind, division)) })}
+          {t(mustRepeat ? 'repeatNext' : 'next', { portion: portion(nextPortion(holdings, kind, division)) || '–' })}
         </Text>
         <Text kind="small" ink="muted">
           {last && stopped

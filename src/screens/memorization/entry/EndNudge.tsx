@@ -1,4 +1,13 @@
-import { ayahPlace, ayahText, countInStretches, endsAlong, pageOfAyah, startOfPath, type Stretch } from '@rehal/domain';
+import {
+  ayahPlace,
+  ayahText,
+  countInStretches,
+  endsAlong,
+  pageOfAyah,
+  startOfPath,
+  surahName,
+  type Stretch,
+} from '@rehal/domain';
 import { useState } from 'react';
 import { Button, Line, Stack, Text, Touch } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
@@ -27,6 +36,7 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
   const first = Math.max(1, Math.min(centre - Math.floor(CELLS / 2), total - CELLS + 1));
   const cells = Array.from({ length: Math.min(CELLS, total) }, (_, index) => first + index);
   const serialAt = (length: number) => startOfPath(path, length).at(-1)?.to ?? 1;
+  const surahAt = (length: number) => surahName(ayahPlace(serialAt(length))[0]);
 
   function endAt(length: number) {
     // The cells stay under the thumb until one at an edge is chosen.
@@ -40,10 +50,11 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
     length,
     label: t('entry.toPage', { page: pageOfAyah(serialAt(length ?? 1)) }),
   });
+  const toSurah = (length?: number) => ({ length, label: t('entry.toSurahEnd', { surah: surahAt(length ?? 1) }) });
   const leaps = [
     toPage(pageEnds.filter((end) => end < count).at(-1)),
     toPage(pageEnds.find((end) => end > count)),
-    { length: endsAlong(near, 'surah').find((end) => end > count), label: t('entry.toSurahEnd') },
+    toSurah(endsAlong(near, 'surah').find((end) => end > count)),
   ];
 
   return (
@@ -54,6 +65,8 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
       <Line wrap gap="none" role="radiogroup" aria-label={t('entry.end')} style={styles.cells}>
         {cells.map((length) => {
           const serial = serialAt(length);
+          const number = isQuran ? ayahPlace(serial)[1] : serial;
+          const ink = length === count ? 'onSolid' : length < count ? 'good' : 'muted';
           return (
             <Touch
               key={length}
@@ -63,14 +76,21 @@ export function EndNudge({ path, count, onChange, isQuran }: Props) {
               onPress={() => endAt(length)}
               style={[styles.cell, length < count && styles.recited, length === count && styles.end]}
             >
-              <Text
-                kind="strong"
-                ink={length === count ? 'onSolid' : length < count ? 'good' : 'muted'}
-                center
-                maxFontSizeMultiplier={1.4}
-              >
-                {isQuran ? ayahPlace(serial)[1] : serial}
+              <Text kind="strong" ink={ink} center maxFontSizeMultiplier={1.4}>
+                {number}
               </Text>
+              {isQuran && number === 1 && length > 1 && (
+                <Text
+                  kind="label"
+                  ink={ink}
+                  center
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.newSurah}
+                >
+                  {surahAt(length)}
+                </Text>
+              )}
             </Touch>
           );
         })}
@@ -99,4 +119,5 @@ const useStyles = themed(({ tones, card, solid }) => ({
   },
   recited: { backgroundColor: tones.good.ground },
   end: { backgroundColor: solid },
+  newSurah: { fontSize: 10 },
 }));

@@ -16,7 +16,7 @@ import { useState } from 'react';
 import { Button, Card, Line, Sheet, Text, TextField } from '../../../components';
 import { useHifzWords } from '../useHifzWords';
 import { PortionHeading } from './PortionHeading';
-import { Segments } from './Segments';
+import { Segments } from '../Segments';
 import { SurahField } from './SurahField';
 
 const ENDS = ['from', 'to'] as const;

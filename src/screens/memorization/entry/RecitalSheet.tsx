@@ -23,7 +23,7 @@ import { EndNudge } from './EndNudge';
 import { GradeButtons } from './GradeButtons';
 import { PortionHeading } from './PortionHeading';
 import { RangeSheet } from './RangeSheet';
-import { Segments } from './Segments';
+import { Segments } from '../Segments';
 import { UnheardButtons } from './UnheardButtons';
 import { useConfirmedRemoval } from './useConfirmedRemoval';
 import { useRecitalForm, type RecitalSubject } from './useRecitalForm';

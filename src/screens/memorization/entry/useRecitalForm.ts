@@ -11,7 +11,8 @@ import {
   type Student,
 } from '@rehal/domain';
 import { memorizationCommands } from '@rehal/domain/memorization/commands';
-import { confirmDiscard, toast } from '../../../components';
+import { useEffect } from 'react';
+import { confirmDiscard, openToast, toast } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useSavingForm } from '../../../hooks/useSavingForm';
@@ -26,10 +27,11 @@ export interface RecitalSubject {
   materials: OtherMaterial[];
   /** The log to correct. Without one, the entry is new. */
   stored?: Recital;
+  kind?: RecitalKind;
   onClose: () => void;
 }
 
-export function useRecitalForm({ student, progress, materials, stored, onClose }: RecitalSubject) {
+export function useRecitalForm({ student, progress, materials, stored, kind, onClose }: RecitalSubject) {
   const { t, outcome } = useHifzWords();
   const { account } = useSession();
   const today = useToday();
@@ -43,7 +45,7 @@ export function useRecitalForm({ student, progress, materials, stored, onClose }
       revision: stored?.revision ?? 0,
       student_id: student.id,
       date: stored?.date ?? today,
-      kind: stored?.kind ?? usualRecitalKind(holdingsOf(progress)),
+      kind: stored?.kind ?? kind ?? usualRecitalKind(holdingsOf(progress)),
       material_id: stored?.material_id ?? null,
       ranges: [],
       items: [],
@@ -57,6 +59,8 @@ export function useRecitalForm({ student, progress, materials, stored, onClose }
       toast(`${student.name}: ${outcome(values).label}`, stored ? undefined : undo);
     },
   });
+  // The last student's Undo would lie over this one's buttons.
+  useEffect(() => openToast.set(null), []);
   const { values } = form;
   const material = materials.find(({ id }) => id === values.material_id) ?? null;
   const range = usePortion(progress, material, values.kind, stored && portionOfRecital(stored));

@@ -10,6 +10,7 @@ import {
 } from '@rehal/domain';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, ChoiceChip, FieldFrame, Line, RoundButton, RowItem, Rows, Text } from '../../../components';
 import { RangeSheet } from '../entry/RangeSheet';
 import { useHifzWords } from '../useHifzWords';
@@ -30,15 +31,16 @@ export function OpeningField({ value, onChange }: { value: Stretch[]; onChange: 
       <Text kind="small" ink="muted">
         {t('plan.openingHint')}
       </Text>
-      <Line wrap role="group" aria-label={t('range.units.juz')}>
+      <Line wrap gap="none" role="group" aria-label={t('range.units.juz')}>
         {everyJuz().map((juz) => (
-          <ChoiceChip
-            key={juz}
-            role="checkbox"
-            label={String(juz)}
-            chosen={whole.includes(juz)}
-            onPress={() => (whole.includes(juz) ? drop : add)([juzStretch(juz, division)])}
-          />
+          <View key={juz} style={styles.juz}>
+            <ChoiceChip
+              role="checkbox"
+              label={String(juz)}
+              chosen={whole.includes(juz)}
+              onPress={() => (whole.includes(juz) ? drop : add)([juzStretch(juz, division)])}
+            />
+          </View>
         ))}
       </Line>
       <Rows>
@@ -65,3 +67,5 @@ export function OpeningField({ value, onChange }: { value: Stretch[]; onChange: 
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ juz: { flexBasis: '16%', flexGrow: 1, minWidth: 54, padding: 3 } });

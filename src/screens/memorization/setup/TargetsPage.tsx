@@ -1,6 +1,7 @@
 import { GRADE_LEVELS, termOf, usualTargetDue, type SemesterTargets } from '@rehal/domain';
 import { memorizationCommands } from '@rehal/domain/memorization/commands';
-import { DayField, FormPage, Loaded, Page, Text, TextField, toast } from '../../../components';
+import { DayField, FormPage, Text, TextField, toast } from '../../../components';
+import { WhenLoaded } from '../../../components/WhenLoaded';
 import { useSchool } from '../../../context/school';
 import { useSavingForm } from '../../../hooks/useSavingForm';
 import { useWords } from '../../../hooks/useWords';
@@ -46,10 +47,11 @@ export function TargetsPage() {
   const { t } = useWords('memorization');
   const targets = useHifzTargets();
   // A form filled from the cache starts again if the stored targets turn out to differ.
-  if (targets.data !== undefined) return <TargetsForm key={JSON.stringify(targets.data)} stored={targets.data} />;
   return (
-    <Page title={t('targets.title')}>
-      <Loaded read={targets}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('targets.title')} read={targets}>
+      {(stored) => (
+        <TargetsForm key={String([stored?.due_on, stored?.grades.map(({ pages }) => pages)])} stored={stored} />
+      )}
+    </WhenLoaded>
   );
 }

@@ -1,5 +1,5 @@
-import { Line, Text, Touch, type Choice } from '../../../components';
-import { CORNER, themed, THUMB } from '../../../theme';
+import { Line, Text, Touch, type Choice } from '../../components';
+import { CORNER, themed, THUMB } from '../../theme';
 
 interface Props<Value> {
   label: string;
@@ -34,7 +34,7 @@ export function Segments<Value extends string>({ label, choices, value, onChange
 }
 
 const useStyles = themed((palette) => ({
-  track: { borderRadius: CORNER.pill, backgroundColor: palette.tones.plain.ground },
-  segment: { flex: 1, minHeight: THUMB, justifyContent: 'center', borderRadius: CORNER.pill },
+  track: { borderRadius: CORNER.control, backgroundColor: palette.tones.plain.ground },
+  segment: { flex: 1, alignSelf: 'stretch', minHeight: THUMB, justifyContent: 'center', borderRadius: CORNER.control },
   chosen: { backgroundColor: palette.solid },
 }));
