@@ -99,7 +99,7 @@ export const memorizationHistory: History = async (school, plan, { weeks, large 
         days,
         material: pickFrom(MATERIALS, seat),
         variant: index + seat,
-        revisesEvery: seat === 0 ? 1 : 3,
+        revisesEvery: isLongest ? 1 : 2 + (seat % 2),
         most: LONGEST_LOG.logs,
       });
     }),

@@ -1,4 +1,4 @@
-import { list } from '@rehal/functions/core/database';
+import { list, need } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
 import { pdfText, workbookOf } from '../support/files';
 import { expectRefusal, testSchool } from '../support/school';
@@ -13,10 +13,12 @@ test("a certificate needs a passed tasmi', is issued once, and is void when that
   await expectRefusal(issue(), 'juz-not-passed');
 
   await recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, score: 95 });
-  const path = await issue();
+  await issue();
   school.setClock('2027-02-01T01:00:00Z');
-  expect(await issue()).toBe(path);
-  const text = await pdfText(await school.as('parent').download(path));
+  const text = await pdfText(await issue());
+  const filed = await list(school.db.all('documents'));
+  const downloads = filed.map(({ pdf_url }) => school.as('parent').download(pdf_url).then(pdfText));
+  expect(await Promise.all(downloads)).toEqual([text]);
   for (const part of [
     'SYH/2027/00001',
     'Aisyah Putri Hakim',
@@ -29,7 +31,7 @@ test("a certificate needs a passed tasmi', is issued once, and is void when that
   const correct = (revision: number, score: number) =>
     recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, note: 'Lancar', revision, score });
   await correct(1, 95);
-  expect(await issue()).toBe(path);
+  expect(await list(school.db.all('documents'))).toEqual(filed);
   await correct(2, 85);
   await issue();
   expect(await list(school.db.all('documents'))).toMatchObject([
@@ -46,11 +48,7 @@ test("a semester's report shows that semester alone", async () => {
   await recite(school, { id: 'december', date: '2026-12-10', ranges: [{ from: [2, 282], to: [2, 282] }] });
   await recite(school, { ranges: mulk(1, 30), note: 'Perhatikan <mad> & ghunnah' });
   const reportOf = async (semester: 1 | 2) =>
-    pdfText(
-      await school
-        .as('student')
-        .download(await teacher.run('issueHifzReport', { student_id: AISYAH, academic_year: '2026/2027', semester })),
-    );
+    pdfText(await teacher.run('issueHifzReport', { student_id: AISYAH, academic_year: '2026/2027', semester }));
 
   const current = await reportOf(2);
   for (const part of [
@@ -62,6 +60,8 @@ test("a semester's report shows that semester alone", async () => {
   ])
     expect(current).toContain(part);
   expect(await reportOf(1)).toMatch(/Jumlah hafalan : 24 halaman.*semester ini : 1 halaman/);
+  const { pdf_url } = await need(school.db.ref('documents', 'THF-2027-00001'));
+  expect(await pdfText(await school.as('student').download(pdf_url))).toBe(current);
 });
 
 test("the month's workbook keeps text as text, and those who have since moved", async () => {

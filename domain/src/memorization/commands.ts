@@ -109,11 +109,11 @@ export const memorizationCommands = {
     z.object({ student_id: field.id, date: field.day, kind: z.enum(UNHEARD_KINDS) }),
   ).returns<HifzProgress>(),
   removeRecitalLog: command(LISTENERS, z.object({ id: field.id, student_id: field.id })).returns<HifzProgress>(),
-  /** These two give the document's media path. */
-  issueHifzReport: command(LISTENERS, z.object({ student_id: field.id, ...term })).returns<string>(),
+  /** These two also reply with the PDF, since a teacher cannot open a family's Documents. */
+  issueHifzReport: command(LISTENERS, z.object({ student_id: field.id, ...term })).returns<GeneratedFile>(),
   issueJuzCertificate: command(
     LISTENERS,
     z.object({ student_id: field.id, juz: z.int().min(1).max(MUSHAF.juz) }),
-  ).returns<string>(),
+  ).returns<GeneratedFile>(),
   exportCircleMonth: command(LISTENERS, z.object({ circle_id: field.id, month: field.month })).returns<GeneratedFile>(),
 };

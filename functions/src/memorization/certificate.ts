@@ -19,7 +19,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { list, type Database } from '../core/database';
 import type { Handler, LayoutOf } from '../core/topic';
 import { headSigner, paragraph, placeAndDate, PRINT_COLORS, signatures, type Block, type Lettering } from '../print';
-import { fileOnce, validDocuments, type Dated } from './filing';
+import { fileOnce, printFiled, validDocuments, type Dated } from './filing';
 import { needOwnCircle, readLearner, type LogChange } from './learner';
 
 export const LOST_TASMI = "Tasmi' yang menjadi dasarnya telah diubah atau dihapus.";
@@ -36,8 +36,8 @@ interface CertificateFacts {
   score: number | null;
 }
 
-export const issueJuzCertificate: Handler<'issueJuzCertificate'> = ({ student_id, juz }, context) =>
-  context.db.transaction(async (tx) => {
+export const issueJuzCertificate: Handler<'issueJuzCertificate'> = async ({ student_id, juz }, context) => {
+  const document = await context.db.transaction(async (tx) => {
     const { db, school } = context;
     const { student, progress } = await readLearner(context, student_id, tx);
     await needOwnCircle(context, progress.circle_id);
@@ -65,6 +65,8 @@ export const issueJuzCertificate: Handler<'issueJuzCertificate'> = ({ student_id
     };
     return fileOnce(context, tx, student, { layout: 'juz_certificate', title: `Syahadah Tahfidz Juz ${juz}`, facts });
   });
+  return printFiled(context, certificateLayout, document);
+};
 
 const substanceOf = (log: RecitalLog | null) =>
   log && isRecital(log) && pick(log, ['track', 'date', 'ranges', 'grade', 'score', 'examiner']);

@@ -4,7 +4,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { openCounter } from '../core/counters';
 import { list, type Database } from '../core/database';
+import type { LayoutOf } from '../core/topic';
 import { fileDocument } from '../documents/issue';
+import { pdfFile } from '../print';
 
 const NUMBER_PREFIXES = { memorization_report: 'THF', juz_certificate: 'SYH' };
 type Layout = keyof typeof NUMBER_PREFIXES;
@@ -16,18 +18,18 @@ export async function validDocuments<Facts>(db: Database, tx: Transaction, stude
   return (await list(query.where('void_reason', '==', null), tx)) as IssuedDocument<Dated<Facts>>[];
 }
 
-/** Gives the document's path. While nothing in it has changed, printing again files nothing new. */
+/** While nothing in it has changed, printing again files nothing new. */
 export async function fileOnce<Facts extends object>(
   context: ServerContext,
   tx: Transaction,
   student: Student,
   { layout, title, facts }: { layout: Layout; title: string; facts: Facts },
-): Promise<string> {
+): Promise<IssuedDocument<Dated<Facts>>> {
   const { db, today } = context;
-  const same = (await validDocuments<object>(db, tx, student.id, layout)).find(
+  const same = (await validDocuments<Facts>(db, tx, student.id, layout)).find(
     (document) => document.student_name === student.name && isEqual(omit(document.facts, ['issued_on']), facts),
   );
-  if (same) return same.pdf_url;
+  if (same) return same;
 
   const series = [NUMBER_PREFIXES[layout], today.slice(0, 4)];
   const takeNumber = await openCounter(db, tx, series.join('-'));
@@ -39,5 +41,12 @@ export async function fileOnce<Facts extends object>(
     layout,
     title,
     facts: dated,
-  }).pdf_url;
+  });
 }
+
+export const printFiled = <Facts>(context: ServerContext, layout: LayoutOf<Facts>, document: IssuedDocument<Facts>) =>
+  pdfFile(context, {
+    ...layout(document),
+    title: `${document.title} ${document.student_name}`,
+    letterhead: document.letterhead,
+  });

@@ -22,10 +22,10 @@ import {
 } from '@rehal/domain';
 import { list, read } from '../core/database';
 import type { Handler } from '../core/topic';
-import { fileOnce } from './filing';
+import { fileOnce, printFiled } from './filing';
 import { needOwnCircle, readLearner } from './learner';
 import { studentsLogsBetween } from './queries';
-import type { ReportFacts } from './reportLayout';
+import { reportLayout, type ReportFacts } from './reportLayout';
 
 const NOTES_PRINTED = 5;
 
@@ -90,5 +90,8 @@ export const issueHifzReport: Handler<'issueHifzReport'> = async ({ student_id, 
       .map(({ date, note }) => ({ date, note })),
   };
   const title = `Laporan Tahfidz ${termText(term)}`;
-  return db.transaction((tx) => fileOnce(context, tx, student, { layout: 'memorization_report', title, facts }));
+  const document = await db.transaction((tx) =>
+    fileOnce(context, tx, student, { layout: 'memorization_report', title, facts }),
+  );
+  return printFiled(context, reportLayout, document);
 };

@@ -1,7 +1,6 @@
 import { blankHifzProgress, type CollectionName, type CommandInput, type HifzProgress } from '@rehal/domain';
 import { derive } from '../../utils/loadable';
-import { useAction, useCommand } from '../commands';
-import { useOpenFile } from '../files/stored';
+import { useCommand, useReport } from '../commands';
 import { useCache, useOptionalRecord, usePagedList, type Cache } from '../reads';
 import { progressOfCircle, recitalLogsOf } from './queries';
 
@@ -42,7 +41,7 @@ export const useChangeHifzPlan = () => useProgressCommand('changeHifzPlan', []);
 
 /** Files it under the student's documents, then opens it. */
 export function useHifzDocument<Name extends 'issueHifzReport' | 'issueJuzCertificate'>(name: Name) {
-  const issue = useCommand(name, ['documents']);
-  const open = useOpenFile();
-  return useAction(async (input: CommandInput<Name>) => open.run(await issue.run(input)));
+  const report = useReport(name);
+  const cache = useCache();
+  return { ...report, run: (input: CommandInput<Name>) => report.run(input).finally(() => cache.refresh('documents')) };
 }

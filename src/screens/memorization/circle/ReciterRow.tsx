@@ -38,8 +38,8 @@ export const ReciterRow = memo(function ReciterRow({ student, progress, today, r
   return (
     <Line gap="none" style={[styles.row, heard && styles.settled]}>
       <Touch onPress={() => onListen(student.id)} style={styles.main}>
-        <Line>
-          <Text kind="strong" grow>
+        <Line wrap style={styles.heading}>
+          <Text kind="strong" style={styles.name}>
             {student.name}
           </Text>
           {heard && <Pill {...outcome(heard)} />}
@@ -75,5 +75,7 @@ const useStyles = themed((palette) => ({
   },
   // Those still to be heard stand out from the page.
   settled: { borderColor: palette.hairline, backgroundColor: palette.page, boxShadow: 'none' },
+  heading: { justifyContent: 'space-between', rowGap: 2 },
+  name: { flexShrink: 1 },
   main: { flex: 1, gap: 2, paddingVertical: 10, paddingLeft: SPACE.lg },
 }));
