@@ -18,7 +18,16 @@ import { compact, isEqual, pick, sortBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { list, type Database } from '../core/database';
 import type { Handler, LayoutOf } from '../core/topic';
-import { headSigner, paragraph, placeAndDate, PRINT_COLORS, signatures, type Block, type Lettering } from '../print';
+import {
+  gap,
+  headSigner,
+  paragraph,
+  placeAndDate,
+  PRINT_COLORS,
+  signatures,
+  type Block,
+  type Lettering,
+} from '../print';
 import { fileOnce, printFiled, validDocuments, type Dated } from './filing';
 import { needOwnCircle, readLearner, type LogChange } from './learner';
 
@@ -101,14 +110,15 @@ export const certificateLayout: LayoutOf<Dated<CertificateFacts>> = (document) =
     landscape: true,
     blocks: [
       doubleBorder,
+      gap(10),
       centred('SYAHADAH TAHFIDZ', { size: 26, bold: true, color: accent }, 0),
-      centred(`Nomor ${document.number}`, { color: faint }, 14),
+      centred(`Nomor ${document.number}`, { color: faint }, 24),
       centred('Diberikan kepada', { size: 12 }, 0),
       centred(document.student_name, { size: document.student_name.length > 42 ? 17 : 28, bold: true }, 0),
-      centred(compact([nis && `NIS ${nis}`, `Kelas ${document.class_name}`]).join(' · '), { color: faint }, 12),
+      centred(compact([nis && `NIS ${nis}`, `Kelas ${document.class_name}`]).join(' · '), { color: faint }, 20),
       centred("yang telah lulus tasmi' hafalan Al-Qur'an", { size: 12 }, 0),
       centred(`Juz ${juz}`, { size: 24, bold: true, color: accent }, 0),
-      centred(`${portionText([stretch])}, pada ${dayText(passed_on)}${result}`, { size: 12 }, 16),
+      centred(`${portionText([stretch])}, pada ${dayText(passed_on)}${result}`, { size: 12 }, 34),
       signatures(
         { above: ['Penguji'], name: examiner ?? '' },
         headSigner(document.letterhead, placeAndDate(document.letterhead, document.facts.issued_on)),

@@ -27,7 +27,7 @@ import { needOwnCircle, readLearner } from './learner';
 import { studentsLogsBetween } from './queries';
 import { reportLayout, type ReportFacts } from './reportLayout';
 
-const NOTES_PRINTED = 5;
+const NOTES_PRINTED = 3;
 
 /** A past semester's report shows the student as they stood at its end. */
 export const issueHifzReport: Handler<'issueHifzReport'> = async ({ student_id, ...term }, context) => {

@@ -82,13 +82,13 @@ const ifAny = (rows: unknown[], ...blocks: Block[]) => (rows.length > 0 ? blocks
 
 function targetText({ target_pages, gained_pages }: ReportFacts) {
   if (!target_pages) return 'Tidak ditetapkan';
-  return `${pagesText(target_pages)} (${gained_pages >= target_pages ? 'tercapai' : 'belum tercapai'})`;
+  return `${pagesText(target_pages)}\n(${gained_pages >= target_pages ? 'tercapai' : 'belum tercapai'})`;
 }
 
 export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
   const report = document.facts;
   const { tests, materials, notes } = report;
-  const wholeJuz = report.juz_percents.flatMap((percent, index) => (percent === 100 ? [index + 1] : []));
+  const wholeJuz = report.juz_percents.filter((percent) => percent === 100);
   return {
     blocks: [
       heading("LAPORAN TAHFIDZ AL-QUR'AN", `${termText(report.term)} · Nomor ${document.number}`),
@@ -97,18 +97,30 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
         ['NIS / Kelas', `${report.nis ?? '–'} / ${report.class_name}`],
         ['Halaqah', report.circle_name ?? '–'],
       ]),
-      subheading('Capaian'),
-      facts([
-        ['Jumlah hafalan', pagesText(report.known_pages)],
-        ['Juz selesai', wholeJuz.length > 0 ? `${wholeJuz.length} juz (${wholeJuz.join(', ')})` : 'Belum ada'],
-        ['Tambahan semester ini', pagesText(report.gained_pages)],
-        ['Target semester', targetText(report)],
-        ['Tidak setor', `${report.days_unheard} hari`],
-      ]),
+      table(
+        {
+          columns: ['Jumlah hafalan', 'Juz selesai', 'Tambahan semester', 'Target semester', 'Tidak setor'].map(figure),
+          rows: [
+            [
+              pagesText(report.known_pages),
+              `${wholeJuz.length} juz`,
+              pagesText(report.gained_pages),
+              targetText(report),
+              `${report.days_unheard} hari`,
+            ],
+          ],
+        },
+        9,
+      ),
       juzBoxes(report.juz_percents),
-      subheading('Setoran'),
+      ...ifAny(
+        materials,
+        facts([
+          ['Hafalan lain', materials.map(({ name, known, total }) => `${name} ${known} dari ${total}`).join('; ')],
+        ]),
+      ),
       table({
-        columns: [{ header: 'Jenis', width: 20 }, ...[...RECITAL_GRADES.map(gradeWord), 'Jumlah'].map(figure)],
+        columns: [{ header: 'Setoran', width: 20 }, ...[...RECITAL_GRADES.map(gradeWord), 'Jumlah'].map(figure)],
         rows: report.tallies.map(({ kind, by_grade }) => [KIND_WORDS[kind], ...by_grade, sum(by_grade)]),
       }),
       ...ifAny(
@@ -128,14 +140,6 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
             gradeWord(test.grade),
             test.score,
           ]),
-        }),
-      ),
-      ...ifAny(
-        materials,
-        subheading('Hafalan lain'),
-        table({
-          columns: [{ header: 'Materi', width: 44 }, ...['Hafal', 'Dari'].map(figure)],
-          rows: materials.map(({ name, known, total }) => [name, known, total]),
         }),
       ),
       ...ifAny(

@@ -23,7 +23,7 @@ export function Segments<Value extends string>({ label, choices, value, onChange
             onPress={() => isChosen || onChange(choice.value)}
             style={[styles.segment, isChosen && styles.chosen]}
           >
-            <Text kind="label" ink={isChosen ? 'onSolid' : 'text'} center>
+            <Text kind="label" ink={isChosen ? 'onSolid' : 'text'} center style={choices.length > 3 && styles.tight}>
               {choice.label}
             </Text>
           </Touch>
@@ -36,5 +36,6 @@ export function Segments<Value extends string>({ label, choices, value, onChange
 const useStyles = themed((palette) => ({
   track: { borderRadius: CORNER.control, backgroundColor: palette.tones.plain.ground },
   segment: { flex: 1, alignSelf: 'stretch', minHeight: THUMB, justifyContent: 'center', borderRadius: CORNER.control },
+  tight: { fontSize: 12.5, paddingHorizontal: 5 },
   chosen: { backgroundColor: palette.solid },
 }));
