@@ -10,6 +10,8 @@ const id = {
   dueTime: 'Jam tenggat',
   duePassed: 'Tenggat sudah lewat. Jawaban yang masuk sekarang ditandai terlambat.',
   due: 'Tenggat {{when}}',
+  today: 'hari ini',
+  tomorrow: 'besok',
   handedIn: '{{count}} terkumpul',
   toGrade: '{{count}} perlu dinilai',
   roster: '{{done}} dari {{total}} terkumpul',
@@ -57,6 +59,8 @@ const id = {
       'Tenggat sudah lewat, jadi jawaban lama belum diganti. Kirim lagi jika tetap ingin menggantinya.',
     'work-resubmitted': 'Siswa baru saja mengubah jawabannya. Baca jawaban terbaru sebelum menilai.',
     'assignment-has-work': 'Sudah ada jawaban siswa, jadi tugas ini tidak bisa dihapus. Ubah tugasnya saja.',
+    'assignment-already-set':
+      'Tugas ini sudah tersimpan untuk {{subject}} di {{class}}. Kembali, lalu buat tugas baru.',
   },
 };
 
@@ -72,6 +76,8 @@ const en: typeof id = {
   dueTime: 'Due time',
   duePassed: 'The deadline has passed. Work sent now is marked late.',
   due: 'Due {{when}}',
+  today: 'today',
+  tomorrow: 'tomorrow',
   handedIn: '{{count}} submitted',
   toGrade: '{{count}} to grade',
   roster: '{{done}} of {{total}} submitted',
@@ -108,6 +114,8 @@ const en: typeof id = {
     'work-would-be-late': 'The deadline has passed, so the earlier answer was kept. Submit again to replace it anyway.',
     'work-resubmitted': 'The student has just changed the answer. Read the new one before grading.',
     'assignment-has-work': 'Students have already answered, so this assignment cannot be deleted. Edit it instead.',
+    'assignment-already-set':
+      'This assignment is already saved for {{subject}} in {{class}}. Go back and create a new one.',
   },
 };
 

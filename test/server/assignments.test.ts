@@ -3,7 +3,7 @@ import { list, need } from '@rehal/functions/core/database';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { answerInput, assignmentInput } from '../../dev/school/assignments';
-import { CAST, parentId, studentId, studentUserId } from '../../dev/school/cast';
+import { CAST, classId, parentId, studentId, studentUserId } from '../../dev/school/cast';
 import { everythingStored, expectRefusal, testSchool } from '../support/school';
 
 const LAST_MINUTE = '2027-01-11T23:59:30+07:00';
@@ -100,6 +100,7 @@ test('a class of 40 hands in at once, each student only their own work', async (
 test("new work reaches the class's families, and leaves their inboxes when it is deleted", async () => {
   const { school, assign, told } = await withWork();
   await expectRefusal(assign({ id: 'other', subject: 'Matematika' }), 'not-authorized');
+  await expectRefusal(assign({ class_id: classId(2) }), 'assignment-already-set');
   expect((await told('Tugas baru')).map((item) => item.user_id).sort()).toEqual([
     parentId(1, 1),
     parentId(1, 2),

@@ -1,6 +1,7 @@
-import { subjectResults, termOf, usualYearChoices, type Term } from '@rehal/domain';
+import { courseKey, subjectResults, termOf, usualYearChoices, type Term } from '@rehal/domain';
 import { list, need } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
+import { assignmentInput } from '../../dev/school/assignments';
 import { CAST, classId, studentId } from '../../dev/school/cast';
 import { assessmentInput } from '../../dev/school/grades';
 import { writeRecords } from '../../dev/school/people';
@@ -102,4 +103,16 @@ test("a semester's grades read as they did after a change of class and a new yea
   await staff.run('saveSubject', { name: 'Fiqih', replaces: 'Fikih' });
   expect(await seenByParent(school)).toEqual(before);
   expect(await seenByParent(school, { academic_year, semester: 1 })).toEqual([]);
+});
+
+test('a renamed subject keeps its teacher, its assignments and one average', async () => {
+  const { school, define, enter } = await gradebook();
+  await enter([cell(80)]);
+  await school.as('teacher').run('assignWork', assignmentInput(school));
+  await school.as('staff').run('saveSubject', { name: 'Fiqih', replaces: 'Fikih' });
+
+  const final = await define({ id: 'final', subject: 'Fiqih', weight: 5 });
+  await Promise.all([enter([cell(90)], 'final'), enter([cell(70, 0, 2)])]);
+  expect(await seenByParent(school)).toMatchObject([{ name: 'Fiqih', average: 87.1 }]);
+  expect(await list(school.db.all('assignments'))).toMatchObject([{ subject: 'Fiqih', course_key: courseKey(final) }]);
 });

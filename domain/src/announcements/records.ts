@@ -8,6 +8,7 @@ export interface SchoolAnnouncement {
   audience_roles: Role[];
   /** Empty for the whole school. */
   class_ids: string[];
+  /** In the order of `class_ids`. */
   class_names: string[];
   audience_keys: string[];
   pinned: boolean;

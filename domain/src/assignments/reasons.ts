@@ -4,4 +4,5 @@ export const ASSIGNMENTS_REASONS = [
   'work-would-be-late',
   'work-resubmitted',
   'assignment-has-work',
+  'assignment-already-set',
 ] as const;

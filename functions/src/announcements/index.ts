@@ -15,7 +15,8 @@ const deliveryId = ({ id, inbox_revision }: SchoolAnnouncement) => `${id}_${inbo
 const publishAnnouncement: Handler<'publishAnnouncement'> = async ({ id, revision, ...typed }, context) => {
   const { db, caller, now } = context;
   const audience_roles = EVERY_ROLE.filter((role) => typed.audience_roles.includes(role));
-  const class_ids = uniq(typed.class_ids).sort();
+  const classes = await Promise.all(uniq(typed.class_ids).map((classId) => need(db.ref('classes', classId))));
+  const class_ids = classes.sort(byName).map((room) => room.id);
   // Staff belong to no class.
   const audience_keys = audience_roles.flatMap((role) => audienceKeys([role], role === 'staff' ? [] : class_ids));
   const fields = { ...typed, audience_roles, class_ids, audience_keys };
@@ -24,15 +25,12 @@ const publishAnnouncement: Handler<'publishAnnouncement'> = async ({ id, revisio
     const ref = db.ref('announcements', id);
     const stored = await read(ref, tx);
     if (!isNewEdit(stored, revision, fields) && stored) return stored;
-    const [classes] = await Promise.all([
-      Promise.all(class_ids.map((classId) => need(db.ref('classes', classId)))),
-      needUploads(db, { collection: 'announcements', record: id }, [fields.attachment_url], tx),
-    ]);
+    await needUploads(db, { collection: 'announcements', record: id }, [fields.attachment_url], tx);
     const leavesInboxes = stored && isEqual(pick(stored, SEEN_IN_INBOXES), pick(fields, SEEN_IN_INBOXES));
     const next: SchoolAnnouncement = {
       ...(stored ?? { id, author_id: caller.id, author_name: caller.name, published_at: now }),
       ...fields,
-      class_names: classes.sort(byName).map(({ name }) => name),
+      class_names: classes.map(({ name }) => name),
       revision: revision + 1,
       inbox_revision: leavesInboxes ? stored.inbox_revision : revision + 1,
     };

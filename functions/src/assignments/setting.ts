@@ -45,6 +45,9 @@ export const assignWork: Handler<'assignWork'> = (input, context) =>
     const ref = db.ref('assignments', id);
     const stored = await read(ref, tx);
     await mustTeach(context, stored ?? { ...input, ...termOf(school) });
+    // After a lost reply, the form may have been pointed at another class.
+    if (stored && revision === 0 && stored.course_key !== courseKey(input))
+      throw new Problem('assignment-already-set', { class: stored.class_name, subject: stored.subject });
     if (!isNewEdit(stored, revision, fields) && stored) return stored;
 
     const isMoved = stored !== null && stored.due_at !== due_at;

@@ -1,4 +1,4 @@
-import { EVERY_ROLE, type CommandInput, type SchoolAnnouncement } from '@rehal/domain';
+import { EVERY_ROLE, type Classroom, type CommandInput, type SchoolAnnouncement } from '@rehal/domain';
 import { announcementsCommands } from '@rehal/domain/announcements/commands';
 import { FormPage, Loaded, ManyChoiceField, Meter, Page, TextField, TickField, toast } from '../../components';
 import { useSession } from '../../context/session';
@@ -8,6 +8,7 @@ import { useNavigator, useParams } from '../../navigation/types';
 import { usePublishAnnouncement } from '../../services/announcements/announcements';
 import { useRecord } from '../../services/reads';
 import { useClasses } from '../../services/school/directory';
+import { derive } from '../../utils/loadable';
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
 
@@ -22,11 +23,18 @@ const valuesOf = (stored: SchoolAnnouncement | null): CommandInput<'publishAnnou
   attachment_url: stored?.attachment_url ?? null,
 });
 
+/** This year's classes, and any closed one that the announcement still names. */
+function classChoices(open: Classroom[], stored: SchoolAnnouncement | null) {
+  const named = (stored?.class_ids ?? []).map((value, index) => ({ value, label: stored?.class_names[index] ?? '' }));
+  const closed = named.filter(({ value }) => !open.some(({ id }) => id === value));
+  return [...open.map(({ id, name }) => ({ value: id, label: name })), ...closed];
+}
+
 function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
   const { t } = useWords('announcements');
   const { account } = useSession();
   const navigation = useNavigator();
-  const classes = useClasses();
+  const classes = derive(useClasses(), (open) => classChoices(open, stored));
   const { run, busy, progress } = usePublishAnnouncement();
   const form = useSavingForm({
     schema: announcementsCommands.publishAnnouncement.input,
@@ -58,7 +66,7 @@ function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
             <ManyChoiceField
               label={t('common:class')}
               hint={t('classesHint')}
-              choices={all.map(({ id, name }) => ({ value: id, label: name }))}
+              choices={all}
               {...form.field('class_ids')}
             />
           )

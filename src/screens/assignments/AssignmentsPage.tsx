@@ -9,22 +9,20 @@ import { useNavigator } from '../../navigation/types';
 import { useWorkSet } from '../../services/assignments/teaching';
 import { useTaughtClasses } from '../../services/grades/courses';
 import { useCache } from '../../services/reads';
+import { useDeadlineText } from './useDeadlineText';
 
 function WorkSetCard({ assignment }: { assignment: ClassAssignment }) {
-  const { t, show } = useWords('assignments');
+  const { t } = useWords('assignments');
+  const deadlineText = useDeadlineText();
   const navigation = useNavigator();
   const cache = useCache();
-  const { id, title, class_id, class_name, subject, due_at, submitted_count, graded_count } = assignment;
+  const { id, title, class_id, class_name, subject, submitted_count, graded_count } = assignment;
   function open() {
     cache.previewRecord('assignments', assignment);
     navigation.navigate('WorkRoster', { id, classId: class_id });
   }
   return (
-    <ItemCard
-      title={title}
-      facts={dotted(class_name, subject, t('due', { when: show.instant(due_at) }))}
-      onPress={open}
-    >
+    <ItemCard title={title} facts={dotted(class_name, subject, deadlineText(assignment))} onPress={open}>
       <Line gap="xs" wrap>
         <Pill label={t('handedIn', { count: submitted_count })} tone={submitted_count > 0 ? 'neutral' : 'plain'} />
         {submitted_count > graded_count && (

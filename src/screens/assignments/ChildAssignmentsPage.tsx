@@ -3,11 +3,13 @@ import { dotted, ItemCard, ListPage } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useChildWork } from '../../services/assignments/studying';
 import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
+import { useDeadlineText } from './useDeadlineText';
 import { useOpenChildWork } from './useOpenChildWork';
 import { StandingPills } from './workParts';
 
 function WorkOf({ studentId }: { studentId: string }) {
-  const { t, show } = useWords('assignments');
+  const { t } = useWords('assignments');
+  const deadlineText = useDeadlineText();
   const { student, work } = useChildWork(studentId);
   const open = useOpenChildWork(studentId);
   return (
@@ -20,11 +22,10 @@ function WorkOf({ studentId }: { studentId: string }) {
       row={({ assignment, submission, standing }) => (
         <ItemCard
           title={assignment.title}
-          facts={dotted(assignment.subject, t('due', { when: show.instant(assignment.due_at) }))}
+          facts={dotted(assignment.subject, deadlineText(assignment))}
           onPress={() => open({ assignment, submission })}
-        >
-          <StandingPills standing={standing} submission={submission} />
-        </ItemCard>
+          trailing={<StandingPills standing={standing} submission={submission} />}
+        />
       )}
     />
   );

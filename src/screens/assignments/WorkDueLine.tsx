@@ -3,10 +3,12 @@ import { dotted, HeaderLine } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useWorkDue } from '../../services/assignments/studying';
+import { useDeadlineText } from './useDeadlineText';
 import { useOpenChildWork } from './useOpenChildWork';
 
 export function WorkDueLine({ studentId }: { studentId: string }) {
-  const { t, show } = useWords('assignments');
+  const { t } = useWords('assignments');
+  const deadlineText = useDeadlineText();
   const navigation = useNavigator();
   const open = useOpenChildWork(studentId);
   return (
@@ -19,7 +21,7 @@ export function WorkDueLine({ studentId }: { studentId: string }) {
           ? {
               title: nearest.assignment.title,
               facts: dotted(
-                t('due', { when: show.instant(nearest.assignment.due_at) }),
+                deadlineText(nearest.assignment),
                 others.length > 0 && t('home.more', { count: others.length }),
               ),
               onPress: () => open(nearest),

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
-import { askUser, Card, Glyph, Group, Line, ListPage, RoundButton, Stack, Text, toast } from '../../components';
+import { askUser, Glyph, Group, ItemCard, ListPage, RoundButton, toast } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useWithdrawAssignment, useWorkRoster } from '../../services/assignments/teaching';
@@ -74,15 +74,18 @@ export function WorkRosterPage() {
       read={derive(rows, (all) => [...all].sort((a, b) => urgencyOf(b) - urgencyOf(a) || byName(a, b)))}
       empty={{ icon: Users, title: t('common:students.none'), hint: grades.t('noStudentsHint') }}
       row={({ name, entry }) => (
-        <Card onPress={entry ? () => open(entry) : undefined}>
-          <Line>
-            <Stack gap="xs" grow>
-              <Text kind="strong">{name}</Text>
-              {assignment && <StandingPills standing={workStanding(assignment, entry, now)} submission={entry} />}
-            </Stack>
-            {entry && <Glyph icon={ChevronRight} />}
-          </Line>
-        </Card>
+        <ItemCard
+          title={name}
+          onPress={entry ? () => open(entry) : undefined}
+          trailing={
+            assignment && (
+              <>
+                <StandingPills standing={workStanding(assignment, entry, now)} submission={entry} />
+                {entry && <Glyph icon={ChevronRight} size={18} />}
+              </>
+            )
+          }
+        />
       )}
     />
   );

@@ -25,11 +25,11 @@ export function StandingPills({ standing, submission }: { standing: WorkStanding
   const shown: WorkStanding[] = standing === 'graded' && submission?.late ? ['late', standing] : [standing];
   const score = show.number(submission?.score ?? 0);
   return (
-    <Line gap="xs">
+    <Stack gap="xs" style={{ alignItems: 'flex-end' }}>
       {shown.map((each) => (
         <Pill key={each} label={t(`standing.${each}`, { score })} tone={STANDING_TONES[each]} />
       ))}
-    </Line>
+    </Stack>
   );
 }
 

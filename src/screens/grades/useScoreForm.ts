@@ -10,18 +10,22 @@ import { useEnterScores, type ScoreSheet } from '../../services/grades/grades';
 /** The form holds only the cells that were typed in. The rest follow what is stored. */
 export function useScoreForm({ assessment, rows }: ScoreSheet) {
   const { t, show } = useWords('grades');
+  const enter = useEnterScores(assessment.class_id);
   const form = useSavingForm({
     schema: gradesCommands.enterScores.input,
     initial: { assessment_id: assessment.id, cells: [] },
     keepAs: `scores/${useSession().account.id}/${assessment.id}`,
-    save: useEnterScores(assessment.class_id).run,
+    // A cell kept on the device may belong to a student who has since left the grid.
+    save: (values) =>
+      enter.run({ ...values, cells: values.cells.filter((cell) => rows.some(({ id }) => id === cell.student_id)) }),
     onSaved: () => {
       forget();
       toast(t('common:saved'));
     },
   });
   const { cells } = form.values;
-  const revisionOf = (id: string) => rows.find((row) => row.id === id)?.entry?.revision ?? 0;
+  const gradeOf = (id: string) => rows.find((row) => row.id === id)?.entry ?? null;
+  const revisionOf = (id: string) => gradeOf(id)?.revision ?? 0;
   const textOf = (grade: GradeCell | null) => (grade && grade.score !== null ? show.number(grade.score) : '');
 
   function forget() {
@@ -36,7 +40,8 @@ export function useScoreForm({ assessment, rows }: ScoreSheet) {
 
   function type(student_id: string, score: string) {
     const others = cells.filter((cell) => cell.student_id !== student_id);
-    form.set('cells', [...others, { student_id, score, revision: revisionOf(student_id) }]);
+    const isAsStored = score === textOf(gradeOf(student_id));
+    form.set('cells', isAsStored ? others : [...others, { student_id, score, revision: revisionOf(student_id) }]);
   }
   const latestType = useRef(type);
   useLayoutEffect(() => {

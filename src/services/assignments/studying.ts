@@ -23,10 +23,10 @@ export function useChildWork(studentId: string) {
 
   const work = derive(together({ student: child, assignments: set, submissions: sent }), (parts) => {
     const { student, assignments, submissions } = parts;
-    // Past the last submission read so far, an assignment's standing is not known yet.
-    const edge = sent.loadMore ? assignments.findIndex(({ id }) => id === submissions.at(-1)?.assignment_id) : -1;
-    const known = edge < 0 ? assignments : assignments.slice(0, edge + 1);
-    return student ? workOfStudent(student, known, submissions, school, now) : [];
+    const all = student ? workOfStudent(student, assignments, submissions, school, now) : [];
+    // Past the last submission read so far, work would wrongly look as if it was never handed in.
+    const edge = sent.loadMore && submissions.at(-1);
+    return edge ? all.filter(({ assignment, submission }) => submission || assignment.due_at > edge.due_at) : all;
   });
   const loadMore = (set.loadMore ?? sent.loadMore) && (() => [set, sent].forEach((list) => list.loadMore?.()));
   return { student: child.data, work: { ...work, loadMore } };

@@ -1,11 +1,10 @@
-import { courseKey, courseworkRoster, type ClassAssignment, type CommandInput } from '@rehal/domain';
-import { useSchool } from '../../context/school';
+import { courseKey, type ClassAssignment, type CommandInput } from '@rehal/domain';
 import { useSession } from '../../context/session';
-import { derive, together, type Loadable } from '../../utils/loadable';
+import { derive, type Loadable } from '../../utils/loadable';
 import { useCommand } from '../commands';
 import type { TaughtClass } from '../grades/courses';
+import { useCourseworkRoster } from '../grades/rosters';
 import { useCache, useList, usePagedList, useRecord } from '../reads';
-import { studentsEverInClass } from '../school/queries';
 import { assignmentsOfClasses, assignmentsOfCourses, everyAssignment, submissionsOfAssignment } from './queries';
 
 /** A teacher's assignments, or the school's for staff, in one class or in all. */
@@ -23,17 +22,9 @@ export function useWorkSet(classes: Loadable<TaughtClass[]>, classId: string | n
 
 /** An assignment and a row for each of its students, in one round trip. */
 export function useWorkRoster(classId: string, id: string) {
-  const school = useSchool();
   const assignment = useRecord('assignments', id);
-  const parts = together({
-    work: assignment,
-    students: useList(studentsEverInClass, { class_ids: classId }),
-    submissions: useList(submissionsOfAssignment, { assignment_id: id, class_id: classId }),
-  });
-  const rows = derive(parts, ({ work, students, submissions }) =>
-    courseworkRoster(work, students, submissions, school),
-  );
-  return { assignment: assignment.data, rows };
+  const submissions = useList(submissionsOfAssignment, { assignment_id: id, class_id: classId });
+  return { assignment: assignment.data, rows: useCourseworkRoster(classId, assignment, submissions) };
 }
 
 export const useAssignWork = () =>

@@ -1,10 +1,9 @@
-import { courseworkRoster, subjectResults, termOf, type Course, type Term } from '@rehal/domain';
-import { useSchool } from '../../context/school';
+import { subjectResults, termOf, type Course, type Term } from '@rehal/domain';
 import { derive, together } from '../../utils/loadable';
 import { useCommand } from '../commands';
 import { useList, useRecord } from '../reads';
-import { studentsEverInClass } from '../school/queries';
 import { assessmentsOfCourse, gradesOfAssessment, gradesOfStudent } from './queries';
+import { useCourseworkRoster } from './rosters';
 
 export const useCourseAssessments = (course: Omit<Course, 'class_name'> | null, term: Term) =>
   derive(useList(assessmentsOfCourse, course && { ...course, ...termOf(term) }), (all) =>
@@ -13,16 +12,9 @@ export const useCourseAssessments = (course: Omit<Course, 'class_name'> | null, 
 
 /** An assessment and a row for each of its students, in one round trip. */
 export function useScoreSheet(classId: string, id: string) {
-  const school = useSchool();
-  const parts = together({
-    assessment: useRecord('assessments', id),
-    students: useList(studentsEverInClass, { class_ids: classId }),
-    grades: useList(gradesOfAssessment, { assessment_id: id, class_id: classId }),
-  });
-  return derive(parts, ({ assessment, students, grades }) => ({
-    assessment,
-    rows: courseworkRoster(assessment, students, grades, school),
-  }));
+  const assessment = useRecord('assessments', id);
+  const grades = useList(gradesOfAssessment, { assessment_id: id, class_id: classId });
+  return together({ assessment, rows: useCourseworkRoster(classId, assessment, grades) });
 }
 
 export type ScoreSheet = NonNullable<ReturnType<typeof useScoreSheet>['data']>;
