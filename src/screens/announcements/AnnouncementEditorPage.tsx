@@ -1,6 +1,7 @@
 import { EVERY_ROLE, type Classroom, type CommandInput, type SchoolAnnouncement } from '@rehal/domain';
 import { announcementsCommands } from '@rehal/domain/announcements/commands';
-import { FormPage, Loaded, ManyChoiceField, Meter, Page, TextField, TickField, toast } from '../../components';
+import { FormPage, Loaded, ManyChoiceField, Meter, TextField, TickField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
@@ -87,10 +88,10 @@ export function AnnouncementEditorPage() {
   const { t } = useWords('announcements');
   const id = useParams<'AnnouncementEditor'>()?.id;
   const read = useRecord('announcements', id);
-  if (!id || read.data) return <AnnouncementEditor stored={read.data ?? null} />;
+  if (!id) return <AnnouncementEditor stored={null} />;
   return (
-    <Page title={t('edit')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('edit')} read={read}>
+      {(stored) => <AnnouncementEditor key={id} stored={stored} />}
+    </WhenLoaded>
   );
 }

@@ -1,6 +1,7 @@
 import { courseworkEntryId, type ClassAssignment, type WorkSubmission } from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
-import { Button, FormPage, Loaded, Notice, Page, TextField, toast } from '../../components';
+import { Button, FormPage, Notice, TextField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -59,10 +60,9 @@ export function GradeWorkPage() {
     assignment: useRecord('assignments', id),
     submission: useRecord('submissions', courseworkEntryId(id, studentId)),
   });
-  if (read.data) return <GradeWork key={read.data.submission.id} {...read.data} />;
   return (
-    <Page title={t('answer')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('answer')} read={read}>
+      {(work) => <GradeWork key={work.submission.id} {...work} />}
+    </WhenLoaded>
   );
 }

@@ -6,7 +6,8 @@ import {
   type Problem,
 } from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
-import { askUser, FormPage, Loaded, Notice, Page, Text, TextField, toast } from '../../components';
+import { askUser, FormPage, Notice, Text, TextField, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
@@ -74,10 +75,9 @@ export function HandInPage() {
   const { t } = useWords('assignments');
   const { id, studentId } = useParams<'HandIn'>();
   const read = useWorkAndAnswer(id, studentId);
-  if (read.data) return <HandIn key={id} {...read.data} studentId={studentId} />;
   return (
-    <Page title={t('handIn')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('handIn')} read={read}>
+      {(work) => <HandIn key={id} {...work} studentId={studentId} />}
+    </WhenLoaded>
   );
 }

@@ -9,14 +9,13 @@ import {
   dotted,
   FormPage,
   Line,
-  Loaded,
   Notice,
-  Page,
   RoundButton,
   Stack,
   Text,
   toast,
 } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useDiscardAssessment, useScoreSheet, type ScoreSheet } from '../../services/grades/grades';
@@ -96,10 +95,9 @@ export function ScoreGridPage() {
   const { t } = useWords('grades');
   const { classId, id } = useParams<'ScoreGrid'>();
   const read = useScoreSheet(classId, id);
-  if (read.data) return <ScoreGrid key={id} sheet={read.data} />;
   return (
-    <Page title={t('book')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('book')} read={read}>
+      {(sheet) => <ScoreGrid key={id} sheet={sheet} />}
+    </WhenLoaded>
   );
 }
