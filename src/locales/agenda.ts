@@ -61,7 +61,7 @@ const id = {
   },
   rival: {
     byStaff: 'Agenda ini sudah diubah oleh {{name}} (tata usaha). Tulisan Anda aman; pilih versi yang dipakai.',
-    byPhone: 'Ada versi lebih baru dari perangkat lain. Tulisan Anda aman; pilih versi yang dipakai.',
+    byTeacher: 'Madrasah sudah menerima versi lain dari agenda ini. Tulisan Anda aman; pilih versi yang dipakai.',
     compare: 'Lihat versi terbaru',
     title: 'Versi di madrasah',
     keepMine: 'Ganti dengan versi saya',
@@ -94,6 +94,7 @@ const id = {
     'agenda-incomplete': 'Saat dikirim, topik masih kosong atau ada isian yang terlalu panjang. Perbaiki isiannya.',
     'agenda-lesson-gone':
       'Pelajaran ini tidak lagi ada di jadwal Anda pada hari itu. Ketuk nama pelajaran di draf untuk memindahkannya.',
+    'agenda-photo-missing': 'Foto {{number}} hilang dari perangkat ini. Hapus foto itu, lalu kirim lagi.',
     'agenda-too-early': 'Menurut jam madrasah, hari pelajaran ini belum tiba. Periksa tanggal di perangkat Anda.',
     'agenda-month-empty': 'Belum ada agenda terkirim pada bulan itu. Pilih bulan lain.',
   },
@@ -162,7 +163,7 @@ const en: typeof id = {
   },
   rival: {
     byStaff: '{{name}} (staff) has changed this entry. Your text is safe; choose which version stands.',
-    byPhone: 'There is a newer version from another device. Your text is safe; choose which version stands.',
+    byTeacher: 'The school already has another version of this entry. Your text is safe; choose which version stands.',
     compare: 'See the latest version',
     title: "The school's version",
     keepMine: 'Replace it with mine',
@@ -195,6 +196,7 @@ const en: typeof id = {
     'agenda-incomplete': 'When it was sent, the topic was empty or a field was too long. Correct the fields.',
     'agenda-lesson-gone':
       "This lesson is no longer on your timetable for that day. Tap the lesson's name in the draft to move it.",
+    'agenda-photo-missing': 'Photo {{number}} is gone from this device. Remove it, then submit again.',
     'agenda-too-early': "By the school's clock, this lesson's day has not begun. Check your device's date.",
     'agenda-month-empty': 'No entry was submitted for that month. Choose another month.',
   },

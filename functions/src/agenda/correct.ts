@@ -1,6 +1,7 @@
-import { Problem, sameAgendaContent, type AgendaEntry } from '@rehal/domain';
+import type { AgendaEntry } from '@rehal/domain';
 import { audit } from '../core/audit';
 import { need } from '../core/database';
+import { isNewEdit } from '../core/edits';
 import type { Handler } from '../core/topic';
 import { needUploads } from '../media/uploads';
 
@@ -9,8 +10,7 @@ export const correctAgendaEntry: Handler<'correctAgendaEntry'> = ({ id, revision
   return db.transaction(async (tx) => {
     const ref = db.ref('agenda_entries', id);
     const stored = await need(ref, tx);
-    if (sameAgendaContent(stored, content)) return stored;
-    if (stored.revision !== revision) throw new Problem('stale');
+    if (!isNewEdit(stored, revision, content)) return stored;
     const added = content.photo_urls.filter((path) => !stored.photo_urls.includes(path));
     await needUploads(db, { collection: 'agenda_entries', record: id }, added, tx);
 

@@ -1,5 +1,4 @@
 import {
-  dayText,
   MARK_LETTERS,
   MARKS,
   monthSpan,
@@ -16,6 +15,7 @@ import { allowIf } from '../core/caller';
 import { list, need, readMany } from '../core/database';
 import type { Handler } from '../core/topic';
 import {
+  headAndAuthor,
   heading,
   paragraph,
   pdfFile,
@@ -27,6 +27,7 @@ import {
 } from '../print';
 import { teacherAgendaBetween } from './queries';
 
+const ROOM_TO_SIGN = 180;
 const COLUMNS: TableColumn[] = [
   { header: 'No', width: 4, align: 'center' },
   { header: 'Waktu', width: 12 },
@@ -49,7 +50,7 @@ const rowOf = (entry: AgendaEntry, tally: MarkTally | undefined): TableRow => [
 ];
 
 export const printAgendaJournal: Handler<'printAgendaJournal'> = async ({ teacher_id, month }, context) => {
-  const { db, caller, isStaff, school, today } = context;
+  const { db, caller, isStaff } = context;
   allowIf(isStaff || teacher_id === caller.id);
   const [first, last] = monthSpan(month);
   const [teacher, newestFirst] = await Promise.all([
@@ -66,22 +67,12 @@ export const printAgendaJournal: Handler<'printAgendaJournal'> = async ({ teache
     landscape: true,
     blocks: [
       heading('JURNAL MENGAJAR', `${teacher.name} · ${monthText(month)}`),
-      table({ columns: COLUMNS, rows }, 8.5),
+      table({ columns: COLUMNS, rows }, 8.5, ROOM_TO_SIGN),
       paragraph('H: hadir, S: sakit, I: izin, A: alpa. Kosong: presensi belum dicatat.', {
         size: 8.5,
         color: PRINT_COLORS.faint,
       }),
-      signatures(
-        {
-          above: ['Mengetahui,', 'Kepala Madrasah'],
-          name: school.head_name,
-          below: school.head_number && `NIP ${school.head_number}`,
-        },
-        {
-          above: [[school.city, dayText(today)].filter(Boolean).join(', '), 'Guru mata pelajaran'],
-          name: teacher.name,
-        },
-      ),
+      signatures(...headAndAuthor(context, 'Guru mata pelajaran', teacher.name)),
     ],
   });
 };

@@ -8,16 +8,17 @@ import type { AgendaItem } from '../../services/agenda/drafts/listing';
 import { SPACE } from '../../theme';
 import { useStatusPill } from './status';
 
-const MENDED_IN_THE_FORM: (Reason | undefined)[] = ['file-missing', 'agenda-incomplete', 'agenda-lesson-gone'];
+const MENDED_IN_THE_FORM: (Reason | undefined)[] = ['agenda-photo-missing', 'agenda-incomplete', 'agenda-lesson-gone'];
 
 interface Props {
   item: AgendaItem;
   namesTeacher?: boolean;
   isOld?: boolean;
+  isUnsaved?: boolean;
   onRetry?: Press;
 }
 
-export function AgendaCard({ item: { entry, status, draft }, namesTeacher, isOld, onRetry }: Props) {
+export function AgendaCard({ item: { entry, status, draft }, namesTeacher, isOld, isUnsaved, onRetry }: Props) {
   const { t, show } = useWords('agenda');
   const navigation = useNavigator();
   const pillOf = useStatusPill();
@@ -44,6 +45,7 @@ export function AgendaCard({ item: { entry, status, draft }, namesTeacher, isOld
           onRetry && !needsForm ? { label: t('common:retry'), onPress: onRetry } : { label: t('review'), onPress: open }
         }
       />
+      {isUnsaved && <ProblemNotice problem={{ reason: 'device-full' }} />}
       {isOld && <Notice text={t('old', { days: OLD_DRAFT_DAYS })} />}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { sameAgendaContent, type AgendaEntry } from '@rehal/domain';
 import { agendaCommands } from '@rehal/domain/agenda/commands';
-import { dotted, Loaded, Notice, Page, SubmitBar, toast } from '../../components';
+import { dotted, Notice, Page, SubmitBar, toast } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSession } from '../../context/session';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSavingForm } from '../../hooks/useSavingForm';
@@ -54,10 +55,9 @@ function CorrectionForm({ entry }: { entry: AgendaEntry }) {
 export function AgendaCorrectionPage() {
   const { t } = useWords('agenda');
   const read = useRecord('agenda_entries', useParams<'AgendaCorrection'>().id);
-  if (read.data) return <CorrectionForm entry={read.data} />;
   return (
-    <Page title={t('edit')}>
-      <Loaded read={read}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('edit')} read={read}>
+      {(entry) => <CorrectionForm entry={entry} />}
+    </WhenLoaded>
   );
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@rehal/domain';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { DayField, Line, ListPage, PickerField, RoundButton } from '../../components';
@@ -39,7 +39,7 @@ export function AllAgendaPage() {
           </Line>
         }
         read={entries}
-        empty={{ icon: BookOpenText, title: t('empty.all'), hint: t('office.emptyHint') }}
+        empty={{ icon: NotebookText, title: t('empty.all'), hint: t('office.emptyHint') }}
         row={(entry) => <AgendaCard item={submittedItem(entry)} namesTeacher />}
       />
       {isPrinting && <JournalSheet teacherId={teacherId} teachers={teachers} onClose={() => setPrinting(false)} />}

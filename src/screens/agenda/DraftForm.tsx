@@ -9,6 +9,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { OLD_DRAFT_DAYS, rivalOf, type AgendaDraft, type DraftStatus } from '../../services/agenda/drafts/draft';
 import type { OpenDesk } from '../../services/agenda/useDesk';
+import { useCache } from '../../services/reads';
 import { ContentFields } from './ContentFields';
 import { LessonChoiceSheet } from './LessonChoiceSheet';
 import { PreviousTopic } from './PreviousTopic';
@@ -32,6 +33,7 @@ const tellUnlessFull = (problem: Problem) => problem.reason !== 'device-full' &&
 export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
   const { t, show } = useWords('agenda');
   const navigation = useNavigator();
+  const cache = useCache();
   const pillOf = useStatusPill();
   const outcomeOf = useOutcome();
   const isOld = useIsOldDraft();
@@ -62,11 +64,13 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
   }
 
   async function discard() {
-    const body = t(stored ? 'discard.storedStays' : 'discard.body');
+    const latest = rival ?? stored;
+    const body = t(latest ? 'discard.storedStays' : 'discard.body');
     if (!(await askUser({ title: t('discard.title'), body, confirm: t('common:discard.confirm'), danger: true })))
       return;
+    if (rival) cache.previewRecord('agenda_entries', rival);
     await desk.discard(entry.id);
-    if (stored) onEditing(false);
+    if (latest) onEditing(false);
     else navigation.goBack();
   }
 
@@ -80,19 +84,17 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
       title={t('title')}
       actions={draft && <Pill {...pillOf(draft.status)} />}
       footer={
-        <>
-          {problems.length > 0 && <Notice tone="bad" text={t('common:checkFields')} />}
-          {rival ? (
-            <RivalBar rival={rival} onKeepMine={() => leaveAfter(desk.overrule(rival))} onKeepStored={discard} />
-          ) : (
-            <SendBar
-              draft={draft}
-              isUnsaved={desk.unsaved.includes(entry.id)}
-              wasSubmitted={wasSubmitted}
-              onSend={send}
-            />
-          )}
-        </>
+        rival ? (
+          <RivalBar rival={rival} onKeepMine={() => leaveAfter(desk.overrule(rival))} onKeepStored={discard} />
+        ) : (
+          <SendBar
+            draft={draft}
+            isUnsaved={desk.unsaved.includes(entry.id)}
+            hasFieldErrors={problems.length > 0}
+            wasSubmitted={wasSubmitted}
+            onSend={send}
+          />
+        )
       }
     >
       {draft && isOld(draft) && <Notice text={t('old', { days: OLD_DRAFT_DAYS })} />}

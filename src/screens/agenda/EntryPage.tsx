@@ -1,5 +1,5 @@
 import type { AgendaEntry } from '@rehal/domain';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -19,7 +19,7 @@ export function EntryPage({ entry, onEdit }: { entry: AgendaEntry; onEdit?: Pres
     >
       <EntryContent entry={entry} />
       <Rows>
-        <RowItem icon={BookOpenText} label={t('lesson')} title={dotted(entry.class_name, entry.subject)} />
+        <RowItem icon={NotebookText} label={t('lesson')} title={dotted(entry.class_name, entry.subject)} />
         <RowItem icon={CalendarDays} label={t('when')} title={dotted(show.fullDay(entry.date), show.hours(entry))} />
         <RowItem icon={UserRound} label={t('teacher')} title={entry.teacher_name} />
       </Rows>

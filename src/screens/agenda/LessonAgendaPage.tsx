@@ -1,7 +1,8 @@
 import { agendaEntryId, blankAgendaEntry, isDay, isTimetabledOn, type Day } from '@rehal/domain';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { useState } from 'react';
 import { Blank, Loaded, Page } from '../../components';
+import { WhenLoaded } from '../../components/WhenLoaded';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
@@ -44,7 +45,7 @@ function LessonAgenda({ desk, session, date }: { desk: OpenDesk; session: string
   return (
     <Page title={t('title')}>
       <Loaded read={together({ lesson, read })}>
-        {() => <Blank icon={BookOpenText} title={t(`${state}.title`)} hint={t(`${state}.hint`)} />}
+        {() => <Blank icon={NotebookText} title={t(`${state}.title`)} hint={t(`${state}.hint`)} />}
       </Loaded>
     </Page>
   );
@@ -53,11 +54,9 @@ function LessonAgenda({ desk, session, date }: { desk: OpenDesk; session: string
 export function LessonAgendaPage() {
   const { t } = useWords('agenda');
   const { session, date } = useParams<'AgendaForLesson'>();
-  const desk = useDesk();
-  if (desk.data) return <LessonAgenda desk={desk.data} session={session} date={date} />;
   return (
-    <Page title={t('title')}>
-      <Loaded read={desk}>{() => null}</Loaded>
-    </Page>
+    <WhenLoaded title={t('title')} read={useDesk()}>
+      {(desk) => <LessonAgenda desk={desk} session={session} date={date} />}
+    </WhenLoaded>
   );
 }

@@ -1,4 +1,4 @@
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
@@ -61,11 +61,12 @@ export function OwnAgendaPage() {
             <ProblemNotice problem={desk.error} action={{ label: t('common:retry'), onPress: desk.refetch }} />
           )
         }
-        empty={{ icon: BookOpenText, title: t(`empty.${view}`), hint: t(`emptyHint.${view}`) }}
+        empty={{ icon: NotebookText, title: t(`empty.${view}`), hint: t(`emptyHint.${view}`) }}
         row={(item) => (
           <AgendaCard
             item={item}
             isOld={item.draft && isOld(item.draft)}
+            isUnsaved={item.draft && desk.data?.unsaved.includes(item.id)}
             onRetry={submit && (() => outcomeOf(submit(item.id)))}
           />
         )}

@@ -1,5 +1,5 @@
 import type { Day } from '@rehal/domain';
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { Notice } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { usePreviousAgenda } from '../../services/agenda/entries';
@@ -12,7 +12,7 @@ export function PreviousTopic({ session, date }: { session: string; date: Day })
   return (
     <Notice
       tone="accent"
-      icon={BookOpenText}
+      icon={NotebookText}
       text={`${t('previous', { day: show.shortDay(entry.date) })}: ${entry.topic}`}
     />
   );

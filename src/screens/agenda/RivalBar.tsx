@@ -17,7 +17,7 @@ export function RivalBar({ rival, onKeepMine, onKeepStored }: Props) {
   const name = rival.corrected_by_name;
   return (
     <>
-      <Notice text={name ? t('rival.byStaff', { name }) : t('rival.byPhone')} />
+      <Notice text={name ? t('rival.byStaff', { name }) : t('rival.byTeacher')} />
       <Button label={t('rival.compare')} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet

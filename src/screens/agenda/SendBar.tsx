@@ -1,20 +1,27 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
-import { Button, ProblemNotice, Text, type Press } from '../../components';
+import { Button, Notice, ProblemNotice, Text, type Press } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import type { AgendaDraft } from '../../services/agenda/drafts/draft';
 
 interface Props {
   draft: AgendaDraft | undefined;
   isUnsaved: boolean;
+  hasFieldErrors: boolean;
   wasSubmitted: boolean;
   onSend: Press;
 }
 
 /** Submit stays on while offline: a failed entry is kept, and Home reminds the teacher of it. */
-export function SendBar({ draft, isUnsaved, wasSubmitted, onSend }: Props) {
+export function SendBar({ draft, isUnsaved, hasFieldErrors, wasSubmitted, onSend }: Props) {
   const { t } = useWords('agenda');
   const hasFailed = draft?.status === 'failed';
+
+  // One at a time, so that the fields keep their room above the keyboard.
+  function notice() {
+    if (hasFieldErrors && !isUnsaved) return <Notice tone="bad" text={t('common:checkFields')} />;
+    return <ProblemNotice problem={isUnsaved ? { reason: 'device-full' } : draft?.error} />;
+  }
 
   function label() {
     if (hasFailed) return t('common:retry');
@@ -26,8 +33,7 @@ export function SendBar({ draft, isUnsaved, wasSubmitted, onSend }: Props) {
 
   return (
     <>
-      <ProblemNotice problem={draft?.error} />
-      <ProblemNotice problem={isUnsaved ? { reason: 'device-full' } : null} />
+      {notice()}
       <Button icon={hasFailed ? RotateCw : Send} label={label()} busy={draft?.status === 'sending'} onPress={onSend} />
       {!isUnsaved && (
         <Text kind="small" ink="muted" center>

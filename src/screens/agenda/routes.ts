@@ -1,4 +1,4 @@
-import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { i18n } from '../../locales';
 import { EMPLOYEES, STAFF, TEACHERS, type RouteTable } from '../../navigation/types';
 import { AgendaCorrectionPage } from './AgendaCorrectionPage';
@@ -13,7 +13,7 @@ export type AgendaRoutes = {
   AgendaCorrection: { id: string };
 };
 
-const tile = { icon: BookOpenText, label: () => i18n.t('agenda:title') };
+const tile = { icon: NotebookText, label: () => i18n.t('agenda:title') };
 
 export const routes: RouteTable<AgendaRoutes> = {
   Agenda: { path: 'agenda', roles: TEACHERS, screen: () => OwnAgendaPage, tile },

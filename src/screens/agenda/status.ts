@@ -24,10 +24,10 @@ export function useOutcome() {
   const cache = useCache();
   return async (attempt: Promise<DraftStatus | undefined>) => {
     const status = await attempt;
-    if (status === 'submitted' || status === 'draft') {
-      cache.refresh('agenda_entries');
-      toast(t(status === 'submitted' ? 'sent' : 'sentInPart'));
-    }
+    // Also after a failure, which may be the first news of a change made elsewhere.
+    cache.refresh('agenda_entries');
+    if (status === 'submitted') toast(t('sent'));
+    if (status === 'draft') toast(t('sentInPart'));
     return status === 'submitted';
   };
 }

@@ -27,7 +27,7 @@ interface Props {
 /** A month's days, with a dot for each kind of event and holidays in red. */
 export function WallCalendar({ month, events, chosen, onChoose }: Props) {
   const styles = useStyles();
-  const { tones } = usePalette();
+  const { tones, onSolid } = usePalette();
   const { t, show } = useWords('common');
   const { school_days } = useSchool();
   const today = useToday();
@@ -44,16 +44,19 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
     const spoken = [show.fullDay(day), ...(day === today ? [t('today')] : []), ...held.map(({ title }) => title)];
     return (
       <Touch key={day} aria-label={spoken.join(', ')} onPress={() => onChoose(day)} style={styles.square}>
-        <View style={[styles.number, day === today && styles.today, day === chosen && styles.chosen]}>
+        <View style={[styles.face, day === today && styles.today, day === chosen && styles.chosen]}>
           <Text kind="label" ink={inkOf(day)} maxFontSizeMultiplier={1.4}>
             {Number(day.slice(8))}
           </Text>
+          <Line gap="none" style={styles.dots}>
+            {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
+              <View
+                key={kind}
+                style={[styles.dot, { backgroundColor: day === chosen ? onSolid : tones[EVENT_TONES[kind]].ink }]}
+              />
+            ))}
+          </Line>
         </View>
-        <Line gap="none" style={styles.dots}>
-          {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
-            <View key={kind} style={[styles.dot, { backgroundColor: tones[EVENT_TONES[kind]].ink }]} />
-          ))}
-        </Line>
       </Touch>
     );
   }
@@ -87,10 +90,18 @@ const useStyles = themed((palette) => ({
     paddingBottom: SPACE.sm,
   },
   weekdays: { paddingBottom: SPACE.xs },
-  square: { flex: 1, minHeight: THUMB, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  number: { width: 32, height: 32, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+  square: { flex: 1, minHeight: THUMB, alignItems: 'center', justifyContent: 'center' },
+  face: {
+    width: 42,
+    height: 42,
+    gap: 1,
+    paddingTop: 2,
+    borderRadius: CORNER.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   today: { borderWidth: 2, borderColor: palette.accent, backgroundColor: palette.soft },
   chosen: { backgroundColor: palette.solid },
-  dots: { height: 6, gap: 3 },
+  dots: { height: 6, gap: 2 },
   dot: { width: 6, height: 6, borderRadius: CORNER.pill },
 }));

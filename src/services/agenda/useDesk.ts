@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContext } from '@react-navigation/native';
 import { mimeOfName, Problem } from '@rehal/domain';
 import { doc, setDoc } from 'firebase/firestore/lite';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useServices } from '../../context/services';
 import { useSession } from '../../context/session';
 import type { Loadable } from '../../utils/loadable';
@@ -68,6 +70,19 @@ function deskOf(services: Services, userId: string) {
 export function useDesk(): Loadable<OpenDesk> {
   const { opening, state } = deskOf(useServices(), useSession().account.id);
   const read = useShared(opening);
-  const shelf = useShared(state);
+  const screen = useContext(NavigationContext);
+  // Each typed letter changes the drafts. Home and the list, lower in the stack, catch up when they are shown.
+  const whileShown = useCallback(
+    (redraw: () => void) => {
+      const stopWatching = state.subscribe(() => (screen?.isFocused() ?? true) && redraw());
+      const stopListening = screen?.addListener('focus', redraw);
+      return () => {
+        stopWatching();
+        stopListening?.();
+      };
+    },
+    [screen, state],
+  );
+  const shelf = useSyncExternalStore(whileShown, state.get);
   return { ...read, data: read.data && { ...read.data, ...shelf } };
 }

@@ -46,7 +46,7 @@ export async function deliver(
   async function uploadPhoto(path: string) {
     try {
       const uri = await files.locate(path);
-      if (!uri) throw new Problem('file-missing');
+      if (!uri) throw new Problem('agenda-photo-missing', { number: current().entry.photo_urls.indexOf(path) + 1 });
       await server.upload(uri, path);
     } catch (problem) {
       const isStillWanted = current().local_photo_paths.includes(path);

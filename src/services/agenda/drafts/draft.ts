@@ -50,7 +50,11 @@ export const draftFrom = (base: AgendaEntry, key: string, draft_id: string, now:
 export function withChange(draft: AgendaDraft, change: Partial<AgendaContent>, now: Instant): AgendaDraft {
   const entry = { ...draft.entry, ...change, updated_at: now };
   const isLocal = (path: string) => draft.local_photo_paths.includes(path) || !draft.entry.photo_urls.includes(path);
-  return { ...draft, entry, local_photo_paths: entry.photo_urls.filter(isLocal), edited: true };
+  const changed = { ...draft, entry, local_photo_paths: entry.photo_urls.filter(isLocal), edited: true };
+  // That error names a photo by its place, which another now takes.
+  const isMended =
+    draft.error?.reason === 'agenda-photo-missing' && entry.photo_urls.length < draft.entry.photo_urls.length;
+  return isMended ? { ...changed, status: 'draft', error: null } : changed;
 }
 
 /** The same work for another lesson. A photo's path names its entry, so each is uploaded there anew. */
