@@ -203,6 +203,8 @@ const id = {
     'club-day-taken': 'Pertemuan pada tanggal ini sudah dicatat. Buka catatan itu dari daftar kegiatan.',
     'club-term-closed':
       'Hanya catatan semester ini dan semester lalu yang dapat diubah. Pilih tanggal yang lebih baru.',
+    'club-meeting-stored':
+      'Formulir ini sudah tersimpan sebagai pertemuan pada tanggal lain. Kembali ke daftar kegiatan.',
     'club-nothing-graded': 'Belum ada anggota yang dinilai. Pilih predikatnya dahulu.',
   },
 };
@@ -409,6 +411,8 @@ const en: typeof id = {
     'club-request-answered': 'This request was already answered or withdrawn. Reload this page.',
     'club-day-taken': 'A meeting on this date is already logged. Open it from the list of activities.',
     'club-term-closed': 'Only this semester and the last can be changed. Pick a more recent date.',
+    'club-meeting-stored':
+      'This form was already saved as the meeting of another date. Go back to the list of activities.',
     'club-nothing-graded': 'No member is graded yet. Choose the predicates first.',
   },
 };

@@ -79,7 +79,8 @@ test('a day is logged once, a late retry undoes no correction, and a new date mo
   await expectRefusal(advisor.run('saveClubMeeting', meetingOn('2026-06-29')), 'club-term-closed');
 
   await advisor.run('saveClubMeeting', { ...first, revision: 1, date: '2026-12-28', marks: { [AISYAH]: 'present' } });
-  await expectRefusal(advisor.run('saveClubMeeting', first), 'stale');
+  await expectRefusal(advisor.run('saveClubMeeting', first), 'club-meeting-stored');
+  await expectRefusal(advisor.run('saveClubMeeting', { ...first, revision: 1 }), 'stale');
   await advisor.run('editClubMember', { club_id, student_id: AISYAH, office: '', from: '2026-12-01', to: null });
   await advisor.run('saveClubMeeting', { ...first, revision: 2, date: '2026-12-28', marks: { [AISYAH]: 'present' } });
 

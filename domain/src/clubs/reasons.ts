@@ -13,6 +13,7 @@ export const CLUBS_REASONS = [
   'club-stays-overlap',
   'club-request-answered',
   'club-day-taken',
+  'club-meeting-stored',
   'club-term-closed',
   'club-nothing-graded',
 ] as const;

@@ -25,6 +25,8 @@ export const saveClubMeeting: Handler<'saveClubMeeting'> = (
     const log = await openMeeting(context, tx, input);
     const { club, stored, storedMarks, roster, term } = log;
     if (input.date > context.today) throw new Problem('future-date', {}, 'date');
+    // A form kept after a lost reply must not turn last week's meeting into this week's.
+    if (stored && revision === 0 && stored.date !== input.date) throw new Problem('club-meeting-stored');
     await needUploads(context.db, { collection: 'club_meetings', record: input.id }, input.photo_urls, tx);
 
     // A member whom the phone did not show stays unmarked, rather than present unseen.

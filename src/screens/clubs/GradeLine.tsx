@@ -20,7 +20,7 @@ export const PREDICATE_TONES: Record<ClubPredicate, Tone> = {
   needs_guidance: 'waiting',
 };
 
-const initialsOf = (words: string) => words.replace(/[^A-Z]/g, '');
+const capitalsIn = (words: string) => words.replace(/[^A-Z]/g, '');
 
 interface CellsProps {
   name: string;
@@ -54,7 +54,7 @@ function PredicateCells({ name, facts, value, onChange }: CellsProps) {
             style={[styles.cell, isChosen && styles.chosen]}
           >
             <Text kind="label" ink={isChosen ? 'onSolid' : 'accent'} maxFontSizeMultiplier={1.3}>
-              {initialsOf(label)}
+              {capitalsIn(label)}
             </Text>
           </Touch>
         );
@@ -67,7 +67,7 @@ function PredicateCells({ name, facts, value, onChange }: CellsProps) {
 export function GradeAllCard({ count, onGrade }: { count: number; onGrade: CellsProps['onChange'] }) {
   const { t, language } = useWords('clubs');
   const key = CLUB_PREDICATES.map((predicate) => clubPredicateText(predicate, language)).map(
-    (words) => `${initialsOf(words)} ${words}`,
+    (words) => `${capitalsIn(words)} ${words}`,
   );
   return (
     <Card>

@@ -33,9 +33,11 @@ function AlreadyLogged({ form }: { form: MeetingForm }) {
   const { t } = useWords('clubs');
   const navigation = useNavigator();
   const school = useSchool();
-  const { id, club_id, date } = form.values;
+  const { id, club_id, date, revision } = form.values;
   const register = useClubRegister(club_id, isDay(date) ? termOn(school, date) : undefined).data;
-  const other = register?.meetings.find((meeting) => meeting.date === date && meeting.id !== id && !meeting.cancelled);
+  const other = register?.meetings.find(
+    (meeting) => meeting.date === date && (revision === 0 || meeting.id !== id) && !meeting.cancelled,
+  );
   if (!other) return null;
   const open = () => navigation.push('ClubMeeting', { clubId: club_id, id: other.id });
   return <Notice text={t('log.taken')} action={{ label: t('log.open'), onPress: open }} />;
