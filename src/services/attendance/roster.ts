@@ -10,7 +10,7 @@ import {
   type Problem,
   type RosterMarks,
 } from '@rehal/domain';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { deviceSlot } from '../../utils/deviceSlot';
@@ -103,12 +103,20 @@ export function useLessonRoster(session_id: string, date: Day) {
   // The server has them all, even if its reply was lost.
   if (unsent && lines.data && sheets.data && !hasUnsent && !record.busy) setUnsent(null);
 
+  // Through a ref, so that a new revision does not redraw every row.
+  const revisionOnScreen = useRef(shownRevision);
+  useLayoutEffect(() => {
+    revisionOnScreen.current = shownRevision;
+  }, [shownRevision]);
   const setMark = useCallback(
     (id: string, mark: Mark) => {
       setProblem(null);
-      setUnsent((before) => ({ marks: { ...before?.marks, [id]: mark }, revision: before?.revision ?? shownRevision }));
+      setUnsent((before) => ({
+        marks: { ...before?.marks, [id]: mark },
+        revision: before?.revision ?? revisionOnScreen.current,
+      }));
     },
-    [setUnsent, shownRevision],
+    [setUnsent],
   );
 
   async function submit() {
