@@ -58,7 +58,9 @@ const id = {
     now: 'Saat ini {{amount}}, jatuh tempo {{day}}, sudah dibayar {{paid}}.',
     cancel: 'Batalkan tagihan',
     wholeRun: 'Batalkan seluruh penerbitannya',
-    wholeRunHint:
+    wholeRunHint: 'Untuk penerbitan yang keliru.',
+    wholeRunConfirm: 'Ya, semua siswa',
+    wholeRunBody:
       'Berlaku untuk semua siswa dan bulan yang diterbitkan bersama tagihan ini, kecuali yang sudah dibayar atau menunggu verifikasi. Sesudahnya bisa diterbitkan ulang.',
   },
   events: {
@@ -187,6 +189,8 @@ const id = {
     from: 'Dari',
     to: 'Sampai',
     total: 'Total diterima',
+    noRange: 'Pilih rentang tanggal',
+    noRangeHint: 'Paling lama satu tahun.',
     none: 'Belum ada pembayaran',
     noneHint: 'Tidak ada pembayaran pada tanggal ini. Coba rentang lain.',
   },
@@ -276,7 +280,9 @@ const en: typeof id = {
     now: 'It is now {{amount}}, due {{day}}, with {{paid}} paid.',
     cancel: 'Cancel bill',
     wholeRun: 'Cancel everything issued with it',
-    wholeRunHint:
+    wholeRunHint: 'For bills issued by mistake.',
+    wholeRunConfirm: 'Yes, every student',
+    wholeRunBody:
       'Covers every student and month issued together with this bill, except bills with a payment or a waiting proof. They can then be issued again.',
   },
   events: {
@@ -405,6 +411,8 @@ const en: typeof id = {
     from: 'From',
     to: 'To',
     total: 'Total received',
+    noRange: 'Choose the dates',
+    noRangeHint: 'A year at most.',
     none: 'No payments yet',
     noneHint: 'Nothing was paid on these dates. Try another range.',
   },

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { owedOn } from '@rehal/domain';
+import { monthOf, owedOn } from '@rehal/domain';
 import { list } from '@rehal/functions/core/database';
+import { billIdOf } from '@rehal/functions/finance/newRecords';
 import { sendSlip } from '../../dev/school/financeActs';
 import { slipPicture } from '../../dev/school/pictures';
 import {
@@ -99,6 +100,7 @@ test('check 9: a rejection is blocked until it has a reason, and leads to the ne
 });
 
 test('staff bill a class with a waiver, take cash once despite a lost reply, and void it', async ({ open, school }) => {
+  const billId = billIdOf(AISYAH, 'Syahriah', monthOf(school.today()));
   const staff = await open('staff', '/penagihan');
   await button(staff, 'Buat tagihan').click();
   await field(staff, 'Nama biaya').fill('Syahriah');
@@ -120,10 +122,10 @@ test('staff bill a class with a waiver, take cash once despite a lost reply, and
   await button(staff, 'Simpan dan buat kwitansi').click();
 
   await button(staff, 'Batalkan pembayaran').click();
-  expect(await storedBill(school, bills[0]?.id)).toMatchObject({ status: 'paid', paid_amount: 150_000 });
+  expect(await storedBill(school, billId)).toMatchObject({ status: 'paid', paid_amount: 150_000 });
   await field(staff, 'Alasan').fill('Salah siswa');
   await dialogButton(staff, 'Batalkan pembayaran').click();
   await expect(text(staff, 'Dibatalkan oleh')).toBeVisible();
-  expect(await storedBill(school, bills[0]?.id)).toMatchObject({ status: 'unpaid', paid_amount: 0 });
+  expect(await storedBill(school, billId)).toMatchObject({ status: 'unpaid', paid_amount: 0 });
   expect(await storedReceipts(school)).toMatchObject([{ void_reason: 'Salah siswa', facts: { method: 'cash' } }]);
 });

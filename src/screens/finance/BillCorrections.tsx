@@ -1,7 +1,7 @@
 import { isBillCancellable, isBillEditable, type Bill } from '@rehal/domain';
 import { financeCommands } from '@rehal/domain/finance/commands';
 import { useState } from 'react';
-import { Button, DayField, FormSheet, Line, Meter, Notice, TickField } from '../../components';
+import { askUser, Button, DayField, FormSheet, Line, Meter, Notice, TickField } from '../../components';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useCancelBill, useEditBill, useWithdrawBills } from '../../services/finance/bills';
@@ -44,6 +44,10 @@ function CancelBillSheet({ bill, title, onClose }: SheetProps) {
   const [isWholeRun, setWholeRun] = useState(false);
   const cancel = useCancelBill();
   const withdraw = useWithdrawBills();
+  async function chooseWholeRun(isTicked: boolean) {
+    const question = { title: t('bill.wholeRun'), body: t('bill.wholeRunBody'), confirm: t('bill.wholeRunConfirm') };
+    setWholeRun(isTicked && (await askUser({ ...question, danger: true })));
+  }
   return (
     <ReasonSheet
       title={title}
@@ -53,7 +57,12 @@ function CancelBillSheet({ bill, title, onClose }: SheetProps) {
       }
       onClose={onClose}
     >
-      <TickField label={t('bill.wholeRun')} hint={t('bill.wholeRunHint')} value={isWholeRun} onChange={setWholeRun} />
+      <TickField
+        label={t('bill.wholeRun')}
+        hint={t('bill.wholeRunHint')}
+        value={isWholeRun}
+        onChange={chooseWholeRun}
+      />
       {withdraw.progress && <Meter label={t('billing.progress')} {...withdraw.progress} />}
     </ReasonSheet>
   );

@@ -17,6 +17,8 @@ export function PaymentsPage() {
   const [to, setTo] = useState(today);
   const checked = checkInput(reportRangeInput, { from, to });
   const range = checked.ok ? checked.value : null;
+  const errorAt = (field: string) =>
+    !checked.ok && checked.problems[0].field === field ? show.problem(checked.problems[0]) : undefined;
   const payments = usePaymentsIn(range);
   const totals = usePaymentTotals(range);
   const spreadsheet = usePaymentsSpreadsheet();
@@ -26,8 +28,15 @@ export function PaymentsPage() {
       subtitle={t('payments.meaning')}
       toolbar={
         <Line>
-          <DayField grow label={t('payments.from')} value={from} onChange={setFrom} max={today} />
-          <DayField grow label={t('payments.to')} value={to} onChange={setTo} max={today} />
+          <DayField
+            grow
+            label={t('payments.from')}
+            value={from}
+            onChange={setFrom}
+            error={errorAt('from')}
+            max={today}
+          />
+          <DayField grow label={t('payments.to')} value={to} onChange={setTo} error={errorAt('to')} max={today} />
         </Line>
       }
       above={
@@ -54,7 +63,7 @@ export function PaymentsPage() {
       empty={
         checked.ok
           ? { icon: Banknote, title: t('payments.none'), hint: t('payments.noneHint') }
-          : { icon: Banknote, tone: 'bad', title: t('common:failed'), hint: show.problem(checked.problems[0]) }
+          : { icon: Banknote, title: t('payments.noRange'), hint: t('payments.noRangeHint') }
       }
       footer={
         <Button

@@ -15,7 +15,7 @@ import { PaymentRecord } from './PaymentRecord';
 import { useBookingForm } from './useBookingForm';
 
 function OfficePaymentForm({ bills, billId }: { bills: Bill[]; billId?: string }) {
-  const { t } = useWords('finance');
+  const { t, show } = useWords('finance');
   const navigation = useNavigator();
   const take = useTakePayment();
   const [id] = useState(newId);
@@ -46,7 +46,13 @@ function OfficePaymentForm({ bills, billId }: { bills: Bill[]; billId?: string }
   }
   return (
     <FormPage title={t('payment.take')} subtitle={bills[0]?.student_name} form={form} submitLabel={t('payment.save')}>
-      <BillTicks label={t('proof.covers')} bills={bills} ticked={ticked} onChange={tick} />
+      <BillTicks
+        label={t('proof.covers')}
+        bills={bills}
+        ticked={ticked}
+        onChange={tick}
+        error={ticked.length === 0 ? show.problem({ reason: 'no-bill-chosen' }) : undefined}
+      />
       <AmountAndDate form={form} />
       <ChoiceField
         label={t('method.label')}
