@@ -30,7 +30,8 @@ export const FIRST_CIRCLE = 'circle-1';
 
 const CIRCLE_SIZE = 15;
 const HEARD_TODAY = 9;
-const LONGEST_LOG = { logs: 1500, weeks: 146 };
+/** Enough for a little over 1,500 logs. */
+const LONGEST_WEEKS = 150;
 const READERS = ['Imam Ashim', "Imam Nafi'", 'Ibnu Katsir', 'Abu Amr', 'Ibnu Amir', 'Imam Hamzah', "Al-Kisa'i"];
 const MATERIALS: OtherMaterial[] = [
   { id: 'arbain', name: 'Hadis Arbain', item_count: 42, archived: false },
@@ -90,7 +91,7 @@ export const memorizationHistory: History = async (school, plan, { weeks, large 
     members.map((student, seat) => {
       const isLongest = large && student.id === studentId(1, 1);
       const usualWeeks = index === 0 ? Math.max(8, weeks) : large ? 1 : 2;
-      const days = daysOf(seat, isLongest ? LONGEST_LOG.weeks : usualWeeks, school.today());
+      const days = daysOf(seat, isLongest ? LONGEST_WEEKS : usualWeeks, school.today());
       return followCourse({
         settings,
         circle,
@@ -100,7 +101,6 @@ export const memorizationHistory: History = async (school, plan, { weeks, large 
         material: pickFrom(MATERIALS, seat),
         variant: index + seat,
         revisesEvery: isLongest ? 1 : 2 + (seat % 2),
-        most: LONGEST_LOG.logs,
       });
     }),
   );

@@ -44,13 +44,11 @@ interface Course {
   variant: number;
   /** Days of recital from one murojaah to the next. */
   revisesEvery: number;
-  /** The log stops at this many. */
-  most: number;
 }
 
 /** A student who follows the app's own suggestions on each of the days. */
 export function followCourse(course: Course): { logs: RecitalLog[]; progress: HifzProgress } {
-  const { settings, circle, student, days, variant, revisesEvery, most } = course;
+  const { settings, circle, student, days, variant, revisesEvery } = course;
   const logs: RecitalLog[] = [];
   let progress = course.start;
 
@@ -63,7 +61,6 @@ export function followCourse(course: Course): { logs: RecitalLog[]; progress: Hi
     created_at: schoolInstant(date, '00:00', settings.zone).toISOString(),
   });
   function add(log: RecitalLog) {
-    if (logs.length >= most) return;
     logs.push(log);
     progress = { ...progress, summary: summaryWith(progress.summary, [log]) };
   }

@@ -11,8 +11,7 @@ import {
   type Student,
 } from '@rehal/domain';
 import { memorizationCommands } from '@rehal/domain/memorization/commands';
-import { useEffect } from 'react';
-import { confirmDiscard, openToast, toast } from '../../../components';
+import { confirmDiscard, toast } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useSavingForm } from '../../../hooks/useSavingForm';
@@ -59,8 +58,6 @@ export function useRecitalForm({ student, progress, materials, stored, kind, onC
       toast(`${student.name}: ${outcome(values).label}`, stored ? undefined : undo);
     },
   });
-  // The last student's Undo would lie over this one's buttons.
-  useEffect(() => openToast.set(null), []);
   const { values } = form;
   const material = materials.find(({ id }) => id === values.material_id) ?? null;
   const range = usePortion(progress, material, values.kind, stored && portionOfRecital(stored));
