@@ -1,18 +1,10 @@
 import { daysApart, type Day } from '../core/days';
 import { dayOfSerial, daySerial, unpackDated, type DatedStretch } from './datedStretches';
+import { latestOnTrack, unpackLatest, type LatestLog } from './latestLog';
 import { recitalBook, recitalTrack, UNHEARD_TRACK } from './logs';
 import { MUSHAF, wholeJuzIn } from './mushaf';
-import type {
-  HifzProgress,
-  JuzDivision,
-  LatestLog,
-  LearningOrder,
-  OtherMaterial,
-  RecitalKind,
-  Stretch,
-} from './records';
+import type { HifzProgress, JuzDivision, LearningOrder, OtherMaterial, RecitalKind, Stretch } from './records';
 import { mergeStretches, stretchesInside, stretchesOutside } from './stretches';
-import { recitalMoment } from './summary';
 
 const UNREVISED_AFTER_DAYS = 30;
 const SILENT_AFTER_DAYS = 7;
@@ -47,7 +39,7 @@ export function holdingsOf({ summary, ...plan }: HifzProgress, material: OtherMa
     tested: mergeStretches(unpackDated(layers?.tested)),
     gained: stretchesOutside(learned, opening),
     lastPassed: [...stretchesOutside(opening, revised), ...stretchesInside(revised, known)],
-    latest: (kind) => summary.latest[recitalTrack(materialId, kind)],
+    latest: (kind) => latestOnTrack(summary, recitalTrack(materialId, kind)),
   };
 }
 
@@ -75,14 +67,16 @@ export function juzReadyForTasmi({ known, tested }: Holdings, division: JuzDivis
 /** Of any kind and material, passed or not. */
 export const lastRecitalOf = ({ summary }: HifzProgress): LatestLog | undefined =>
   Object.values(summary.latest)
-    .filter((log) => log.grade !== null)
-    .sort((a, b) => (recitalMoment(a) < recitalMoment(b) ? 1 : -1))[0];
+    .sort()
+    .reverse()
+    .map(unpackLatest)
+    .find((log) => log.grade !== null);
 
 /** Today's latest recital, of any kind unless one is named, or else today's mark of not being heard. */
 export function hearingToday(progress: HifzProgress, today: Day, only?: RecitalKind): LatestLog | undefined {
-  const { latest } = progress.summary;
-  const recital = only ? latest[recitalTrack(null, only)] : lastRecitalOf(progress);
-  return [recital, latest[UNHEARD_TRACK]].find((log) => log?.date === today);
+  const { summary } = progress;
+  const recital = only ? latestOnTrack(summary, recitalTrack(null, only)) : lastRecitalOf(progress);
+  return [recital, latestOnTrack(summary, UNHEARD_TRACK)].find((log) => log?.date === today);
 }
 
 export function isSilentForAWeek(progress: HifzProgress, today: Day): boolean {

@@ -1,6 +1,7 @@
 export * from './datedStretches';
 export * from './holdings';
 export * from './juzMap';
+export * from './latestLog';
 export * from './logs';
 export * from './mushaf';
 export * from './nextPortion';

@@ -69,8 +69,9 @@ describe('the summary', () => {
         fc.pre(gone !== undefined);
         const recount = after(rest).summary;
         const neighbours = rest.filter(
-          ({ id, overlap_keys }) =>
-            id === recount.latest[gone.track]?.id || overlap_keys.some((key) => gone.overlap_keys.includes(key)),
+          (log) =>
+            hifz.packLatest(log) === recount.latest[gone.track] ||
+            log.overlap_keys.some((key) => gone.overlap_keys.includes(key)),
         );
         expect(hifz.summaryWith(hifz.summaryBlanking(after([gone, ...rest]).summary, gone), neighbours)).toEqual(
           recount,

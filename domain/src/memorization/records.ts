@@ -97,10 +97,6 @@ export interface UnheardDay extends LogEntry {
 
 export type RecitalLog = Recital | UnheardDay;
 
-export interface LatestLog extends Pick<RecitalLog, 'id' | 'date' | 'created_at' | 'kind' | 'grade'> {
-  portion: Stretch[];
-}
-
 /** Stretches, each with a day, as `packDated` writes them. */
 export interface RecitalLayers {
   /** When each ayah first passed as ziyadah or tasmi'. */
@@ -115,8 +111,8 @@ export interface RecitalLayers {
 export interface RecitalSummary {
   /** By material id, or `quran`. */
   books: Record<string, RecitalLayers>;
-  /** By track. */
-  latest: Record<string, LatestLog>;
+  /** By track, as `packLatest` writes it. */
+  latest: Record<string, string>;
 }
 
 /** Its id is the student's. */

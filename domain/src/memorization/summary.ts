@@ -1,6 +1,7 @@
 import { daySerial, packDated, stampDated, unpackDated } from './datedStretches';
+import { packLatest } from './latestLog';
 import { isRecital, portionOfRecital, recitalBook } from './logs';
-import type { HifzProgress, LatestLog, RecitalKind, RecitalLayers, RecitalLog, RecitalSummary } from './records';
+import type { HifzProgress, RecitalKind, RecitalLayers, RecitalLog, RecitalSummary } from './records';
 import { stretchesOutside } from './stretches';
 
 type Layer = keyof RecitalLayers;
@@ -27,18 +28,12 @@ export const blankHifzProgress = (studentId: string): HifzProgress => ({
   summary: { books: {}, latest: {} },
 });
 
-/** Text order is the order in which the logs happened. */
-export const recitalMoment = ({ date, created_at, id }: Pick<LatestLog, 'date' | 'created_at' | 'id'>): string =>
-  date + created_at + id;
-
 /** Counts logs in. Their order does not matter, and neither does counting one twice. */
 export function summaryWith(summary: RecitalSummary, logs: readonly RecitalLog[]): RecitalSummary {
   const latest = { ...summary.latest };
   for (const log of logs) {
-    const { id, date, created_at, kind, grade, track } = log;
-    const standing = latest[track];
-    if (standing && recitalMoment(standing) > recitalMoment(log)) continue;
-    latest[track] = { id, date, created_at, kind, grade, portion: isRecital(log) ? portionOfRecital(log) : [] };
+    const packed = packLatest(log);
+    if (packed > (latest[log.track] ?? '')) latest[log.track] = packed;
   }
 
   const books = { ...summary.books };

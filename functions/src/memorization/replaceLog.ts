@@ -1,5 +1,6 @@
 import {
   isRecital,
+  latestOnTrack,
   summaryBlanking,
   summaryWith,
   UNHEARD_TRACK,
@@ -33,7 +34,7 @@ async function neighboursOf(db: Database, tx: Transaction, log: RecitalLog): Pro
 
 /** A student who recites after all is no longer marked as not heard that day. */
 async function markOutdatedBy(db: Database, tx: Transaction, { summary }: HifzProgress, log: RecitalLog) {
-  const mayExist = isRecital(log) && log.date <= (summary.latest[UNHEARD_TRACK]?.date ?? '');
+  const mayExist = isRecital(log) && log.date <= (latestOnTrack(summary, UNHEARD_TRACK)?.date ?? '');
   return mayExist ? read(db.ref('memorization_logs', unheardDayId(log.student_id, log.date)), tx) : null;
 }
 
