@@ -2,7 +2,7 @@ import { checkInput, type AgendaContent, type AgendaEntry, type AgendaSlot, type
 import { agendaContent } from '@rehal/domain/agenda/content';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { askUser, Button, dotted, Notice, Page, Pill, RowItem, Rows, showFailure } from '../../components';
 import { useWords } from '../../hooks/useWords';
@@ -39,6 +39,7 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
   const isOld = useIsOldDraft();
   const [wasTried, setTried] = useState(false);
   const [isMoving, setMoving] = useState(false);
+  const wasDiscarded = useRef(false);
 
   const isSending = draft?.status === 'sending';
   const wasSubmitted = (draft ? entry.base_revision : entry.revision) > 0;
@@ -48,7 +49,10 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
     ? []
     : checked.problems.filter(({ reason }) => reason !== 'required' || wasTried || draft?.status === 'failed');
 
-  const change = (content: Partial<AgendaContent>) => desk.change(entry, content);
+  async function change(content: Partial<AgendaContent>) {
+    // A photo that was still being shrunk must not bring the draft back.
+    if (!wasDiscarded.current) await desk.change(entry, content);
+  }
 
   async function leaveAfter(attempt: Promise<DraftStatus | undefined>) {
     Keyboard.dismiss();
@@ -70,6 +74,7 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
       return;
     if (rival) cache.previewRecord('agenda_entries', rival);
     await desk.discard(entry.id);
+    wasDiscarded.current = true;
     if (latest) onEditing(false);
     else navigation.goBack();
   }

@@ -47,8 +47,14 @@ export const draftFrom = (base: AgendaEntry, key: string, draft_id: string, now:
   started_at: now,
 });
 
+/** A photo's path names its entry. */
+const addressedTo = (record: string, paths: string[]) =>
+  paths.flatMap((path) => parseMediaPath(path) ?? []).map((address) => mediaPathOf({ ...address, record }));
+
 export function withChange(draft: AgendaDraft, change: Partial<AgendaContent>, now: Instant): AgendaDraft {
-  const entry = { ...draft.entry, ...change, updated_at: now };
+  // A photo that was still being shrunk when the draft moved arrives under the former lesson.
+  const photo_urls = addressedTo(draft.entry.id, change.photo_urls ?? draft.entry.photo_urls);
+  const entry = { ...draft.entry, ...change, photo_urls, updated_at: now };
   const isLocal = (path: string) => draft.local_photo_paths.includes(path) || !draft.entry.photo_urls.includes(path);
   const changed = { ...draft, entry, local_photo_paths: entry.photo_urls.filter(isLocal), edited: true };
   // That error names a photo by its place, which another now takes.
@@ -57,11 +63,9 @@ export function withChange(draft: AgendaDraft, change: Partial<AgendaContent>, n
   return isMended ? { ...changed, status: 'draft', error: null } : changed;
 }
 
-/** The same work for another lesson. A photo's path names its entry, so each is uploaded there anew. */
+/** The same work for another lesson, where each photo is uploaded anew. */
 export function movedTo(draft: AgendaDraft, slot: AgendaSlot): AgendaDraft {
-  const photo_urls = draft.entry.photo_urls
-    .flatMap((path) => parseMediaPath(path) ?? [])
-    .map((address) => mediaPathOf({ ...address, record: slot.id }));
+  const photo_urls = addressedTo(slot.id, draft.entry.photo_urls);
   const entry = { ...draft.entry, ...slot, photo_urls };
   return { ...draft, entry, local_photo_paths: photo_urls, status: 'draft', error: null, rival: null, edited: true };
 }
