@@ -1,4 +1,4 @@
-import { dayText, type GeneratedFile } from '@rehal/domain';
+import type { GeneratedFile } from '@rehal/domain';
 import type { ServerContext } from '../core/context';
 import {
   headAndAuthor,

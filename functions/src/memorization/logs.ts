@@ -1,6 +1,5 @@
 import {
   describeRecital,
-  isRecital,
   portionOfRecital,
   Problem,
   stampOf,

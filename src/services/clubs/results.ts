@@ -14,16 +14,17 @@ import { clubResultsInTerm, membershipsOfStudents } from './queries';
 
 export function useClubGrid(clubId: string, term: Term) {
   const school = useSchool();
+  const roster = useClubRoster(clubId);
+  const register = useClubRegister(clubId, term);
   const reads = together({
     club: useClub(clubId),
-    roster: useClubRoster(clubId),
-    register: useClubRegister(clubId, term),
+    roster,
+    register,
     draft: useOptionalRecord('club_result_drafts', clubTermId(clubId, term)),
   });
-  const { roster, register } = reads.data ?? {};
   const lines = useMemo(
-    () => (roster && register ? clubGridLines(roster, register, termSpan(school, term)) : []),
-    [roster, register, school, term],
+    () => (roster.data && register.data ? clubGridLines(roster.data, register.data, termSpan(school, term)) : []),
+    [roster.data, register.data, school, term],
   );
   return derive(reads, ({ club, draft }) => ({ club, draft, lines }));
 }
