@@ -137,7 +137,10 @@ export function useCache() {
         values: ListValues<Shape>,
         change: (items: ListItem<Shape>[]) => ListItem<Shape>[],
       ) {
-        client.setQueryData<ListItem<Shape>[]>([shape.collection, shape, values], (items) => items && change(items));
+        const queryKey = [shape.collection, shape, values];
+        client.setQueryData<ListItem<Shape>[]>(queryKey, (items) => items && change(items));
+        // An in-flight response predates `change` and would overwrite it. Invalidation restarts that request.
+        if (client.isFetching({ queryKey })) void client.invalidateQueries({ queryKey, refetchType: 'all' });
       },
       /** Reads these collections again, behind the screen. */
       refresh: (...names: CollectionName[]) =>

@@ -71,9 +71,20 @@ export async function withinLimit<T>(
   }
 }
 
+function throwOffline(): never {
+  throw new Problem('offline');
+}
+
 /** A plain HTTP request to the media function. */
 export async function fetchReply(url: string, init: RequestInit): Promise<Response> {
-  const reply = await fetch(url, init).catch(() => Promise.reject(new Problem('offline')));
+  const reply = await fetch(url, init).catch(throwOffline);
   if (reply.ok) return reply;
   throw Problem.revive(await reply.json().catch(() => null)) ?? new Problem('server-busy');
+}
+
+/** The headers get the default timeout, and the body a timeout proportional to its `content-length`. */
+export async function downloadBytes(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await withinLimit((signal) => fetchReply(url, { signal }));
+  const bodyTimeoutMs = timeLimitFor(Number(response.headers.get('content-length')));
+  return new Uint8Array(await withinLimit(() => response.arrayBuffer().catch(throwOffline), bodyTimeoutMs));
 }

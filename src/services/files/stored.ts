@@ -1,9 +1,9 @@
-import { MEGABYTE, mimeOfName } from '@rehal/domain';
+import { mimeOfName } from '@rehal/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/services';
 import type { Loadable } from '../../utils/loadable';
 import { useAction } from '../commands';
-import { fetchReply, timeLimitFor, withinLimit } from '../requests';
+import { downloadBytes } from '../requests';
 import { handOver, readBytes } from './device';
 import { fileNameOf, localCopyOf } from './kept';
 
@@ -22,15 +22,9 @@ export function usePictureUri(path: string): Loadable<string> {
 /** Downloads a file and lets the user open, save or send it. */
 export function useOpenFile() {
   const { media } = useServices();
-  async function download(path: string) {
-    const url = await media.getUrl(path);
-    return withinLimit(
-      async (signal) => new Uint8Array(await (await fetchReply(url, { signal })).arrayBuffer()),
-      timeLimitFor(MEGABYTE),
-    );
-  }
   return useAction(async (path: string) => {
     const local = await localCopyOf(path);
-    await handOver(fileNameOf(path), mimeOfName(path), await (local ? readBytes(local) : download(path)));
+    const bytes = local ? await readBytes(local) : await downloadBytes(await media.getUrl(path));
+    await handOver(fileNameOf(path), mimeOfName(path), bytes);
   });
 }
