@@ -46,7 +46,7 @@ export function Meter({ label, done, total, amount, tone = 'accent' }: MeterProp
 export function Figures({ items }: { items: { label: string; value: string | number; tone: Tone }[] }) {
   const { tones } = usePalette();
   return (
-    <Line>
+    <Line gap="xs">
       {items.map(({ label, value, tone }) => (
         <View key={label} style={[styles.figure, { backgroundColor: tones[tone].ground }]}>
           <Text kind="title" ink={tone} center>
@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     paddingVertical: 10,
-    paddingHorizontal: SPACE.xs / 2,
     borderRadius: CORNER.control,
   },
 });

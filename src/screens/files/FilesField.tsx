@@ -3,7 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useEffect, useRef } from 'react';
-import { Button, FieldFrame, Line, ProblemNotice, type Editable, type Labelled } from '../../components';
+import { Button, FieldFrame, Line, ProblemNotice, toast, type Editable, type Labelled } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { discardFilesIn } from '../../services/files/kept';
 import { useFilePicker } from '../../services/files/useFilePicker';
@@ -25,18 +25,18 @@ interface Props extends Owner, Labelled {
 
 /** Photos, and PDFs where the collection takes them. Use it on a page whose form has `keepAs`, so both survive the camera. */
 export function FilesField({ collection, record, value, onChange, most, beforeLeaving, ...frame }: Props) {
-  const { t } = useWords('common');
+  const { t, show } = useWords('common');
   // Files arrive one by one, long after the render that opened the picker.
   const latest = useRef({ value, onChange });
   useEffect(() => {
     latest.current = { value, onChange };
   });
-  function change(paths: string[]) {
+  function setPaths(paths: string[]) {
     latest.current.value = paths;
     return latest.current.onChange(paths);
   }
-  async function remove(path: string) {
-    await change(value.filter((other) => other !== path));
+  async function removeFile(path: string) {
+    await setPaths(value.filter((other) => other !== path));
     await discardFilesIn(path);
   }
   const { pick, problem, isPreparing } = useFilePicker({
@@ -45,13 +45,17 @@ export function FilesField({ collection, record, value, onChange, most, beforeLe
     most,
     beforeLeaving,
     count: value.length,
-    onPicked: (path) => change([...latest.current.value, path]),
+    onPicked: (path) => setPaths([...latest.current.value, path]),
   });
-  const stored = allowsPdf(collection) ? 'document' : 'gallery';
+  useEffect(() => {
+    // After a relaunch this field can be below the fold, where its notice would not be seen.
+    if (problem?.reason === 'photo-lost') toast(show.problem(problem));
+  }, [problem, show]);
+  const librarySource = allowsPdf(collection) ? 'document' : 'gallery';
 
   return (
     <FieldFrame {...frame}>
-      <FileTiles paths={value} onRemove={remove} />
+      <FileTiles paths={value} onRemove={removeFile} />
       <ProblemNotice
         problem={problem}
         action={
@@ -73,10 +77,10 @@ export function FilesField({ collection, record, value, onChange, most, beforeLe
           <Button
             kind="soft"
             size="share"
-            icon={stored === 'document' ? Paperclip : Images}
-            label={t(`files.${stored}`)}
+            icon={librarySource === 'document' ? Paperclip : Images}
+            label={t(`files.${librarySource}`)}
             busy={isPreparing}
-            onPress={() => pick(stored)}
+            onPress={() => pick(librarySource)}
           />
         </Line>
       )}
