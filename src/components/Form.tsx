@@ -9,19 +9,21 @@ import { confirmDiscard } from './overlays';
 import { Page, type PageProps } from './Page';
 import { Sheet, type SheetProps } from './Sheet';
 
-const WORTH_RETRYING: (Reason | undefined)[] = ['offline', 'timeout', 'server-busy', 'storage-down'];
+const RETRYABLE_REASONS: (Reason | undefined)[] = ['offline', 'timeout', 'server-busy', 'storage-down'];
 
 interface FormProps {
   form: SavingForm;
   /** "Save" unless given. */
   submitLabel?: string;
+  /** `danger` for a submit that rejects, voids or cancels a record. */
+  submitKind?: 'solid' | 'danger';
   /** Above the button, such as a total or a run's progress. */
   footer?: ReactNode;
 }
 
-export function SubmitBar({ form, submitLabel, footer }: FormProps) {
+export function SubmitBar({ form, submitLabel, submitKind, footer }: FormProps) {
   const { t } = useWords('common');
-  const label = WORTH_RETRYING.includes(form.problem?.reason) ? t('retry') : (submitLabel ?? t('save'));
+  const label = RETRYABLE_REASONS.includes(form.problem?.reason) ? t('retry') : (submitLabel ?? t('save'));
   return (
     <>
       <ProblemNotice
@@ -30,7 +32,7 @@ export function SubmitBar({ form, submitLabel, footer }: FormProps) {
       />
       {form.hasFieldErrors && <Notice tone="bad" text={t('checkFields')} />}
       {footer}
-      <Button label={label} onPress={form.submit} busy={form.saving} needsNetwork={!form.problem} />
+      <Button kind={submitKind} label={label} onPress={form.submit} busy={form.saving} needsNetwork={!form.problem} />
     </>
   );
 }
@@ -39,27 +41,43 @@ export function SubmitBar({ form, submitLabel, footer }: FormProps) {
 export function FormPage({
   form,
   submitLabel,
+  submitKind,
   footer,
   children,
   ...page
 }: FormProps & PageProps & { children: ReactNode }) {
   useLeaveGuard(form.isDirty, { isSaved: form.isSaved, onDiscard: form.discard });
   return (
-    <Page {...page} footer={<SubmitBar form={form} submitLabel={submitLabel} footer={footer} />}>
+    <Page
+      {...page}
+      footer={<SubmitBar form={form} submitLabel={submitLabel} submitKind={submitKind} footer={footer} />}
+    >
       {form.isReady && children}
     </Page>
   );
 }
 
 /** A short form. Closing it asks first. */
-export function FormSheet({ form, submitLabel, footer, onClose, children, ...sheet }: FormProps & SheetProps) {
+export function FormSheet({
+  form,
+  submitLabel,
+  submitKind,
+  footer,
+  onClose,
+  children,
+  ...sheet
+}: FormProps & SheetProps) {
   async function close() {
     if (form.isDirty && !form.isSaved() && !(await confirmDiscard())) return;
     form.discard();
     onClose();
   }
   return (
-    <Sheet {...sheet} onClose={close} footer={<SubmitBar form={form} submitLabel={submitLabel} footer={footer} />}>
+    <Sheet
+      {...sheet}
+      onClose={close}
+      footer={<SubmitBar form={form} submitLabel={submitLabel} submitKind={submitKind} footer={footer} />}
+    >
       {form.isReady && children}
     </Sheet>
   );
