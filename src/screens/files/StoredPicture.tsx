@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Glyph, Touch } from '../../components';
 import { PictureViewer } from '../../components/PictureViewer';
 import { useWords } from '../../hooks/useWords';
 import { usePictureUri } from '../../services/files/stored';
-import { CORNER, themed } from '../../theme';
+import { CORNER, themed, usePalette } from '../../theme';
 
 interface Props {
   path: string;
@@ -21,13 +21,15 @@ export function StoredPicture({ path, label, style, fit = 'cover' }: Props) {
   const { t } = useWords('common');
   const styles = useTileStyles();
   const { data: uri, error, refetch } = usePictureUri(path);
-  const [brokenUri, setBrokenUri] = useState<string>();
+  const { muted } = usePalette();
+  const [loadedUri, setLoadedUri] = useState<string | null>(null);
+  const [failedUri, setFailedUri] = useState<string>();
   const [isOpen, setOpen] = useState(false);
-  const look = [styles.tile, style ?? styles.square];
+  const tileStyle = [styles.tile, style ?? styles.square];
 
-  if (uri ? uri === brokenUri : error) {
+  if (uri ? uri === failedUri : error) {
     return (
-      <Touch aria-label={t('files.reload', { name: label })} onPress={() => refetch()} style={look}>
+      <Touch aria-label={t('files.reload', { name: label })} onPress={() => refetch()} style={tileStyle}>
         <Glyph icon={ImageOff} />
       </Touch>
     );
@@ -36,13 +38,15 @@ export function StoredPicture({ path, label, style, fit = 'cover' }: Props) {
   const source = { uri, cacheKey: path };
   return (
     <>
-      <Touch aria-label={label} disabled={!uri} onPress={() => setOpen(true)} style={look}>
+      <Touch aria-label={label} disabled={!uri} onPress={() => setOpen(true)} style={tileStyle}>
+        {uri !== loadedUri && <ActivityIndicator aria-hidden color={muted} />}
         {uri ? (
           <Image
             source={source}
             accessibilityLabel={label}
             contentFit={fit}
-            onError={() => setBrokenUri(uri)}
+            onLoad={() => setLoadedUri(uri)}
+            onError={() => setFailedUri(uri)}
             style={StyleSheet.absoluteFill}
           />
         ) : null}
