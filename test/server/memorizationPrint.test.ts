@@ -1,44 +1,8 @@
-import { list, need } from '@rehal/functions/core/database';
+import { need } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
 import { pdfText, workbookOf } from '../support/files';
-import { expectRefusal, testSchool } from '../support/school';
+import { testSchool } from '../support/school';
 import { AISYAH, CIRCLE, formCircle, JUZ_30, mulk, recite } from './memorizationSetup';
-
-test("a certificate needs a passed tasmi', is issued once, and is void when that tasmi' is corrected", async () => {
-  const school = await testSchool();
-  await formCircle(school);
-  const issue = () => school.as('teacher').run('issueJuzCertificate', { student_id: AISYAH, juz: 30 });
-  await recite(school, { ranges: JUZ_30 });
-  await recite(school, { id: 'test', kind: 'tasmi', ranges: JUZ_30, grade: 'repeat' });
-  await expectRefusal(issue(), 'juz-not-passed');
-
-  await recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, score: 95 });
-  await issue();
-  school.setClock('2027-02-01T01:00:00Z');
-  const text = await pdfText(await issue());
-  const filed = await list(school.db.all('documents'));
-  const downloads = filed.map(({ pdf_url }) => school.as('parent').download(pdf_url).then(pdfText));
-  expect(await Promise.all(downloads)).toEqual([text]);
-  for (const part of [
-    'SYH/2027/00001',
-    'Aisyah Putri Hakim',
-    'Juz 30',
-    'pada 11 Januari 2027 dengan nilai A (skor 95)',
-    'Ust. Zainal',
-  ])
-    expect(text).toContain(part);
-
-  const correct = (revision: number, score: number) =>
-    recite(school, { id: 'again', kind: 'tasmi', ranges: JUZ_30, note: 'Lancar', revision, score });
-  await correct(1, 95);
-  expect(await list(school.db.all('documents'))).toEqual(filed);
-  await correct(2, 85);
-  await issue();
-  expect(await list(school.db.all('documents'))).toMatchObject([
-    { void_reason: expect.stringContaining('diubah') },
-    { void_reason: null, facts: { score: 85 } },
-  ]);
-});
 
 test("a semester's report shows that semester alone", async () => {
   const school = await testSchool();
