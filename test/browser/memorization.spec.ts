@@ -1,3 +1,4 @@
+import { plusDays } from '@rehal/domain';
 import { list, need } from '@rehal/functions/core/database';
 import { studentId } from '../../dev/school/cast';
 import { AISYAH, formCircle, mulk, recite } from '../server/memorizationSetup';
@@ -10,28 +11,28 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
 }) => {
   await formCircle(school);
   await school.db.ref('students', studentId(1, 2)).update({ active: false });
-  await recite(school, { id: 'earlier', date: '2026-01-05', ranges: mulk(1, 6) });
-  const today = () => list(school.db.all('memorization_logs').where('date', '==', school.today()));
+  await recite(school, { id: 'earlier', date: plusDays(school.today(), -40), ranges: mulk(1, 6) });
+  const listTodayLogs = () => list(school.db.all('memorization_logs').where('date', '==', school.today()));
   const page = await open('teacher', '/halaqah');
   const aisyah = button(page, /^Aisyah Putri Hakim/);
-  const choose = (name: string) => page.getByRole('radio', { name, exact: true }).click();
+  const selectRadio = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   await expect(text(page, '0 dari 29 disimak')).toBeVisible();
   await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
 
   await aisyah.click();
-  await choose('Al-Mulk 14');
+  await selectRadio('Al-Mulk 14');
   await button(page, 'Nilai B').click();
   await expect(text(page, '1 dari 29 disimak')).toBeVisible();
   await expect(aisyah).toContainText('Terakhir sampai Al-Mulk 14');
-  expect(await today()).toMatchObject([{ unit: 'Al-Mulk', range: '7–14', grade: 'B', kind: 'ziyadah' }]);
+  expect(await listTodayLogs()).toMatchObject([{ unit: 'Al-Mulk', range: '7–14', grade: 'B', kind: 'ziyadah' }]);
   await button(page, 'Urungkan').click();
   await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
-  expect(await today()).toEqual([]);
-  await choose('Murojaah');
+  expect(await listTodayLogs()).toEqual([]);
+  await selectRadio('Murojaah');
   await expect(aisyah).toContainText('Berikutnya: Al-Mulk 1–6');
 
   await aisyah.click();
-  await choose("Tasmi'");
+  await selectRadio("Tasmi'");
   await field(page, 'Skor (opsional)').fill('92,5');
   await button(page, 'Pilih rentang').click();
   await button(page, 'Dari surah').click();
@@ -39,16 +40,13 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await button(page, '1. Al-Fatihah').click();
   await field(page, 'Sampai ayat').fill('8');
   await expect(text(page, 'Al-Fatihah terdiri dari 7 ayat')).toBeVisible();
-  await choose('Juz');
+  await selectRadio('Juz');
   await field(page, 'Dari juz').fill('30');
   await field(page, 'Sampai juz').fill('30');
   await button(page, 'Pakai rentang ini').click();
-  await page.route('**/command', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await button(page, 'Nilai A').click();
-  await expect(text(page, 'Tidak ada koneksi internet')).toBeVisible();
   await button(page, 'Nilai A').click();
   await expect(button(page, 'Urungkan')).toBeVisible();
-  expect(await today()).toMatchObject([{ kind: 'tasmi', score: 92.5, examiner: 'Ahmad Fauzi', revision: 1 }]);
+  expect(await listTodayLogs()).toMatchObject([{ kind: 'tasmi', score: 92.5, examiner: 'Ahmad Fauzi', revision: 1 }]);
 
   await button(page, 'Capaian Aisyah').click();
   await button(page, /^Al-Mulk 1–6/).click();
@@ -64,6 +62,48 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await expect(text(parent, 'Perhatikan mad')).toBeVisible();
   await button(parent, /^Juz 29 .* Perlu murojaah/).click();
   await expect(text(parent, '6 dari 30 ayat · Perlu murojaah')).toBeVisible();
+});
+
+test('a retry after a lost response resends the same portion', async ({ open, school }) => {
+  await formCircle(school);
+  const page = await open('teacher', '/halaqah');
+  await button(page, /^Aisyah Putri Hakim/).click();
+  await page.route('**/command', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Nilai A').click();
+  await expect(text(page, 'Tidak ada koneksi internet')).toBeVisible();
+  // The circle behind the sheet has refetched the progress, which already includes the log.
+  await expect(text(page, '1 dari 30 disimak')).toBeVisible();
+
+  await button(page, 'Nilai A').click();
+  await expect(button(page, 'Urungkan')).toBeVisible();
+  expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ unit: 'An-Nas', range: '1–6', revision: 1 }]);
+});
+
+test('undoing a recital restores the udzur mark that it replaced', async ({ open, school }) => {
+  await formCircle(school);
+  const page = await open('teacher', '/halaqah');
+  await button(page, /^Aisyah Putri Hakim/).click();
+  await button(page, 'Udzur').click();
+  await button(page, /^Aisyah Putri Hakim.*Udzur/).click();
+  await button(page, 'Nilai A').click();
+  await expect(text(page, '1 dari 30 disimak')).toBeVisible();
+
+  await button(page, 'Urungkan').click();
+  await expect(button(page, /^Aisyah Putri Hakim/)).toContainText('Udzur');
+  expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ kind: 'udzur' }]);
+});
+
+test("an invalid tasmi' score does not block saving as ziyadah", async ({ open, school }) => {
+  await formCircle(school);
+  const page = await open('teacher', '/halaqah');
+  await button(page, /^Aisyah Putri Hakim/).click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('radio', { name: "Tasmi'" }).click();
+  await field(sheet, 'Skor (opsional)').fill('105');
+  await sheet.getByRole('radio', { name: 'Ziyadah' }).click();
+  await button(sheet, 'Nilai A').click();
+  await expect(button(page, 'Urungkan')).toBeVisible();
+  expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ kind: 'ziyadah', score: null }]);
 });
 
 test('staff make a class a circle in one step, move a student, and export the month', async ({ open, school }) => {

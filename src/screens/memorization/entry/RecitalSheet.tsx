@@ -55,7 +55,7 @@ function PortionCard({ entry: { range, material, form } }: { entry: Entry }) {
         <RangeSheet
           portion={range.portion}
           material={material}
-          onPick={range.replace}
+          onPick={range.replacePortion}
           onClose={() => setChoosing(false)}
         />
       )}
@@ -63,26 +63,36 @@ function PortionCard({ entry: { range, material, form } }: { entry: Entry }) {
   );
 }
 
-function SendBar({ entry: { form, range, send }, isCorrection }: { entry: Entry; isCorrection: boolean }) {
+function SendBar({ entry: { form, range, submitWithGrade }, isCorrection }: { entry: Entry; isCorrection: boolean }) {
   const { t } = useWords('memorization');
   const { problem, saving, values } = form;
-  const isCutOff = !useOnline() && !problem;
-  const disabled = isCutOff || range.count === 0;
+  const isBlockedOffline = !useOnline() && !problem;
+  const disabled = isBlockedOffline || range.count === 0;
   return (
     <>
       <ProblemNotice
         problem={problem}
-        action={form.overwrite && { label: t('common:overwrite'), onPress: () => send(values.grade, form.overwrite) }}
+        action={
+          form.overwrite && {
+            label: t('common:overwrite'),
+            onPress: () => submitWithGrade(values.grade, form.overwrite),
+          }
+        }
       />
       {form.hasFieldErrors && <Notice tone="bad" text={t('common:checkFields')} />}
       {isCorrection ? (
-        <Button label={t('common:save')} busy={saving} disabled={disabled} onPress={() => send(values.grade)} />
+        <Button
+          label={t('common:save')}
+          busy={saving}
+          disabled={disabled}
+          onPress={() => submitWithGrade(values.grade)}
+        />
       ) : (
-        <GradeButtons onGrade={send} sending={saving ? values.grade : null} disabled={disabled} />
+        <GradeButtons onGrade={submitWithGrade} sending={saving ? values.grade : null} disabled={disabled} />
       )}
-      {(isCutOff || !isCorrection) && (
+      {(isBlockedOffline || !isCorrection) && (
         <Text kind="small" ink="muted" center>
-          {t(isCutOff ? 'common:offline.write' : 'entry.gradeSaves')}
+          {t(isBlockedOffline ? 'common:offline.write' : 'entry.gradeSaves')}
         </Text>
       )}
     </>
@@ -106,7 +116,7 @@ export function RecitalSheet(subject: RecitalSubject) {
     <Sheet
       title={student.name}
       subtitle={dotted(student.class_name, date && show.day(date))}
-      onClose={entry.close}
+      onClose={entry.requestClose}
       footer={<SendBar entry={entry} isCorrection={Boolean(stored)} />}
     >
       <Segments

@@ -12,32 +12,33 @@ import {
 import { useMemo, useState } from 'react';
 import { useSchool } from '../../../context/school';
 
-/** The suggested portion, which follows fresher data until the teacher changes it. */
+/** The entry's portion. It is recomputed from `progress` until the teacher edits it or `freezePortion` is called. */
 export function usePortion(
   progress: HifzProgress,
   material: OtherMaterial | null,
   kind: RecitalKind,
-  stored?: Stretch[],
+  storedPortion?: Stretch[],
 ) {
   const { juz_division } = useSchool();
   const holdings = useMemo(() => holdingsOf(progress, material), [progress, material]);
-  const around = (portion: Stretch[]) => ({
+  const createSelection = (portion: Stretch[]) => ({
     path: pathThrough(portion, holdings, kind),
     count: countInStretches(portion),
   });
-  const [chosen, setChosen] = useState(() => stored && around(stored));
+  const [selection, setSelection] = useState(() => storedPortion && createSelection(storedPortion));
   const [version, setVersion] = useState(0);
-  const { path, count } = chosen ?? around(nextPortion(holdings, kind, juz_division));
+  const { path, count } = selection ?? createSelection(nextPortion(holdings, kind, juz_division));
   return {
     path,
     count,
     portion: startOfPath(path, count),
-    /** Changes whenever the path is replaced. */
+    /** Incremented whenever `path` is replaced. */
     version,
-    moveEnd: (length: number) => setChosen({ path, count: length }),
-    /** With no portion, goes back to the suggestion. */
-    replace(portion?: Stretch[]) {
-      setChosen(portion && around(portion));
+    moveEnd: (length: number) => setSelection({ path, count: length }),
+    freezePortion: () => setSelection({ path, count }),
+    /** Without `portion`, resets to the suggested portion. */
+    replacePortion(portion?: Stretch[]) {
+      setSelection(portion && createSelection(portion));
       setVersion(version + 1);
     },
   };

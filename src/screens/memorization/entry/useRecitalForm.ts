@@ -15,10 +15,13 @@ import { confirmDiscard, toast } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useSavingForm } from '../../../hooks/useSavingForm';
-import { useRemoveRecitalLog, useSaveRecital } from '../../../services/memorization/progress';
+import { useSaveRecital } from '../../../services/memorization/progress';
 import { newId } from '../../../utils/newId';
 import { useHifzWords } from '../useHifzWords';
 import { usePortion } from './usePortion';
+import { useUndoRecital } from './useUndoRecital';
+
+const TEXT_FIELDS = ['note', 'examiner', 'score'] as const;
 
 export interface RecitalSubject {
   student: Student;
@@ -35,8 +38,12 @@ export function useRecitalForm({ student, progress, materials, stored, kind, onC
   const { account } = useSession();
   const today = useToday();
   const save = useSaveRecital();
-  const remove = useRemoveRecitalLog();
-  const typed = { note: stored?.note ?? '', examiner: stored?.examiner ?? account.name, score: stored?.score ?? '' };
+  const undoRecital = useUndoRecital(progress);
+  const initialText = {
+    note: stored?.note ?? '',
+    examiner: stored?.examiner ?? account.name,
+    score: stored?.score ?? '',
+  };
   const form = useSavingForm({
     schema: memorizationCommands.saveRecital.input,
     initial: {
@@ -49,11 +56,11 @@ export function useRecitalForm({ student, progress, materials, stored, kind, onC
       ranges: [],
       items: [],
       grade: stored?.grade ?? 'A',
-      ...typed,
+      ...initialText,
     },
     save: save.run,
     onSaved(_, values) {
-      const undo = { label: t('common:undo'), onPress: () => remove.run({ id: values.id, student_id: student.id }) };
+      const undo = { label: t('common:undo'), onPress: () => undoRecital(values) };
       onClose();
       toast(`${student.name}: ${outcome(values).label}`, stored ? undefined : undo);
     },
@@ -68,23 +75,30 @@ export function useRecitalForm({ student, progress, materials, stored, kind, onC
     range,
     chooseKind(next: RecitalKind) {
       form.set('kind', next);
-      if (!stored) range.replace();
+      if (!stored) range.replacePortion();
     },
     chooseMaterial(id: string | null) {
       if (id === values.material_id) return;
       form.set('material_id', id);
-      range.replace();
+      range.replacePortion();
     },
-    send(grade: RecitalGrade, submit = form.submit) {
+    submitWithGrade(grade: RecitalGrade, submit = form.submit) {
+      // If the response is lost, the refetched progress suggests the next portion. A retry must resend this one.
+      range.freezePortion();
       form.set('ranges', material ? [] : range.portion.map(rangeOfStretch));
       form.set('items', material ? range.portion : []);
       form.set('grade', grade);
+      if (values.kind !== 'tasmi') {
+        // These fields are hidden for other kinds, so their validation errors could not be seen or corrected.
+        form.set('examiner', initialText.examiner);
+        form.set('score', initialText.score);
+      }
       submit();
     },
-    /** A few taps are not worth a question. Typed text and a failed entry are. */
-    async close() {
-      const hasTyped = values.note !== typed.note || values.examiner !== typed.examiner || values.score !== typed.score;
-      if ((hasTyped || form.problem || form.saving) && !(await confirmDiscard())) return;
+    /** Asks for confirmation when a text field was edited, or when a save failed or is pending. */
+    async requestClose() {
+      const hasEditedText = TEXT_FIELDS.some((name) => values[name] !== initialText[name]);
+      if ((hasEditedText || form.problem || form.saving) && !(await confirmDiscard())) return;
       onClose();
     },
   };
