@@ -2,6 +2,9 @@ import {
   blankHifzProgress,
   daySerial,
   daysFromTo,
+  GRADE_LEVELS,
+  hifzPace,
+  holdingsOf,
   juzStretch,
   packDated,
   plusDays,
@@ -14,6 +17,7 @@ import {
   type Day,
   type HifzProgress,
   type OtherMaterial,
+  type SchoolSettings,
   type Student,
   type StudyCircle,
 } from '@rehal/domain';
@@ -30,6 +34,9 @@ export const FIRST_CIRCLE = 'circle-1';
 
 const CIRCLE_SIZE = 15;
 const HEARD_TODAY = 9;
+const TARGET_PAGES = 30;
+/** Members at these indexes never get a target exception, so they can be behind. */
+const LAGGING_MEMBER_INDEXES = [3, 9, 14];
 /** Enough for a little over 1,500 logs. */
 const LONGEST_WEEKS = 150;
 const READERS = ['Imam Ashim', "Imam Nafi'", 'Ibnu Katsir', 'Abu Amr', 'Ibnu Amir', 'Imam Hamzah', "Al-Kisa'i"];
@@ -83,35 +90,45 @@ function daysOf(seat: number, weeks: number, today: Day): Day[] {
   return seat < HEARD_TODAY ? [...past, today] : past;
 }
 
+/**
+ * The seeded logs cover a fixed number of weeks, so late in a semester every student would be behind TARGET_PAGES.
+ * An exception that matches the student's pace keeps them on track on any date.
+ */
+function addTargetException(progress: HifzProgress, settings: SchoolSettings, today: Day): HifzProgress {
+  const { gained, goal } = hifzPace(holdingsOf(progress), { pages: TARGET_PAGES }, settings, today);
+  if (goal?.standing !== 'behind') return progress;
+  const reachablePages = Math.floor((TARGET_PAGES * gained) / goal.expected);
+  return { ...progress, own_targets: { [termKey(settings)]: reachablePages } };
+}
+
 /** In the large school, only the first circle has a whole semester of logs. The others have one week. */
 export const memorizationHistory: History = async (school, plan, { weeks, large }) => {
   const { settings } = plan;
+  const today = school.today();
   const circles = planCircles(plan);
-  const courses = circles.flatMap(({ circle, members }, index) =>
-    members.map((student, seat) => {
+  const courses = circles.flatMap(({ circle, members }, circleIndex) =>
+    members.map((student, memberIndex) => {
       const isLongest = large && student.id === studentId(1, 1);
-      const usualWeeks = index === 0 ? Math.max(8, weeks) : large ? 1 : 2;
-      const days = daysOf(seat, isLongest ? LONGEST_WEEKS : usualWeeks, school.today());
-      return followCourse({
+      const usualWeeks = circleIndex === 0 ? Math.max(8, weeks) : large ? 1 : 2;
+      const days = daysOf(memberIndex, isLongest ? LONGEST_WEEKS : usualWeeks, today);
+      const { logs, progress } = followCourse({
         settings,
         circle,
         student,
-        start: arrivalOf(student, circle, seat, pickFrom(days, 0)),
+        start: arrivalOf(student, circle, memberIndex, pickFrom(days, 0)),
         days,
-        material: pickFrom(MATERIALS, seat),
-        variant: index + seat,
-        revisesEvery: isLongest ? 1 : 2 + (seat % 2),
+        material: pickFrom(MATERIALS, memberIndex),
+        variant: circleIndex + memberIndex,
+        revisesEvery: isLongest ? 1 : 2 + (memberIndex % 2),
       });
+      const isLagging = LAGGING_MEMBER_INDEXES.includes(memberIndex);
+      return { logs, progress: isLagging ? progress : addTargetException(progress, settings, today) };
     }),
   );
   const targets = settings.terms.map((term) => ({
     id: termKey(term),
     ...termOf(term),
-    grades: [
-      { level: 10, pages: 30 },
-      { level: 11, pages: 30 },
-      { level: 12, pages: 20 },
-    ],
+    grades: GRADE_LEVELS.map((level) => ({ level, pages: TARGET_PAGES })),
     due_on: usualTargetDue(term),
   }));
   await Promise.all([
