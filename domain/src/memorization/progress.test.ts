@@ -155,6 +155,22 @@ describe('the next portion', () => {
   });
 });
 
+describe('hearingToday', () => {
+  const progress = after([logOf(juz(30), { kind: 'murojaah' })]);
+
+  test('returns a recital of any kind when no kind is given', () => {
+    expect(hifz.hearingToday(progress, TODAY)?.kind).toBe('murojaah');
+  });
+
+  test('ignores a recital of a different kind', () => {
+    expect(hifz.hearingToday(progress, TODAY, 'ziyadah')).toBeUndefined();
+  });
+
+  test('ignores a recital of the previous day', () => {
+    expect(hifz.hearingToday(progress, plusDays(TODAY, 1))).toBeUndefined();
+  });
+});
+
 describe('the map', () => {
   test.each([
     [29, 'tested'],

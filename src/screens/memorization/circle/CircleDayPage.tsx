@@ -16,7 +16,7 @@ import { ConcernCounts } from './ConcernCounts';
 import { ReciterRow } from './ReciterRow';
 import { WithCircle } from './WithCircle';
 
-const ROUNDS = ['ziyadah', 'murojaah'] as const;
+const ROUNDS = ['all', 'ziyadah', 'murojaah'] as const;
 
 function HeardMeter({ members, round }: { members: CircleMember[]; round?: RecitalKind }) {
   const { t } = useWords('memorization');
@@ -41,7 +41,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const read = useCircleMembers(circle);
   const materials = useOtherMaterials().data ?? [];
   const [recitingId, setRecitingId] = useState<string | null>(null);
-  // A round of murojaah prefills and counts that kind alone.
+  // When `round` is set, entries default to that kind and only logs of that kind count as heard.
   const [round, setRound] = useState<RecitalKind>();
   const [showsMenu, setShowsMenu] = useState(false);
   const openStudent = useCallback((id: string) => navigation.navigate('StudentMemorization', { id }), [navigation]);
@@ -70,9 +70,12 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
               <ConcernCounts circleId={circle.id} members={members} />
               <Segments
                 label={t('day.round')}
-                choices={ROUNDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-                value={round ?? 'ziyadah'}
-                onChange={(kind) => setRound(kind === 'ziyadah' ? undefined : kind)}
+                choices={ROUNDS.map((value) => ({
+                  value,
+                  label: t(value === 'all' ? 'common:all' : `kinds.${value}`),
+                }))}
+                value={round ?? 'all'}
+                onChange={(value) => setRound(value === 'all' ? undefined : value)}
               />
             </Stack>
           )
