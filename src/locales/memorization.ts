@@ -90,6 +90,7 @@ const id = {
     to: { ayah: 'Sampai ayat', page: 'Sampai halaman', surah: 'Sampai surah', juz: 'Sampai juz', item: 'Sampai nomor' },
     backwardHint: 'Untuk urutan mundur, isi sesuai bacaan: misalnya dari An-Nas sampai Al-Ikhlas.',
     search: 'Cari nama atau nomor surah',
+    showAll: 'Tampilkan semua',
     noSurah: 'Surah tidak ditemukan. Coba ejaan lain atau nomornya.',
     none: 'Belum ada rentang',
     noneHint: 'Pilih awal dan akhir yang disetorkan.',
@@ -112,6 +113,7 @@ const id = {
     noCircles: 'Pantauan muncul setelah siswa dimasukkan ke halaqah.',
     more: 'Muat halaqah lainnya ({{left}} lagi)',
   },
+  search: { title: 'Capaian siswa', hint: 'Cari menurut nama atau kelas' },
   totals: { juz: 'juz selesai', pages: 'dari {{total}} halaman' },
   map: {
     title: 'Peta 30 juz',
@@ -283,6 +285,7 @@ const en: typeof id = {
     to: { ayah: 'To ayah', page: 'To page', surah: 'To surah', juz: 'To juz', item: 'To number' },
     backwardHint: 'To go backward, enter it as recited: from An-Nas to Al-Ikhlas, for example.',
     search: 'Search by surah name or number',
+    showAll: 'Show all',
     noSurah: 'No surah found. Try another spelling, or its number.',
     none: 'No range yet',
     noneHint: 'Choose where the recital began and ended.',
@@ -305,6 +308,7 @@ const en: typeof id = {
     noCircles: 'Follow-up appears once students are in circles.',
     more: 'Load more circles ({{left}} left)',
   },
+  search: { title: 'Student progress', hint: 'Search by name or class' },
   totals: { juz: 'whole juz', pages: 'of {{total}} pages' },
   map: {
     title: 'The 30 juz',

@@ -64,3 +64,14 @@ test('an opening balance counts as known but not as gain, and a change of plan l
   expect(await list(school.db.all('notifications'))).toEqual([]);
   expect((await teacher.run('changeHifzPlan', { student_id: AISYAH, target_pages: '' })).own_targets).toEqual({});
 });
+
+test('semester targets with due_on before the semester start are refused', async () => {
+  const school = await testSchool();
+  const request = school.as('staff').run('saveHifzTargets', {
+    academic_year: '2026/2027',
+    semester: 2,
+    grades: [{ level: 10, pages: 20 }],
+    due_on: '2026-12-31',
+  });
+  await expectRefusal(request, 'due-before-semester');
+});

@@ -12,6 +12,7 @@ export const memorization: Tour<MemorizationRoutes> = {
   CircleAddMembers: { as: ['staff'], params: firstCircle },
   HifzFollowUp: { as: ['teacher', 'staff'] },
   HifzMaterials: { as: ['staff'] },
+  HifzStudentSearch: { as: ['teacher'] },
   HifzTargets: { as: ['staff'] },
   StudentMemorization: { as: ['teacher'], params: () => ({ id: studentId(1, 1) }) },
   ChildMemorization: { as: ['parent', 'student'] },

@@ -6,6 +6,7 @@ import { CirclesPage } from './circle/CirclesPage';
 import { FollowUpPage } from './circle/FollowUpPage';
 import { ChildHifzPage } from './progress/ChildHifzPage';
 import { StudentHifzPage } from './progress/StudentHifzPage';
+import { StudentSearchPage } from './progress/StudentSearchPage';
 import { AddMembersPage } from './setup/AddMembersPage';
 import { MembersPage } from './setup/MembersPage';
 import { OtherMaterialsPage } from './setup/OtherMaterialsPage';
@@ -19,6 +20,7 @@ export type MemorizationRoutes = {
   /** Across all of one's circles unless `circle` names one. */
   HifzFollowUp: { circle?: string; concern?: string } | undefined;
   HifzMaterials: undefined;
+  HifzStudentSearch: undefined;
   HifzTargets: undefined;
   StudentMemorization: { id: string };
   ChildMemorization: undefined;
@@ -33,6 +35,7 @@ export const routes: RouteTable<MemorizationRoutes> = {
   CircleAddMembers: { path: 'halaqah/:id/tambah', roles: STAFF, screen: () => AddMembersPage },
   HifzFollowUp: { path: 'tahfidz/pantauan', roles: EMPLOYEES, screen: () => FollowUpPage },
   HifzMaterials: { path: 'tahfidz/materi', roles: STAFF, screen: () => OtherMaterialsPage },
+  HifzStudentSearch: { path: 'tahfidz/siswa', roles: EMPLOYEES, screen: () => StudentSearchPage },
   HifzTargets: { path: 'tahfidz/target', roles: STAFF, screen: () => TargetsPage },
   StudentMemorization: { path: 'tahfidz/siswa/:id', roles: EMPLOYEES, screen: () => StudentHifzPage },
   ChildMemorization: { path: 'tahfidz', roles: FAMILIES, screen: () => ChildHifzPage, tile },

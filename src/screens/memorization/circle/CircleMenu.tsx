@@ -2,6 +2,7 @@ import { monthOf, type StudyCircle } from '@rehal/domain';
 import Archive from 'lucide-react-native/icons/archive';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { askUser, Button, dotted, Group, MonthStepper, RowItem, Rows, Sheet } from '../../../components';
@@ -32,6 +33,10 @@ export function CircleMenu({
     onClose();
     navigation.navigate('CircleMembers', { id: circle.id });
   }
+  function openStudentSearch() {
+    onClose();
+    navigation.navigate('HifzStudentSearch');
+  }
   async function closeCircle() {
     const question = {
       title: t('circle.closeTitle', { name: circle.name }),
@@ -57,13 +62,16 @@ export function CircleMenu({
           onPress={() => report.run({ circle_id: circle.id, month })}
         />
       </Group>
-      {isStaff && (
-        <Rows>
-          <RowItem icon={Users} title={t('members.title')} onPress={openMembers} />
-          <RowItem icon={Pencil} title={t('circle.edit')} onPress={() => setEditing(true)} />
-          <RowItem icon={Archive} tone="bad" title={t('circle.close')} onPress={closeCircle} />
-        </Rows>
-      )}
+      <Rows>
+        <RowItem icon={Search} title={t('search.title')} facts={t('search.hint')} onPress={openStudentSearch} />
+        {isStaff && (
+          <>
+            <RowItem icon={Users} title={t('members.title')} onPress={openMembers} />
+            <RowItem icon={Pencil} title={t('circle.edit')} onPress={() => setEditing(true)} />
+            <RowItem icon={Archive} tone="bad" title={t('circle.close')} onPress={closeCircle} />
+          </>
+        )}
+      </Rows>
       {isEditing && <CircleSheet stored={circle} onClose={() => setEditing(false)} />}
     </Sheet>
   );

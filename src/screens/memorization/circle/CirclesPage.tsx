@@ -3,6 +3,7 @@ import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
 import { useState } from 'react';
 import { Button, dotted, Group, ItemCard, ListPage, RowItem, Rows } from '../../../components';
@@ -35,33 +36,39 @@ export function CirclesPage() {
         title={t('title')}
         read={circles}
         above={
-          (isStaff || first) && (
-            <>
-              <Rows>
+          <>
+            <Rows>
+              {(isStaff || first) && (
                 <RowItem
                   icon={ListChecks}
                   title={t('followUp.title')}
                   facts={t('followUp.about')}
                   onPress={() => navigation.navigate('HifzFollowUp')}
                 />
-                {isStaff && (
-                  <>
-                    <RowItem
-                      icon={Target}
-                      title={t('targets.title')}
-                      onPress={() => navigation.navigate('HifzTargets')}
-                    />
-                    <RowItem
-                      icon={ScrollText}
-                      title={t('materials.title')}
-                      onPress={() => navigation.navigate('HifzMaterials')}
-                    />
-                  </>
-                )}
-              </Rows>
-              <Group label={t('circle.many')} />
-            </>
-          )
+              )}
+              <RowItem
+                icon={Search}
+                title={t('search.title')}
+                facts={t('search.hint')}
+                onPress={() => navigation.navigate('HifzStudentSearch')}
+              />
+              {isStaff && (
+                <>
+                  <RowItem
+                    icon={Target}
+                    title={t('targets.title')}
+                    onPress={() => navigation.navigate('HifzTargets')}
+                  />
+                  <RowItem
+                    icon={ScrollText}
+                    title={t('materials.title')}
+                    onPress={() => navigation.navigate('HifzMaterials')}
+                  />
+                </>
+              )}
+            </Rows>
+            <Group label={t('circle.many')} />
+          </>
         }
         empty={{
           icon: BookOpenText,

@@ -2,6 +2,7 @@ import { ayahsInSurah, findSurahs, MUSHAF, surahName } from '@rehal/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import {
+  Button,
   FieldFrame,
   Glyph,
   RowItem,
@@ -15,17 +16,23 @@ import {
 } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 
-const SURAHS_LISTED = 11;
+const COLLAPSED_ROW_COUNT = 11;
 
 function SurahSheet({ label, value, onChange, onClose }: Editable<number> & { onClose: () => void }) {
   const { t } = useWords('memorization');
-  const [typed, setTyped] = useState('');
-  const nearby = Math.max(0, Math.min(value - Math.ceil(SURAHS_LISTED / 2), MUSHAF.surahs - SURAHS_LISTED));
-  const first = typed.trim() ? 0 : nearby;
-  const surahs = findSurahs(typed).slice(first, first + SURAHS_LISTED);
+  const [query, setQuery] = useState('');
+  const [isExpanded, setExpanded] = useState(false);
+  const matches = findSurahs(query);
+  // Without a query, the collapsed list is centered on the selected surah.
+  const centeredIndex = Math.max(
+    0,
+    Math.min(value - Math.ceil(COLLAPSED_ROW_COUNT / 2), MUSHAF.surahs - COLLAPSED_ROW_COUNT),
+  );
+  const startIndex = query.trim() ? 0 : centeredIndex;
+  const surahs = isExpanded ? matches : matches.slice(startIndex, startIndex + COLLAPSED_ROW_COUNT);
   return (
     <Sheet title={label} onClose={onClose}>
-      <SearchPill label={t('range.search')} value={typed} onChange={setTyped} />
+      <SearchPill label={t('range.search')} value={query} onChange={setQuery} />
       {surahs.length === 0 && <Text ink="muted">{t('range.noSurah')}</Text>}
       <Rows>
         {surahs.map((surah) => (
@@ -40,6 +47,9 @@ function SurahSheet({ label, value, onChange, onClose }: Editable<number> & { on
           />
         ))}
       </Rows>
+      {surahs.length < matches.length && (
+        <Button kind="soft" label={t('range.showAll')} onPress={() => setExpanded(true)} />
+      )}
     </Sheet>
   );
 }
