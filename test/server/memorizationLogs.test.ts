@@ -4,6 +4,8 @@ import {
   hearingToday,
   holdingsOf,
   plusDays,
+  portionBetween,
+  rangeOfStretch,
   RECITAL_GRADES,
   RECITAL_KINDS,
   SCHOOL_ID,
@@ -135,43 +137,52 @@ test("a finished juz follows the school's division", async () => {
 
 test('the stored summary equals a recount after any adds, edits and deletes, concurrent ones included', async () => {
   const school = await schoolWithCircle();
+  await school.as('staff').run('saveOtherMaterial', { id: 'doa', name: 'Doa Harian', item_count: 30, archived: false });
   const id = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f');
   const date = fc.nat(3).map((ago) => plusDays(school.today(), -ago));
-  const ranges = fc.tuple(fc.integer({ min: 1, max: 22 }), fc.nat(8)).map(([from, more]) => mulk(from, from + more));
-  const saving = fc.record({
+  const mulkRanges = fc
+    .tuple(fc.integer({ min: 1, max: 22 }), fc.nat(8))
+    .map(([from, offset]) => mulk(from, from + offset));
+  const backwardRanges = portionBetween([68, 40], [67, 12]).map(rangeOfStretch);
+  // 43 pages: more overlap_keys than one Firestore query accepts.
+  const twoJuzRanges = portionBetween([67, 1], [114, 6]).map(rangeOfStretch);
+  const ranges = fc.oneof({ weight: 2, arbitrary: mulkRanges }, fc.constantFrom(backwardRanges, twoJuzRanges));
+  const saveStep = fc.record({
     id,
     date,
     ranges,
+    material_id: fc.constantFrom(null, null, null, 'doa'),
+    items: fc.integer({ min: 1, max: 5 }).map((from) => [{ from, to: from + 2 }]),
     kind: fc.constantFrom(...RECITAL_KINDS),
     grade: fc.constantFrom(...RECITAL_GRADES),
   });
   const step = fc.oneof(
-    { weight: 4, arbitrary: saving },
+    { weight: 4, arbitrary: saveStep },
     fc.record({ id }),
     fc.record({ date, kind: fc.constantFrom(...UNHEARD_KINDS) }),
   );
   type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
-  const logs = () => list(school.db.all('memorization_logs'));
+  const listLogs = () => list(school.db.all('memorization_logs'));
 
-  async function take(change: Step) {
+  async function applyStep(change: Step) {
     if (!('id' in change)) return school.as('teacher').run('markUnheard', { student_id: AISYAH, ...change });
     if (!('ranges' in change)) return remove(school, change.id);
     const revision = Number((await school.db.ref('memorization_logs', change.id).get()).get('revision') ?? 0);
     return recite(school, { ...change, revision });
   }
   async function expectRecountAfter(changes: Step[]) {
-    const lostRace = ({ reason }: Problem) => expect(['stale', 'not-found', 'already-heard']).toContain(reason);
-    await Promise.all(changes.map((change) => take(change).catch(lostRace)));
+    const expectConflict = ({ reason }: Problem) => expect(['stale', 'not-found', 'already-heard']).toContain(reason);
+    await Promise.all(changes.map((change) => applyStep(change).catch(expectConflict)));
     const { summary } = await need(school.db.ref('memorization_progress', AISYAH));
-    expect(summary).toEqual(summaryWith(blankHifzProgress(AISYAH).summary, await logs()));
+    expect(summary).toEqual(summaryWith(blankHifzProgress(AISYAH).summary, await listLogs()));
   }
 
-  // The emulator takes seconds to settle each clash, so there are few runs, and each builds on the last.
-  const steps = (count: number) => fc.array(step, { minLength: count, maxLength: count });
+  // The emulator takes seconds to resolve lock contention, so numRuns is low and runs share one database.
+  const generateSteps = (count: number) => fc.array(step, { minLength: count, maxLength: count });
   await fc.assert(
-    fc.asyncProperty(steps(20), steps(4), async (inTurn, atOnce) => {
-      for (const change of inTurn) await expectRecountAfter([change]);
-      await expectRecountAfter(atOnce);
+    fc.asyncProperty(generateSteps(20), generateSteps(4), async (sequentialSteps, concurrentSteps) => {
+      for (const change of sequentialSteps) await expectRecountAfter([change]);
+      await expectRecountAfter(concurrentSteps);
     }),
     { numRuns: 2, endOnFailure: true },
   );
