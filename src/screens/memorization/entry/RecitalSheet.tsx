@@ -109,7 +109,7 @@ export function RecitalSheet(subject: RecitalSubject) {
   const { kind, date, material_id } = form.values;
   const removeAfterAsking = useConfirmedRemoval();
   const [showsDetails, setShowsDetails] = useState(Boolean(stored));
-  const offered = materials.filter(({ id, archived }) => !archived || id === material_id);
+  const selectableMaterials = materials.filter(({ id, archived }) => !archived || id === material_id);
   const heard = date === today ? hearingToday(progress, today) : undefined;
 
   return (
@@ -139,24 +139,28 @@ export function RecitalSheet(subject: RecitalSubject) {
         />
       )}
       <PortionCard entry={entry} />
-      {offered.length > 0 && (
+      {selectableMaterials.length > 0 && (
         <FilterChips
           label={t('entry.material')}
-          choices={[{ value: null, label: t('quran') }, ...offered.map(({ id, name }) => ({ value: id, label: name }))]}
+          choices={[
+            { value: null, label: t('quran') },
+            ...selectableMaterials.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           value={material_id}
           onChange={entry.chooseMaterial}
         />
       )}
       {showsDetails && (
         <>
+          <DayField label={t('common:date')} max={today} {...form.field('date')} />
           <TextField
             kind="paragraphs"
+            lines={2}
             label={t('common:notes')}
             hint={t('entry.noteHint')}
             autoFocus={!stored}
             {...form.field('note')}
           />
-          <DayField label={t('common:date')} max={today} {...form.field('date')} />
         </>
       )}
       {stored ? (

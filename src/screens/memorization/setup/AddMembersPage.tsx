@@ -14,12 +14,12 @@ export function AddMembersPage() {
   const { read, toolbar, empty } = useStudentFinder();
   const circles = useEveryCircle().data;
   const move = useMoveToCircle();
-  const [ticked, setTicked] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const saved = useRef(false);
-  useLeaveGuard(ticked.length > 0, { isSaved: () => saved.current });
+  useLeaveGuard(selectedIds.length > 0, { isSaved: () => saved.current });
 
-  async function add() {
-    await move.run({ circle_id: circleId, student_ids: ticked });
+  async function addMembers() {
+    await move.run({ circle_id: circleId, student_ids: selectedIds });
     saved.current = true;
     toast(t('common:saved'));
     navigation.goBack();
@@ -40,19 +40,19 @@ export function AddMembersPage() {
           <TickRow
             title={name}
             facts={dotted(class_name, circles && (current?.name ?? t('circle.without')))}
-            value={isMember || ticked.includes(id)}
+            value={isMember || selectedIds.includes(id)}
             disabled={isMember}
-            onChange={() => setTicked(toggled(ticked, id))}
+            onChange={() => setSelectedIds(toggled(selectedIds, id))}
           />
         );
       }}
       footer={
         <Button
-          label={t('members.addCount', { count: ticked.length })}
-          disabled={ticked.length === 0}
+          label={selectedIds.length === 0 ? t('members.add') : t('members.addCount', { count: selectedIds.length })}
+          disabled={selectedIds.length === 0}
           busy={move.busy}
           needsNetwork
-          onPress={add}
+          onPress={addMembers}
         />
       }
     />
