@@ -1,19 +1,34 @@
-import { plusDays } from '@rehal/domain';
+import type { Page } from '@playwright/test';
+import { plusDays, schoolInstant, usualTermOn, termOf, type Day } from '@rehal/domain';
 import { list, need } from '@rehal/functions/core/database';
-import { studentId } from '../../dev/school/cast';
-import { AISYAH, formCircle, mulk, recite } from '../server/memorizationSetup';
+import { CAST, studentId, type CastName } from '../../dev/school/cast';
+import { AISYAH, formCircle, JUZ_30, mulk, recite } from '../server/memorizationSetup';
 import { pdfText, workbookOf } from '../support/files';
-import { button, downloadFrom, expect, field, test, text } from './fixtures';
+import { button, downloadFrom, expect, field, signIn, test as baseTest, text } from './fixtures';
+
+const test = baseTest.extend<{ today: Day; openAs: (user: CastName, path: string) => Promise<Page> }>({
+  today: ({ school }, provide) => provide(school.today()),
+  // The browser's clock starts at 00:00 of `today`, so the app's date cannot change during a test.
+  openAs: ({ open, today }, provide) =>
+    provide(async (user, path) => {
+      const page = await open(undefined, 'about:blank');
+      await page.clock.setSystemTime(schoolInstant(today, '00:00', 'WIB'));
+      await page.goto(path);
+      await signIn(page, CAST[user].login);
+      return page;
+    }),
+});
 
 test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it on the map', async ({
-  open,
+  openAs,
   school,
+  today,
 }) => {
   await formCircle(school);
   await school.db.ref('students', studentId(1, 2)).update({ active: false });
-  await recite(school, { id: 'earlier', date: plusDays(school.today(), -40), ranges: mulk(1, 6) });
-  const listTodayLogs = () => list(school.db.all('memorization_logs').where('date', '==', school.today()));
-  const page = await open('teacher', '/halaqah');
+  await recite(school, { id: 'earlier', date: plusDays(today, -40), ranges: mulk(1, 6) });
+  const listTodayLogs = () => list(school.db.all('memorization_logs').where('date', '==', today));
+  const page = await openAs('teacher', '/halaqah');
   const aisyah = button(page, /^Aisyah Putri Hakim/);
   const selectRadio = (name: string) => page.getByRole('radio', { name, exact: true }).click();
   await expect(text(page, '0 dari 29 disimak')).toBeVisible();
@@ -55,7 +70,7 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await button(page, 'Juz 30 · 100% hafal').click();
   expect(await pdfText(await downloadFrom(page, button(page, 'Cetak syahadah')))).toContain('Juz 30');
 
-  const parent = await open('parent', '/pesan');
+  const parent = await openAs('parent', '/pesan');
   await button(parent, 'Juz 30 selesai dihafal').click();
   await expect(button(parent, "Juz 30 · 100% hafal · Lulus tasmi'")).toBeVisible();
   await expect(text(parent, /^23,5$/)).toBeVisible();
@@ -64,9 +79,9 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await expect(text(parent, '6 dari 30 ayat · Perlu murojaah')).toBeVisible();
 });
 
-test('a retry after a lost response resends the same portion', async ({ open, school }) => {
+test('a retry after a lost response resends the same portion', async ({ openAs, school }) => {
   await formCircle(school);
-  const page = await open('teacher', '/halaqah');
+  const page = await openAs('teacher', '/halaqah');
   await button(page, /^Aisyah Putri Hakim/).click();
   await page.route('**/command', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Nilai A').click();
@@ -79,9 +94,9 @@ test('a retry after a lost response resends the same portion', async ({ open, sc
   expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ unit: 'An-Nas', range: '1–6', revision: 1 }]);
 });
 
-test('undoing a recital restores the udzur mark that it replaced', async ({ open, school }) => {
+test('undoing a recital restores the udzur mark that it replaced', async ({ openAs, school }) => {
   await formCircle(school);
-  const page = await open('teacher', '/halaqah');
+  const page = await openAs('teacher', '/halaqah');
   await button(page, /^Aisyah Putri Hakim/).click();
   await button(page, 'Udzur').click();
   await button(page, /^Aisyah Putri Hakim.*Udzur/).click();
@@ -93,9 +108,9 @@ test('undoing a recital restores the udzur mark that it replaced', async ({ open
   expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ kind: 'udzur' }]);
 });
 
-test("an invalid tasmi' score does not block saving as ziyadah", async ({ open, school }) => {
+test("an invalid tasmi' score does not block saving as ziyadah", async ({ openAs, school }) => {
   await formCircle(school);
-  const page = await open('teacher', '/halaqah');
+  const page = await openAs('teacher', '/halaqah');
   await button(page, /^Aisyah Putri Hakim/).click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('radio', { name: "Tasmi'" }).click();
@@ -106,9 +121,34 @@ test("an invalid tasmi' score does not block saving as ziyadah", async ({ open, 
   expect(await list(school.db.all('memorization_logs'))).toMatchObject([{ kind: 'ziyadah', score: null }]);
 });
 
-test('staff make a class a circle in one step, move a student, and export the month', async ({ open, school }) => {
+test('the follow-up page lists students under the concerns that apply to them', async ({ openAs, school, today }) => {
   await formCircle(school, { class_id: null });
-  const page = await open('staff', '/halaqah');
+  const staff = school.as('staff');
+  await staff.run('moveToCircle', { circle_id: 'ashim', student_ids: [AISYAH, studentId(2, 1)] });
+  await staff.run('saveHifzTargets', {
+    ...termOf(usualTermOn(today)),
+    grades: [10, 11].map((level) => ({ level, pages: 20 })),
+    due_on: today,
+  });
+  await recite(school, { date: today, ranges: JUZ_30 });
+  const page = await openAs('staff', '/tahfidz/pantauan');
+  const studentRows = page.getByRole('button', { name: /Hakim/ });
+
+  const expectedRowByConcern = {
+    Tertinggal: /^Maryam.*Baru 0 halaman, seharusnya 20 dari 20/,
+    'Lama tak setor': /^Maryam.*Belum pernah setor/,
+    "Siap tasmi'": /^Aisyah.*Juz 30/,
+    'Murojaah terlama': /^Aisyah.*An-Nas 1 – /,
+  };
+  for (const [concern, expectedRow] of Object.entries(expectedRowByConcern)) {
+    await page.getByRole('radio', { name: concern }).click();
+    await expect(studentRows).toHaveText([expectedRow]);
+  }
+});
+
+test('staff make a class a circle in one step, move a student, and export the month', async ({ openAs, school }) => {
+  await formCircle(school, { class_id: null });
+  const page = await openAs('staff', '/halaqah');
   await button(page, 'Buat halaqah').click();
   await field(page, 'Anggota').selectOption({ label: 'Seluruh kelas X-1' });
   await page.getByRole('checkbox', { name: 'Nur Halimah' }).click();
