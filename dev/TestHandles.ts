@@ -3,25 +3,24 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect } from 'react';
 
 export interface Handles {
-  open(name: string, params?: object): void;
-  goHome(): void;
-  /** Drops what was cached for screens that are now closed. */
-  forget(): void;
-  isReading(): boolean;
+  openScreen(name: string, params?: object): void;
+  /** Removes the cached queries that no mounted screen observes. */
+  removeInactiveQueries(): void;
+  isFetching(): boolean;
 }
 
-/** Lets the tour and the benchmark open any screen the way a tap would. */
+/** Exposes `globalThis.rehal`, through which the browser tests and the benchmark navigate. */
 export function TestHandles() {
   const navigation = useContext(NavigationContainerRefContext);
   const client = useQueryClient();
   useEffect(() => {
-    const toTab = (screen: string) => navigation?.dispatch(StackActions.popTo('Tabs', { screen }));
     const rehal: Handles = {
-      open: (name, params) =>
-        name.endsWith('Tab') ? toTab(name) : navigation?.dispatch(CommonActions.navigate(name, params)),
-      goHome: () => toTab('HomeTab'),
-      forget: () => client.removeQueries({ type: 'inactive' }),
-      isReading: () => client.isFetching() > 0,
+      openScreen: (name, params) =>
+        navigation?.dispatch(
+          name.endsWith('Tab') ? StackActions.popTo('Tabs', { screen: name }) : CommonActions.navigate(name, params),
+        ),
+      removeInactiveQueries: () => client.removeQueries({ type: 'inactive' }),
+      isFetching: () => client.isFetching() > 0,
     };
     Object.assign(globalThis, { rehal });
   }, [navigation, client]);

@@ -16,7 +16,7 @@ export async function untilLoaded(page: Page): Promise<void> {
 
 export async function goHome(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    rehal.goHome();
+    rehal.openScreen('HomeTab');
     await new Promise(requestAnimationFrame);
   });
 }
@@ -24,7 +24,7 @@ export async function goHome(page: Page): Promise<void> {
 export async function visit(page: Page, link: TourLink): Promise<void> {
   await goHome(page);
   await page.evaluate(async ({ name, params }) => {
-    rehal.open(name, params);
+    rehal.openScreen(name, params);
     await new Promise(requestAnimationFrame);
   }, link);
   await untilLoaded(page);
