@@ -1,9 +1,6 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
-import { parseArgs } from 'node:util';
-import getPort from 'get-port';
 import { DEV_PROJECT } from './project';
 import { CAST, TEST_PASSWORD } from './school/cast';
 import { connectSchool } from './school/connect';
@@ -11,61 +8,53 @@ import { seedDemoSchool } from './school/demo';
 import { writeEmptySchool } from './school/people';
 import { startEmulators } from './stack/emulators';
 import { startGateway } from './stack/gateway';
-import { hasEnded, interrupt, launch, localPath, ROOT, script } from './stack/processes';
+import { lockDirectory, reservePort } from './stack/locks';
+import { startMetro } from './stack/metro';
+import { parseDevOptions } from './stack/options';
+import { interrupt, localPath, ROOT, script } from './stack/processes';
+import { seedOnce } from './stack/seedOnce';
 
-function lanAddress(): string {
-  const found = Object.values(networkInterfaces())
+function findLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((each) => each?.family === 'IPv4' && !each.internal);
-  if (!found) throw new Error('This computer is on no network. Join the same Wi-Fi as the phone, or leave out --lan.');
-  return found.address;
+  if (!lanInterface) throw new Error("No LAN address was found. Join the phone's Wi-Fi network, or omit --lan.");
+  return lanInterface.address;
 }
 
 script(async (atEnd) => {
-  const { values } = parseArgs({
-    options: { empty: { type: 'boolean' }, lan: { type: 'boolean' }, port: { type: 'string', default: '8081' } },
-  });
-  const port = Number(values.port);
-  const host = values.lan ? '0.0.0.0' : '127.0.0.1';
-  const address = `${values.lan ? lanAddress() : 'localhost'}:${port}`;
-  if ((await getPort({ host, port })) !== port) {
-    throw new Error(`Port ${port} is busy. Stop what is using it, or run: npm run dev -- --port ${port + 1}`);
-  }
+  const { empty, lan, port } = parseDevOptions(process.argv.slice(2));
+  const host = lan ? '0.0.0.0' : '127.0.0.1';
+  const address = `${lan ? findLanAddress() : 'localhost'}:${port}`;
+  const dataDirectory = localPath(empty ? 'empty' : 'demo');
+  process.on('exit', lockDirectory(dataDirectory));
+  const releasePort = await reservePort(host, port);
 
   console.log('Starting the emulators…');
-  const folder = localPath(values.empty ? 'empty' : 'demo');
-  const emulators = await startEmulators({ folder, keepData: true, atEnd });
-
-  const metroPort = await getPort();
-  const metro = launch('expo', ['start', 'dev', '--localhost', '--port', String(metroPort)], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_PACKAGER_PROXY_URL: `http://${address}` },
-  });
-  atEnd(() => interrupt(metro));
+  const emulators = await startEmulators({ folder: dataDirectory, keepData: true, atEnd });
+  const metro = await startMetro(`http://${address}`);
+  atEnd(() => interrupt(metro.child));
+  atEnd(() => console.log('\nSaving the data and stopping…'));
 
   const school = connectSchool(emulators, DEV_PROJECT);
-  if ((await school.db.all('users').limit(1).get()).empty) {
-    console.log('Setting up the school…');
-    await (values.empty ? writeEmptySchool(school) : seedDemoSchool(school));
-  }
-  // The emulator fires no schedule.
+  await seedOnce(school, () => {
+    console.log('Seeding the school…');
+    return empty ? writeEmptySchool(school) : seedDemoSchool(school);
+  });
+  // The emulator does not run scheduled functions.
   await school.server.daily();
 
-  const metroAnswers = () =>
-    fetch(`http://localhost:${metroPort}/status`).then(
-      ({ ok }) => ok,
-      () => false,
-    );
-  while (!hasEnded(metro) && !(await metroAnswers())) await pause(300);
-  if (hasEnded(metro)) throw new Error('Expo did not start. Run npm ci, then try again.');
-  atEnd((await startGateway({ emulators, app: `localhost:${metroPort}`, host, port })).stop);
+  await metro.waitUntilReady();
+  await releasePort();
+  const gateway = await startGateway({ emulators, app: metro.address, host, port });
+  atEnd(gateway.stop);
 
-  console.log(`\nRehal is at http://${address}${values.lan ? `, and in Expo Go at exp://${address}` : ''}`);
+  console.log(`\nRehal is at http://${address}`);
+  if (lan) console.log(`In Expo Go, open exp://${address}. Anyone on this network can read and change the data.`);
   console.log(`\nTest logins, all with the password ${TEST_PASSWORD}:`);
-  for (const { login, about } of values.empty ? [CAST.staff] : Object.values(CAST))
-    console.log(`  ${login.padEnd(22)}${about}`);
-  console.log(
-    `\nData, uploads and mail are kept in ${path.relative(ROOT, folder)}. Delete it to start afresh. Ctrl-C stops everything.`,
-  );
-  await once(metro, 'exit');
+  for (const { login, about } of empty ? [CAST.staff] : Object.values(CAST))
+    console.log(`  ${login.padEnd(24)}${about}`);
+  console.log(`\nData, uploads and mail are stored in ${path.relative(ROOT, dataDirectory)}. Delete it to reset them.`);
+  console.log('Ctrl-C saves the data and stops everything.');
+  await once(metro.child, 'exit');
 });

@@ -14,6 +14,8 @@ interface GatewayOptions {
 }
 
 const proxy = createProxyServer({ agent: new Agent({ keepAlive: true, timeout: 2000 }) });
+// Without a listener the proxy throws, and a connection reset by a closed tab would crash the process.
+proxy.on('error', (_error, _request, responseOrSocket) => responseOrSocket.destroy());
 
 export function gatewayRoutes(emulators: EmulatorAddresses, app: GatewayOptions['app']): RequestListener {
   const backends = Object.entries({
@@ -24,8 +26,7 @@ export function gatewayRoutes(emulators: EmulatorAddresses, app: GatewayOptions[
   });
   return (request, response) => {
     const target = backends.find(([prefix]) => request.url?.startsWith(prefix))?.[1] ?? app;
-    if (typeof target === 'string')
-      proxy.web(request, response, { target: `http://${target}` }, () => response.destroy());
+    if (typeof target === 'string') proxy.web(request, response, { target: `http://${target}` });
     else target(request, response);
   };
 }
@@ -34,9 +35,7 @@ export function gatewayRoutes(emulators: EmulatorAddresses, app: GatewayOptions[
 export async function startGateway({ emulators, app, host = '127.0.0.1', port = 0 }: GatewayOptions) {
   const server = createServer(gatewayRoutes(emulators, app));
   if (typeof app === 'string') {
-    server.on('upgrade', (request, socket, head) =>
-      proxy.ws(request, socket, head, { target: `http://${app}` }, () => socket.destroy()),
-    );
+    server.on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, { target: `http://${app}` }));
   }
 
   await once(server.listen(port, host), 'listening');

@@ -53,22 +53,27 @@ export async function interrupt(child: ChildProcess): Promise<void> {
 
 type Cleanup = () => unknown;
 
-/** Runs a script. What it registers with `atEnd` is undone at its end or on Ctrl-C, and a failure is one line. */
+/** Runs `main`, then the cleanups registered with `atEnd` in reverse order. They also run on a signal or a crash. */
 export function script(main: (atEnd: (cleanup: Cleanup) => void) => Promise<void>): void {
   const cleanups: Cleanup[] = [];
-  let ending = false;
-  async function end(code: number) {
-    if (ending) return;
-    ending = true;
-    for (const cleanup of cleanups) await cleanup();
-    process.exit(code);
+  let isExiting = false;
+  async function cleanUpAndExit(exitCode: number) {
+    if (isExiting) return;
+    isExiting = true;
+    for (const cleanup of cleanups) {
+      try {
+        await cleanup();
+      } catch (error) {
+        console.error(error);
+      }
+    }
+    process.exit(exitCode);
   }
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void end(130));
-  main((cleanup) => cleanups.unshift(cleanup)).then(
-    () => end(0),
-    (error: Error) => {
-      if (!ending) console.error(error.constructor === Error ? error.message : error);
-      return end(1);
-    },
-  );
+  function exitWithError(error: Error) {
+    if (!isExiting) console.error(error.constructor === Error ? error.message : error);
+    void cleanUpAndExit(1);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void cleanUpAndExit(130));
+  process.on('uncaughtException', exitWithError);
+  main((cleanup) => cleanups.unshift(cleanup)).then(() => cleanUpAndExit(0), exitWithError);
 }
