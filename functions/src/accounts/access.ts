@@ -2,6 +2,7 @@ import { audienceKeys, clubAudienceKey, type Account, type Role, type Student } 
 import { chunk, isEqual, pick, sortBy, uniq } from 'es-toolkit';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { listAmong, readMany, type Database } from '../core/database';
+import { listTaughtClasses } from './taughtClasses';
 
 const ACCESS_FIELDS = ['student_ids', 'class_ids', 'audience_keys'] as const;
 const ACCOUNTS_PER_TRANSACTION = 120;
@@ -45,19 +46,18 @@ export function accessOf(
   return { student_ids, class_ids, audience_keys: uniq(keys).sort() };
 }
 
-async function refreshSome(db: Database, tx: Transaction, userIds: string[]) {
+async function refreshBatch(db: Database, tx: Transaction, userIds: string[]) {
   const accounts = await readMany(
     userIds.map((id) => db.ref('users', id)),
     tx,
   );
-  const holding = (role: Role) => accounts.filter((account) => account.roles.includes(role)).map(({ id }) => id);
-  const [selves, children, lessons, homerooms] = await Promise.all([
-    listAmong(holding('student'), (ids) => db.all('students').where('user_id', 'in', ids), tx),
-    listAmong(holding('parent'), (ids) => db.all('students').where('parent_ids', 'array-contains-any', ids), tx),
-    listAmong(holding('teacher'), (ids) => db.all('sessions').where('teacher_id', 'in', ids), tx),
-    listAmong(holding('teacher'), (ids) => db.all('classes').where('homeroom_teacher_id', 'in', ids), tx),
+  const getIdsWithRole = (role: Role) => accounts.filter((account) => account.roles.includes(role)).map(({ id }) => id);
+  const [ownRecords, children, taughtClasses] = await Promise.all([
+    listAmong(getIdsWithRole('student'), (ids) => db.all('students').where('user_id', 'in', ids), tx),
+    listAmong(getIdsWithRole('parent'), (ids) => db.all('students').where('parent_ids', 'array-contains-any', ids), tx),
+    listTaughtClasses(db, tx, getIdsWithRole('teacher')),
   ]);
-  const students = [...selves, ...children];
+  const students = [...ownRecords, ...children];
   const members: Query<Membership> = db.all('club_members');
   const memberships = await listAmong(
     students.map(({ id }) => id),
@@ -66,10 +66,9 @@ async function refreshSome(db: Database, tx: Transaction, userIds: string[]) {
   );
 
   for (const account of accounts) {
-    const taughtClassIds = [
-      ...lessons.filter((lesson) => lesson.teacher_id === account.id).map((lesson) => lesson.class_id),
-      ...homerooms.filter((room) => room.homeroom_teacher_id === account.id).map((room) => room.id),
-    ];
+    const taughtClassIds = taughtClasses
+      .filter(({ teacherId }) => teacherId === account.id)
+      .map(({ classId }) => classId);
     const access = accessOf(account, { students, taughtClassIds, memberships });
     if (!isEqual(access, pick(account, ACCESS_FIELDS))) tx.update(db.ref('users', account.id), access);
   }
@@ -84,5 +83,5 @@ export async function refreshAccess(db: Database, userIds: (string | null)[]): P
     uniq(userIds).filter((id) => id !== null),
     ACCOUNTS_PER_TRANSACTION,
   );
-  await Promise.all(groups.map((ids) => db.transaction((tx) => refreshSome(db, tx, ids))));
+  await Promise.all(groups.map((ids) => db.transaction((tx) => refreshBatch(db, tx, ids))));
 }
