@@ -43,6 +43,7 @@ export const school: AccessTable = {
       allowed: STAFF,
     },
     saveClassroom: { arrange: () => newClass, allowed: STAFF },
+    editClassroom: { arrange: () => ({ id: class_id, name: 'X-A' }), allowed: STAFF },
     archiveClassroom: {
       arrange: async ({ as }) => ({ id: (await as('staff').run('saveClassroom', newClass)).id }),
       allowed: STAFF,

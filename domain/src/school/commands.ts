@@ -47,6 +47,12 @@ export const settingsInput = z.object({
   juz_division: z.enum(['madinah', 'kemenag']),
 });
 
+const classroomFields = z.object({
+  name: className,
+  grade_level: z.int().min(10).max(12),
+  homeroom_teacher_id: field.id.nullable(),
+});
+
 const studentFacts = z.object({
   name: personName,
   nis: field.blankOr(schoolNumber),
@@ -74,15 +80,8 @@ export const schoolCommands = {
   saveSubject: command(STAFF, z.object({ name: subject, replaces: subject.nullable() })).returns<SchoolSettings>(),
   dropSubject: command(STAFF, z.object({ name: subject })).returns<SchoolSettings>(),
 
-  saveClassroom: command(
-    STAFF,
-    z.object({
-      id: madeId,
-      name: className,
-      grade_level: z.int().min(10).max(12),
-      homeroom_teacher_id: field.id.nullable(),
-    }),
-  ).returns<Classroom>(),
+  saveClassroom: command(STAFF, classroomFields.extend({ id: madeId })).returns<Classroom>(),
+  editClassroom: command(STAFF, classroomFields.partial().extend({ id: field.id })).returns<Classroom>(),
   archiveClassroom: command(STAFF, z.object({ id: field.id })),
 
   /** `id` is always new: a changed lesson ends, and this one takes its place. */

@@ -1,6 +1,6 @@
 import type { schoolCommands } from '@rehal/domain/school/commands';
 import type { ServerTopic } from '../core/topic';
-import { archiveClassroom, saveClassroom } from './classes';
+import { archiveClassroom, editClassroom, saveClassroom } from './classes';
 import { beginYear } from './newYear';
 import { switchSemester } from './semesters';
 import { dropSubject, editSchool, logoPolicy, saveSubject } from './settings';
@@ -13,6 +13,7 @@ export const school: ServerTopic<typeof schoolCommands> = {
     saveSubject,
     dropSubject,
     saveClassroom,
+    editClassroom,
     archiveClassroom,
     placeLesson,
     endLesson,

@@ -5,23 +5,25 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button, ChoiceField, dotted, FormSheet, ItemCard, ListPage, SearchPill, TextField } from '../../components';
 import { useSchool } from '../../context/school';
-import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useClasses, useTeachers } from '../../services/school/directory';
-import { useArchiveClassroom, useSaveClassroom } from '../../services/school/manage';
+import { useArchiveClassroom, useEditClassroom, useSaveClassroom } from '../../services/school/manage';
 import { derive } from '../../utils/loadable';
 import { newId } from '../../utils/newId';
 import { NamedPicker } from './NamedPicker';
 import { RemoveButton } from './RemoveButton';
+import { useEditForm } from './useEditForm';
 
 function ClassSheet({ room, onClose }: { room: Classroom | null; onClose: () => void }) {
   const { t } = useWords('school');
+  const create = useSaveClassroom();
+  const edit = useEditClassroom();
   const archive = useArchiveClassroom();
   const teachers = derive(useTeachers(), (all) => [{ id: null, name: t('classes.noHomeroom') }, ...all]);
-  const form = useSavingForm({
+  const form = useEditForm({
     schema: schoolCommands.saveClassroom.input,
     initial: room ?? { id: newId(), name: '', grade_level: 10, homeroom_teacher_id: null },
-    save: useSaveClassroom().run,
+    save: (changes, values) => (room ? edit.run({ ...changes, id: room.id }) : create.run(values)),
     onSaved: onClose,
   });
   function rename(name: string) {

@@ -6,16 +6,24 @@ type Options<Values extends FieldValues, Result> = Omit<Parameters<typeof useSav
   save: (changes: NoInfer<Partial<Values>>, values: NoInfer<Values>) => Promise<Result>;
 };
 
-/** A form that sends only what was changed in it, so that an old cached copy never undoes someone else's edit. */
-export function useEditForm<Values extends FieldValues, Result>({ save, ...options }: Options<Values, Result>) {
-  const [opened] = useState(options.initial);
-  // A field stays in once it has been sent: that save may have arrived although its reply did not.
-  const [sent] = useState(() => new Set<string>());
+/** A form that sends only its changed fields, so that a stale copy never reverts another user's edit. */
+export function useEditForm<Values extends FieldValues, Result>({
+  initial,
+  save,
+  ...options
+}: Options<Values, Result>) {
+  // A field stays in the set once sent: that request may have been applied although its response was lost.
+  const [changedFields] = useState(() => new Set<string>());
   return useSavingForm<Values, Result>({
     ...options,
+    // `baseline` is persisted with a draft, so a restored draft is compared with the values that it started from.
+    initial: { ...initial, baseline: initial },
     save(values) {
-      for (const name in values) if (JSON.stringify(values[name]) !== JSON.stringify(opened[name])) sent.add(name);
-      return save(Object.fromEntries([...sent].map((name) => [name, values[name]])) as Partial<Values>, values);
+      const baseline = values.baseline as Values;
+      for (const name in baseline)
+        if (JSON.stringify(values[name]) !== JSON.stringify(baseline[name])) changedFields.add(name);
+      const changes = Object.fromEntries([...changedFields].map((name) => [name, values[name]]));
+      return save(changes as Partial<Values>, values);
     },
   });
 }

@@ -1,4 +1,4 @@
-import type { CollectionName, SchoolSettings, Student } from '@rehal/domain';
+import type { Classroom, CollectionName, SchoolSettings, Student } from '@rehal/domain';
 import { useCommand, useLongCommand } from '../commands';
 import { useList, type Cache } from '../reads';
 import { classesOfYear, lessonsOfClass, studentsAtSchool } from './queries';
@@ -10,13 +10,15 @@ export const useSaveSubject = () =>
   useCommand('saveSubject', ['school', 'sessions', 'assessments', 'grades', 'assignments'], keepSchool);
 export const useDropSubject = () => useCommand('dropSubject', ['school'], keepSchool);
 
-export const useSaveClassroom = () =>
-  useCommand('saveClassroom', ['classes', 'sessions', 'students'], (cache, room) =>
-    cache.changeList(classesOfYear, { academic_year: room.academic_year }, (rooms) => [
-      ...rooms.filter(({ id }) => id !== room.id),
-      room,
-    ]),
-  );
+const WITH_CLASS_NAMES: CollectionName[] = ['classes', 'sessions', 'students', 'assessments', 'assignments', 'bills'];
+const cacheClassroom = (cache: Cache, room: Classroom) =>
+  cache.changeList(classesOfYear, { academic_year: room.academic_year }, (rooms) => [
+    ...rooms.filter(({ id }) => id !== room.id),
+    room,
+  ]);
+
+export const useSaveClassroom = () => useCommand('saveClassroom', ['classes'], cacheClassroom);
+export const useEditClassroom = () => useCommand('editClassroom', WITH_CLASS_NAMES, cacheClassroom);
 export const useArchiveClassroom = () => useCommand('archiveClassroom', ['classes', 'sessions']);
 
 export const usePlaceLesson = () =>
