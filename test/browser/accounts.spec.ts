@@ -4,6 +4,7 @@ import { DEV_PROJECT } from '../../dev/project';
 import { CAST } from '../../dev/school/cast';
 import { runningEmulators } from '../support/stack';
 import { button, expect, field, signIn, test, text } from './fixtures';
+import { clickButtons, fillFields } from './forms';
 
 test('a forgotten password is reset by Firebase, by mail or through the office', async ({ open, school }) => {
   const { auth, folder } = runningEmulators();
@@ -36,4 +37,20 @@ test('a forgotten password is reset by Firebase, by mail or through the office',
   await fetch(link);
   await signIn(page, CAST.parent.login, 'rahasia-baru');
   await expect(page.getByRole('tab', { name: 'Beranda', selected: true })).toBeVisible();
+});
+
+test('a duplicate identifier is refused, and the form names its owner', async ({ open }) => {
+  const page = await open('staff', '/akun-baru');
+  await fillFields(page, { 'Nama lengkap': 'Umar Said', 'ID masuk': CAST.teacher.login });
+  await clickButtons(page, 'Simpan');
+  await expect(text(page, `Sudah dipakai ${CAST.teacher.name}`)).toBeVisible();
+});
+
+test('a temporary password goes to the clipboard and not to device storage', async ({ open }) => {
+  const page = await open('staff', `/akun/${CAST.teacher.id}`);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await clickButtons(page, 'Kata sandi sementara', 'Buat kata sandi', 'Salin');
+  const password = await text(page.getByRole('dialog'), /^[a-z2-9]{10}$/).innerText();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(password);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(password);
 });
