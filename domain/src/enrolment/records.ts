@@ -17,6 +17,14 @@ export interface ListProblem {
   skipped: boolean;
 }
 
+/** A row that is skipped because `status`, a cell's text or the sheet's name, marks the student as inactive. */
+export interface InactiveRow {
+  name: string;
+  sheet: string;
+  row: number;
+  status: string;
+}
+
 export interface ImportChange {
   field: keyof ImportedFacts | 'class' | 'parent';
   from: string | null;
@@ -39,7 +47,7 @@ export interface ImportPreview {
   created: { name: string; number: string; class_name: string; parents: string[] }[];
   changed: { name: string; class_name: string; changes: ImportChange[] }[];
   unchanged: number;
-  inactive: number;
+  inactive: InactiveRow[];
   /** Students for whom the file gives no parent's mobile number, and who have no parent yet. */
   without_parent: number;
   new_classes: { name: string; students: number }[];

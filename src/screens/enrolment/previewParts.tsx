@@ -8,7 +8,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
   const { t } = useWords('enrolment');
   const { created, changed, unchanged, inactive, without_parent, unread_sheets } = preview;
   const refused = preview.problems.filter(({ skipped, row }) => skipped && row !== null).length;
-  const skipped = unchanged + inactive + refused;
+  const skipped = unchanged + inactive.length + refused;
   if (created.length + changed.length + skipped === 0) return null;
   return (
     <>
@@ -25,7 +25,7 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }) {
             {t('skipped')}:{' '}
             {dotted(
               unchanged > 0 && t('unchanged', { unchanged }),
-              inactive > 0 && t('inactive', { inactive }),
+              inactive.length > 0 && t('inactive', { inactive: inactive.length }),
               refused > 0 && t('refused', { refused }),
             )}
           </Text>
@@ -94,6 +94,13 @@ export function PreviewDetails({ preview }: { preview: ImportPreview }) {
               ...parents.map((to) => describe({ field: 'parent', from: null, to })),
             ].join('\n')}
           />
+        )}
+      />
+      <UnfoldingGroup
+        label={t('inactiveStudents')}
+        items={preview.inactive}
+        row={({ name, sheet, row, status }) => (
+          <RowItem title={name} facts={dotted(sheet, t('row', { row }), status !== sheet && status)} />
         )}
       />
       {preview.unread_columns.length > 0 && (

@@ -8,9 +8,12 @@ const MONTHS = 'jan [fp]eb ma?r apr me?i|may jun jul ag|aug sep o[kc]t no[vp] de
   .split(' ')
   .map((start) => new RegExp(`^(?:${start})`, 'i'));
 const NUMERIC = /^(\d{1,2})\W+(\d{1,2})\W+(?:\d\d|\d{4})\b/;
-const WEEKDAY = /\b(?:senin|selasa|rabu|kamis|jum'?at|sabtu|ahad|^minggu),/i;
+const WEEKDAY = /\b(?:senin|selasa|rabu|kamis|jum'?at|sabtu|ahad|^minggu|[a-z]+day),/i;
 const EXCEL_DAY_ZERO = '1899-12-30';
-const [YOUNGEST, OLDEST] = [5, 60];
+// Midnight in WIT, WITA and WIB, as a database exports it in UTC.
+const LOCAL_MIDNIGHT_IN_UTC = /^(\d{4}-\d\d-\d\d)T1[567]:00:00(?:\.0+)?Z$/;
+// The upper bound rejects a parent's birth date and the placeholder 1970-01-01.
+const [MIN_AGE, MAX_AGE] = [5, 30];
 
 export const monthNamed = (word: string): number => MONTHS.findIndex((month) => month.test(word)) + 1;
 
@@ -48,18 +51,20 @@ function partsOf(text: string, order: DateOrder): [year: string, month: string, 
   return [third, first, second];
 }
 
-function dayOf(text: string, order: DateOrder, thisYear: number): string {
+function toIsoDate(text: string, order: DateOrder, thisYear: number): string {
   if (/^\d{5}(?:[.,]\d+)?$/.test(text)) return plusDays(EXCEL_DAY_ZERO, parseInt(text, 10));
-  const [year = '', month = '', day = ''] = partsOf(text, order) ?? [];
+  const utcDate = LOCAL_MIDNIGHT_IN_UTC.exec(text)?.[1];
+  if (utcDate && isDay(utcDate)) return plusDays(utcDate, 1);
+  const [year = '', month = '', day = ''] = partsOf(text.replace(WEEKDAY, ''), order) ?? [];
   const century = year.length !== 2 ? '' : 2000 + Number(year) <= thisYear ? '20' : '19';
   return [century + year, String(monthNamed(month) || month).padStart(2, '0'), day.padStart(2, '0')].join('-');
 }
 
 export function readBirthDate(text: string, order: DateOrder, today: Day): Day {
   const thisYear = Number(today.slice(0, 4));
-  const day = dayOf(text, order, thisYear);
+  const day = toIsoDate(text, order, thisYear);
   if (!isDay(day)) throw new ListFault('bad-date', { value: text });
   const age = thisYear - Number(day.slice(0, 4));
-  if (age < YOUNGEST || age > OLDEST) throw new ListFault('unlikely-date', { value: text });
+  if (age < MIN_AGE || age > MAX_AGE) throw new ListFault('unlikely-date', { value: text });
   return day;
 }

@@ -14,7 +14,7 @@ export interface Grid {
 const ROUNDING_MS = 60_000;
 const ROOM_FOR_HEADINGS = 2000;
 const PLACEHOLDER =
-  /^(?:[\s'_.?0-]*|#?n\/?a|nan|null|none|kosong|(?:tidak|tdk|belum|blm) (?:ada|punya|diisi|tahu)|#\w+[!?])$/i;
+  /^(?:[\s'_.?0-]*|#?n\/?a|nan|null|none|kosong|belum|menyusul|(?:dalam )?proses|(?:tidak|tdk|belum|blm) (?:ada|punya|diisi|tahu)(?: \p{L}+)?|#\w+[!?])$/iu;
 
 /** A cell as one clean line. */
 export function cellText(cell: Cell): string {

@@ -14,14 +14,20 @@ const GRADES: Record<string, number> = { X: 10, XI: 11, XII: 12, 10: 10, 11: 11,
 const STREAM = 'm?ipa|mia|ips|iis|iik|ibb|agama|keagamaan|bahasa';
 // Only a known stream is split from its numeral: `XIPA` is X IPA, `XIIPA` is XI IPA, and Xavier is a student.
 const JOINED_GRADE = new RegExp(`^(XI{0,2}?)(${STREAM}|[A-HJ-N])$`, 'i');
+// The prefix, a spelled-out grade, an academic year, and the decimals of a grade exported as `10.0`.
+const NOT_PART_OF_NAME = /^kelas|\((?:sepuluh|sebelas|dua ?belas)\)|\b20\d\d ?[/-] ?20\d\d\b|(?<=^\d+)[.,]0+$/gi;
+const AMBIGUOUS_GRADE = new RegExp(`\\bX[1l]{1,2}\\W*(?:${STREAM})|\\bXI?l{1,2}\\W+\\w`, 'i');
 const LABEL_ALONE = new RegExp(`^(?:|[a-n]|[1-6]|(?:${STREAM})\\W*\\d?)$`, 'i');
 
 /** Under a title such as "Kelas X", the class column may hold just `A` or `IPA 2`, but never another grade. */
 export const isLabelAlone = (text: string): boolean => LABEL_ALONE.test(text);
 
-function wordsOf(text: string): string[] {
+/** `X1 IPA` and `Xl IPA` may be class X-1, or grade XI typed with the digit 1 or a lower-case L. */
+export const hasAmbiguousGrade = (text: string): boolean => AMBIGUOUS_GRADE.test(text);
+
+function splitClassName(text: string): string[] {
   const words = codeText(text)
-    .replace(/^kelas|\((?:sepuluh|sebelas|dua ?belas)\)/gi, '')
+    .replace(NOT_PART_OF_NAME, '')
     .match(/[\p{L}'’]+|\d+/gu);
   return (words ?? [])
     .filter((word) => !/^(?:kelas|kls|rombel|tingkat|class|grade)$/i.test(word))
@@ -44,14 +50,14 @@ function classOf(grade_level: number, words: string[]): ListedClass {
 
 /** `X-1`, `x.1`, `10 1` and `Kelas 10 - 01` give one class. Null unless it starts with a grade. */
 export function parseClass(text: string): ListedClass | null {
-  const [first, ...rest] = wordsOf(text);
+  const [first, ...rest] = splitClassName(text);
   const grade = gradeOf(first);
   return grade ? classOf(grade, rest) : null;
 }
 
 /** The key of a stored class, whose name need not say its grade. */
 export const classKey = ({ name, grade_level }: { name: string; grade_level: number }): string =>
-  (parseClass(name) ?? classOf(grade_level, wordsOf(name))).key;
+  (parseClass(name) ?? classOf(grade_level, splitClassName(name))).key;
 
 /** Joins columns such as Tingkat `11`, Jurusan `IPA` and Rombel `2`, unless one of them names the whole class. */
 export function joinClass(pieces: string[], stream: string, titled: ListedClass | null): ListedClass | null {
@@ -60,7 +66,7 @@ export function joinClass(pieces: string[], stream: string, titled: ListedClass 
   if (!named) return null;
   const others = pieces.filter((_, index) => !parsed[index]);
   const said = named.key.split(' ');
-  const words = wordsOf([named.label.length > 0 ? '' : stream, ...others].join(' '));
+  const words = splitClassName([named.label.length > 0 ? '' : stream, ...others].join(' '));
   const added = new Set(words.filter((word) => !said.includes(word.toLowerCase())));
   return classOf(named.grade_level, [...named.label, ...added]);
 }

@@ -93,6 +93,14 @@ const SENTENCES = {
     id: 'Kelas "{value}" tidak diawali tingkat X, XI, atau XII. Tulis seperti X-1 atau XI IPA 2.',
     en: 'The class "{value}" does not start with grade X, XI or XII. Write it like X-1 or XI IPA 2.',
   },
+  'ambiguous-grade': {
+    id: 'Tingkat pada kelas "{value}" bisa berarti X, XI, atau XII. Tulis seperti XI IPA 1 (huruf I) atau X-1 IPA.',
+    en: 'The grade in "{value}" could be X, XI or XII. Write it like XI IPA 1 (with the letter I) or X-1 IPA.',
+  },
+  'conflicting-classes': {
+    id: 'Baris ini menyebut kelas yang berbeda: {value}. Sisakan kelas tahun ini saja.',
+    en: "This row names different classes: {value}. Keep only this year's class.",
+  },
   'two-classes': {
     id: 'Judul menyebut kelas {value}, tetapi nama lembarnya {name}. Samakan keduanya.',
     en: 'The title says class {value}, but the sheet is named {name}. Make the two agree.',

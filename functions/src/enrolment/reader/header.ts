@@ -14,6 +14,8 @@ export interface Header {
 
 export const NUMBER_FIELDS = ['nis', 'nisn', 'nism', 'nisThenNisn', 'nisnThenNis'] as const;
 export const CLASS_FIELDS = ['class', 'group', 'grade'] as const;
+/** In order of precedence, for a phone column that names no owner. */
+export const PARENT_NAME_FIELDS = ['parentName', 'guardianName', 'fatherName', 'motherName'] as const;
 const ONLY_STUDENTS_HAVE: (Field | undefined)[] = [...NUMBER_FIELDS, ...CLASS_FIELDS, 'stream'];
 
 /** A column under two headings, such as `Data Ayah` over `Nama`, or `Nomor Induk` over `NISN`. */

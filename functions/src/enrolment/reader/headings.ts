@@ -1,14 +1,15 @@
 import { lettersOf } from './cells';
 
-const STUDENT = '(?:siswai?|siswi|pesertadidik|peserta|murid|santri(?:wati)?|anak|students?|(?<!ni)pd)';
+const STUDENT =
+  '(?:calon)?(?:siswai?|siswi|pesertadidik|peserta|murid|pelajar|santri(?:wati)?|anak|students?|(?<!ni)pd)(?:baru)?';
 const NUMBER = '(?:no|nomor|nomer|number)';
-const NAME = '(?:nama|nm|name)(?:lengkap)?';
+const NAME = '(?:namanama|nama|nm|name)(?:lengkap)?';
 const DATE = '(?:tanggal|tgl)';
 const PLACE = '(?:tempat|tmpt|tmp|tpt|kota)';
 const BIRTH = '(?:lahir|lhr|kelahiran)';
-const PHONE = `${NUMBER}?(?:(?:hp|handphone|ponsel|seluler|wa|whatsapp|telepon|telpon|telp|tlp|tel|kontak|phone|mobile|contact)(?:atau)?)+(?:aktif|${NUMBER})?`;
-const FATHER = '(?:ayah|bapak|fathers?)(?:kandung)?';
-const MOTHER = '(?:ibu|mothers?)(?:kandung)?';
+const PHONE = `${NUMBER}?(?:(?:hp|handphone|ponsel|seluler|wa|whatsapp|telepon|telpon|telp|tlp|tel|kontak|phone|mobile|contact)(?:atau)?)+(?:(?:yang|yg)?(?:aktif|(?:bisa|dapat)dihubungi)|${NUMBER})?`;
+const FATHER = '(?:ayah|bapak|bpk|fathers?)(?:kandung)?';
+const MOTHER = '(?:ibu|bunda|mothers?)(?:kandung)?';
 const GUARDIAN = '(?:wali|guardians?)';
 const PARENT = '(?:orangtua|ortu|ayahibu|parents?)(?:(?:atau)?wali|guardian)?|ayahwali';
 
@@ -19,7 +20,7 @@ const phoneOf = (who: string) => `${PHONE}(?:orangtua|ortu)??(?:${who})(?:${PHON
 const SPELLINGS = {
   serial: `${NUMBER}(?:urut|absen)?|urut`,
   name: `(?:full)?${NAME}(?:sesuai\\w+)?`,
-  nis: `${NUMBER}?(?:nis|nipd|induk|stambuk)(?:lokal|sekolah|nism?|nipd)?`,
+  nis: `${NUMBER}?(?:nis|nipd|induk|stambuk|stb)(?:lokal|sekolah|nism?|nipd)?`,
   nism: `${NUMBER}?(?:nism|(?:nis|induk)madrasah)`,
   nisn: `${NUMBER}?(?:nisn|(?:nis|induk)nasional)`,
   nisThenNisn: `${NUMBER}?(?:nism?|nipd|induk)(?:dan|atau)?nisn`,
@@ -37,7 +38,7 @@ const SPELLINGS = {
     '(?:nama|ruang)?(?:kelas|kls|class)(?:name|rombel|jurusan|saatini|sekarang|baru|aktif)?|tingkat(?:kelas)?rombel',
   group: '(?:nama)?(?:rombel|rombonganbelajar|(?:kelas)?paralel)(?:kelas|saatini|sekarang)?',
   stream: 'jurusan|peminatan|program(?:studi|peminatan)?',
-  address: '(?:alamat|address)(?:lengkap|rumah|tinggal|tempattinggal|domisili)?',
+  address: '(?:alamat|address)(?:lengkap|rumah|tinggal|tempattinggal|domisili|sesuaikk)?',
   status: 'status(?:aktif|keaktifan)?|keaktifan|aktif',
   remark: 'ket|keterangan',
   fatherName: nameOf(FATHER),
@@ -61,23 +62,23 @@ const FILLER = /^(?:data|biodata|identitas|informasi)/;
 const RELATIVE = new RegExp(`^(?:${nameOf([FATHER, MOTHER, GUARDIAN, PARENT].join('|'))})$`);
 const LONGEST_HEADING = 80;
 
-const essenceOf = (heading: string) => lettersOf(heading).replace(FILLER, '').replace(OF_STUDENT, '');
+const normalizeHeading = (heading: string) => lettersOf(heading).replace(FILLER, '').replace(OF_STUDENT, '');
 
-function fieldSpelled(heading: string): Field | undefined {
-  const essence = essenceOf(heading);
+function matchField(heading: string): Field | undefined {
+  const normalized = normalizeHeading(heading);
   const letters = lettersOf(heading);
-  if (!essence) return letters && !FILLER.test(letters) ? 'name' : undefined;
-  if (essence === 'id' && letters !== 'id') return 'nis';
-  const field = PATTERNS.find(([, pattern]) => pattern.test(essence))?.[0];
-  // "HP Siswa" must not open a parent's account.
-  return field === 'phone' && essence !== letters ? undefined : field;
+  if (!normalized) return letters && !FILLER.test(letters) ? 'name' : undefined;
+  if (['id', 'number'].includes(normalized) && letters !== normalized) return 'nis';
+  const field = PATTERNS.find(([, pattern]) => pattern.test(normalized))?.[0];
+  // "HP Siswa" must not become a parent's login identifier.
+  return field === 'phone' && normalized !== letters ? undefined : field;
 }
 
 /** What a column holds. A note in brackets counts only if it means something, as in `Nama (Ayah)`. */
 export const fieldOf = (heading: string): Field | undefined =>
   heading && heading.length <= LONGEST_HEADING
-    ? (fieldSpelled(heading) ?? fieldSpelled(heading.replace(/\((?!siswa).*?\)/gi, '')))
+    ? (matchField(heading) ?? matchField(heading.replace(/\((?!siswa).*?\)/gi, '')))
     : undefined;
 
 /** Such as `Data Ayah`, under which `Nama` and `Tanggal Lahir` are not the student's. */
-export const isAboutRelative = (heading: string): boolean => RELATIVE.test(essenceOf(heading));
+export const isAboutRelative = (heading: string): boolean => RELATIVE.test(normalizeHeading(heading));

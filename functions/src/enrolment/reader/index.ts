@@ -1,25 +1,25 @@
-import { loginKey, STUDENT_LIST_LIMITS, type Day } from '@rehal/domain';
+import { loginKey, STUDENT_LIST_LIMITS, type Day, type InactiveRow } from '@rehal/domain';
 import { memoize, sumBy, uniq } from 'es-toolkit';
 import { dateOrderOf } from './birthDates';
-import { lettersOf, type Grid } from './cells';
+import { cellText, lettersOf, type Grid } from './cells';
 import { classInTitle, type ListedClass } from './classNames';
 import { ListFault } from './faults';
 import { gridsOf } from './grids';
-import { cellAt, hasLeft, listRowsOf, type ListRow } from './listRows';
+import { cellAt, findInactiveStatus, listRowsOf, type ListRow } from './listRows';
 import { birthOf, readStudent, type ListedStudent } from './student';
 
 export interface StudentList {
   students: ListedStudent[];
   faults: ListFault[];
-  inactive: number;
+  inactive: InactiveRow[];
   unreadSheets: string[];
   unreadColumns: string[];
 }
 
-const refusal = (fault: ListFault): StudentList => ({
+const createRejectedList = (fault: ListFault): StudentList => ({
   students: [],
   faults: [fault],
-  inactive: 0,
+  inactive: [],
   unreadSheets: [],
   unreadColumns: [],
 });
@@ -49,35 +49,47 @@ function claimNumbers(holders: Map<string, ListedStudent>, student: ListedStuden
   return true;
 }
 
-function listIn(grids: Grid[], today: Day): StudentList {
+function partitionByStatus(rows: ListRow[]) {
+  const active: ListRow[] = [];
+  const inactive: InactiveRow[] = [];
+  for (const row of rows) {
+    const status = findInactiveStatus(row);
+    if (status)
+      inactive.push({ name: cellText(cellAt(row, 'name')), sheet: row.grid.name, row: row.index + 1, status });
+    else active.push(row);
+  }
+  return { active, inactive };
+}
+
+function parseGrids(grids: Grid[], today: Day): StudentList {
   const sheets = grids.map((grid) => {
     const found = listRowsOf(grid);
-    const active = found.rows.filter((row) => !hasLeft(row));
-    return { ...found, name: grid.name, active, dates: active.map((row) => birthOf(row).date) };
+    const { active, inactive } = partitionByStatus(found.rows);
+    return { ...found, name: grid.name, active, inactive, dates: active.map((row) => birthOf(row).date) };
   });
-  const total = sumBy(sheets, ({ rows }) => rows.length);
-  if (total > STUDENT_LIST_LIMITS.rows) throw new ListFault('too-many-rows');
-  if (total === 0) throw new ListFault(sheets.some(({ headers }) => headers.length > 0) ? 'no-students' : 'no-list');
+  const rowCount = sumBy(sheets, ({ rows }) => rows.length);
+  if (rowCount > STUDENT_LIST_LIMITS.rows) throw new ListFault('too-many-rows');
+  if (rowCount === 0) throw new ListFault(sheets.some(({ headers }) => headers.length > 0) ? 'no-students' : 'no-list');
 
-  const usualOrder = dateOrderOf(sheets.flatMap(({ dates }) => dates)) ?? 'day-first';
+  const defaultDateOrder = dateOrderOf(sheets.flatMap(({ dates }) => dates)) ?? 'day-first';
   const holders = new Map<string, ListedStudent>();
-  const firstSpelling = memoize((room: ListedClass) => room, { getCacheKey: ({ key }) => key });
+  const getFirstSpelling = memoize((room: ListedClass) => room, { getCacheKey: ({ key }) => key });
   const students: ListedStudent[] = [];
   const faults = sheets.flatMap((sheet) => sheet.faults);
   for (const { name, active, dates } of sheets) {
-    const habits = {
+    const conventions = {
       today,
-      dateOrder: dateOrderOf(dates) ?? usualOrder,
+      dateOrder: dateOrderOf(dates) ?? defaultDateOrder,
       pIsMale: writesPForMale(active),
       named: classInTitle([name]),
     };
     for (const row of active) {
       try {
-        const lesser: ListFault[] = [];
-        const student = readStudent(row, habits, lesser);
-        student.room = firstSpelling(student.room);
+        const cellFaults: ListFault[] = [];
+        const student = readStudent(row, conventions, cellFaults);
+        student.room = getFirstSpelling(student.room);
         if (claimNumbers(holders, student)) students.push(student);
-        faults.push(...lesser);
+        faults.push(...cellFaults);
       } catch (error) {
         if (!(error instanceof ListFault)) throw error;
         faults.push(error);
@@ -87,7 +99,7 @@ function listIn(grids: Grid[], today: Day): StudentList {
   return {
     students,
     faults,
-    inactive: total - sumBy(sheets, ({ active }) => active.length),
+    inactive: sheets.flatMap(({ inactive }) => inactive),
     unreadSheets: sheets.filter(({ headers }, index) => !headers[0] && grids[index]?.rows[0]).map(({ name }) => name),
     unreadColumns: uniq(sheets.flatMap(({ headers }) => headers.flatMap(({ unread }) => unread))).filter((heading) =>
       /\p{L}/u.test(heading),
@@ -98,9 +110,9 @@ function listIn(grids: Grid[], today: Day): StudentList {
 /** Reads an XLSX or CSV of students. A file that cannot be read gives no students and one fault. */
 export async function readStudentList(name: string, bytes: Uint8Array, today: Day): Promise<StudentList> {
   try {
-    return listIn(await gridsOf(name, bytes), today);
+    return parseGrids(await gridsOf(name, bytes), today);
   } catch (error) {
-    if (error instanceof ListFault) return refusal(error);
+    if (error instanceof ListFault) return createRejectedList(error);
     throw error;
   }
 }

@@ -95,7 +95,11 @@ describe('exports', () => {
         Semua: [headings, ['Hana', 11, '10.1', 'Aktif']],
       }),
     );
-    expect(list).toMatchObject({ roll: ['Hana X-1'], found: [], inactive: 2, unreadSheets: ['Guru'] });
+    expect(list).toMatchObject({ roll: ['Hana X-1'], found: [], unreadSheets: ['Guru'] });
+    expect(list.inactive).toEqual([
+      { name: 'Zaki', sheet: 'X-1', row: 3, status: 'Mutasi Keluar' },
+      { name: 'Hana', sheet: 'Tidak Aktif', row: 2, status: 'Tidak Aktif' },
+    ]);
   });
 });
 
@@ -286,7 +290,7 @@ describe('typed lists', () => {
         'Jumlah siswa;3',
       ),
     );
-    expect([roll, found, inactive]).toEqual([
+    expect([roll, found, inactive.length]).toEqual([
       ['Sumber Rejeki XI-1', 'Total Abadi XI-1', 'Putri XI-1'],
       ['no-number B4'],
       1,
@@ -338,6 +342,64 @@ describe('typed lists', () => {
       'side-by-side E2',
     ]);
   });
+});
+
+describe('class columns', () => {
+  test.each([
+    ['Kelas;Kelas', 'XI;IPA 1'],
+    ['Kelas;', 'XI;IPA 1'],
+    ['Kelas;Rombel', 'XI IPA;XI IPA 1'],
+    ['Tingkat;Rombel', '11.0;IPA 1'],
+  ])('%s with the cells %s is one class', async (headings, cells) => {
+    const { roll } = await read(csvOf(`Nama;${headings};NIS`, `Hana;${cells};101`));
+    expect(roll).toEqual(['Hana XI IPA 1']);
+  });
+
+  test.each([
+    ['Kelas 2025/2026;Kelas 2026/2027', 'X-1;XI-1'],
+    ['Kelas;Kelas Baru', 'X-1;X-2'],
+    ['Tingkat;Kelas', '11;X-1'],
+  ])('%s with the cells %s is rejected as conflicting', async (headings, cells) => {
+    const { faults } = await read(csvOf(`Nama;NIS;${headings}`, `Hana;101;${cells}`));
+    expect(faults.map(({ kind }) => kind)).toEqual(['conflicting-classes']);
+  });
+
+  test.each(['X1 IPA 1', 'X11 IPS', 'Xl IPA 1', 'Xll-2'])(
+    'the grade in %s is rejected as ambiguous',
+    async (className) => {
+      const { found } = await read(csvOf('Nama;NIS;Kelas', `Hana;101;${className}`));
+      expect(found).toEqual(['ambiguous-grade C2']);
+    },
+  );
+});
+
+describe('inactive students', () => {
+  test("a deceased parent's status does not skip the student", async () => {
+    const { roll } = await read(csvOf('Nama;NIS;Kelas;Nama Ayah;Status', 'Hana;101;X-1;Umar;Meninggal'));
+    expect(roll).toEqual(['Hana X-1']);
+  });
+
+  test("the student's status is read after a parent's status column", async () => {
+    const { inactive } = await read(
+      csvOf('Nama;NIS;Kelas;Nama Ayah;Status;Status Siswa', 'Hana;101;X-1;Umar;Hidup;Boyong'),
+    );
+    expect(inactive).toMatchObject([{ name: 'Hana', status: 'Boyong' }]);
+  });
+
+  test.each(['Kelas 10 - Tidak Aktif', 'XII Lulus', 'Daftar Santri Keluar'])(
+    'the sheet %s is skipped',
+    async (sheet) => {
+      const { inactive } = await read(
+        xlsxOf({
+          [sheet]: [
+            ['Nama', 'NIS', 'Kelas'],
+            ['Hana', 101, 'X-1'],
+          ],
+        }),
+      );
+      expect(inactive).toMatchObject([{ name: 'Hana', status: sheet }]);
+    },
+  );
 });
 
 describe('a file that cannot be read', () => {

@@ -1,7 +1,7 @@
 import { cellText, codeText, isBlank, lettersOf, type Cell, type Grid } from './cells';
 import { classInTitle, parseClass, type ListedClass } from './classNames';
 import { ListFault } from './faults';
-import { CLASS_FIELDS, headerAt, NUMBER_FIELDS, type Header } from './header';
+import { CLASS_FIELDS, headerAt, NUMBER_FIELDS, PARENT_NAME_FIELDS, type Header } from './header';
 import { fieldOf, type Field } from './headings';
 
 /** A row that is meant as a student, right or wrong. */
@@ -14,13 +14,15 @@ export interface ListRow {
 }
 
 const TOTAL =
-  /^(?:grand |sub ?)?(?:jumlah|jml|total|rekap\w*)(?:\W+(?:siswa|santri|murid|peserta|semua|seluruh\w*|keseluruhan|total|kelas|laki|perempuan|putr[ai]|[lp]|\d+)\b|\W*$)/i;
+  /^(?:grand |sub ?)?(?:jumlah|jml|total|rekap(?:an|itulasi)?)(?:\W+(?:siswa|santri|murid|peserta|semua|seluruh\w*|keseluruhan|total|kelas|laki|perempuan|putr[ai]|[lp]|\d+)\b|\W*$)/i;
 const CLOSING =
   /^(?:mengetahui|menyetujui|kepala|wali kelas|keterangan|catatan|nip|dicetak|laki\W*laki|perempuan)\b|^(?:ket|nb|sumber) ?(?:[:.]|$)|, [\d. ]+\p{L}* 20\d\d$/iu;
 const SUBTITLE = /^(?:putr[ai]|[lp]|(?:daftar|data|yayasan|kementerian|madrasah|ma[ns]?|tahun|semester|kelas)\b.*)$/i;
 const LOWER_GRADE = /(?<!wali )\bkelas\W+(?:ix|vi{0,3}|[1-9])[a-n]?\b/i;
-const HAS_LEFT =
-  /^(?:sudah|telah)?(?:(?:tidak|tdk|non|in)a[ck]ti[fv].*|(?:di)?keluar(?:kan|(?:per|sejak|tgl|tanggal).*)?|lulus(?:an)?|alumni|tamat|(?:pindah|mutasi)(?:sekolah|ke(?!las).*)?|dropout|do|berhenti|putussekolah|mengundurkandiri|meninggal(?:dunia)?|wafat)$/;
+const INACTIVE_STATUS =
+  /^(?:sudah|telah)?(?:(?:tidak|tdk|non|in)a[ck]ti[fv].*|(?:di)?keluar(?:kan|(?:per|sejak|tgl|tanggal).*)?|lulus(?:an)?|alumni|tamat|(?:pindah|mutasi)(?:sekolah|out|ke(?!las).*)?|dropout|do|berhenti|boyong|putussekolah|(?:mengundurkan|undur)diri|meninggal(?:dunia)?|wafat)$/;
+// The letters before the status in a sheet name such as `Daftar Siswa Keluar` or `Kelas X - Tidak Aktif`.
+const SHEET_NAME_PREFIX = /^(?:data|daftar|siswa|santri|pesertadidik|pd|kelas|xi{0,2})+/;
 // One student is never spread over merged rows, but a class or a parent may be.
 const NEVER_SHARED: Field[] = ['serial', 'name', ...NUMBER_FIELDS];
 
@@ -29,14 +31,28 @@ export function cellAt({ grid, index, header }: ListRow, field: Field, column = 
   return grid.rows[index]?.[column] ?? (NEVER_SHARED.includes(field) ? null : grid.mergedValue?.(index, column));
 }
 
-export function hasLeft(row: ListRow): boolean {
-  const status = lettersOf(cellAt(row, 'status'));
-  const sheet =
-    status === 'aktif' ? '' : lettersOf(row.grid.name).replace(/^(?:data|daftar|siswa|pesertadidik|pd)+/, '');
-  return (
-    /^(?:tidak|false)$/.test(status) ||
-    [status, lettersOf(cellAt(row, 'remark')), sheet].some((word) => HAS_LEFT.test(word))
-  );
+/** In `Nama Ayah, Status`, the value `Meninggal` describes the father, and the student is still enrolled. */
+function isParentDeathStatus({ header }: ListRow, column: number, status: Cell): boolean {
+  const followsParentName = PARENT_NAME_FIELDS.some((field) => header.columns[field]?.includes(column - 1));
+  return followsParentName && /meninggal|wafat/.test(lettersOf(status));
+}
+
+function getStatusTexts(row: ListRow, field: 'status' | 'remark'): string[] {
+  return (row.header.columns[field] ?? []).flatMap((column) => {
+    const status = cellAt(row, field, column);
+    return isParentDeathStatus(row, column, status) ? [] : [cellText(status)];
+  });
+}
+
+/** The status, remark or sheet name that marks the student as inactive. Null for an active student. */
+export function findInactiveStatus(row: ListRow): string | null {
+  const statuses = getStatusTexts(row, 'status');
+  const inactiveStatus =
+    statuses.find((text) => /^(?:tidak|false)$/.test(lettersOf(text))) ??
+    [...statuses, ...getStatusTexts(row, 'remark')].find((text) => INACTIVE_STATUS.test(lettersOf(text)));
+  if (inactiveStatus) return inactiveStatus;
+  if (statuses.some((text) => lettersOf(text) === 'aktif')) return null;
+  return INACTIVE_STATUS.test(lettersOf(row.grid.name).replace(SHEET_NAME_PREFIX, '')) ? row.grid.name : null;
 }
 
 /** `lone` has a name or a number and nothing else, so it may be a student or a signature. */

@@ -42,17 +42,23 @@ export function splitNumbers(cell: Cell, nisnFirst: boolean): [nis: string, nisn
   return [parts.filter((_, at) => at !== position).join('/'), parts[position] ?? ''];
 }
 
-/** The first mobile number in a cell, as `08…`. A landline gives null, since it is nobody's own. */
+/** Splits at words and list markers such as `1.` or `(2)`, so that a digit in a note never extends a number. */
+function splitPhoneNumbers(text: string): string[] {
+  const segments = text.replace(/,(?=\d{3}\b)/g, '').split(/[^\d .+()-]+|\(\d\)|(?:^| )\d[.)] /);
+  return segments
+    .flatMap((segment) => [segment, ...segment.split(/[ -](?=08|\+?62)/)])
+    .map((candidate) => loginKey(candidate.replace(/\D/g, '').replace(/^0+(?=62)/, '')).replace(/^8/, '08'));
+}
+
+/** The first mobile number in a cell, as `08…`. A landline gives null, since it does not identify one person. */
 export function readMobile(cell: Cell): string | null {
   const value = intactText(cell);
   if (value === null) return null;
-  const numbers = [value, ...value.split(/[/,;&]|atau|dan| (?=08|\+?62)/i)].map((part) =>
-    loginKey(part.replace(/\D/g, '').replace(/^0+(?=62)/, '')).replace(/^8/, '08'),
-  );
+  const numbers = splitPhoneNumbers(value);
   const isForeign = /^\+(?!62)\d[\d -]{8,17}$/.test(value);
   const hasTypo = /[a-z]\d+[a-z]|\d[a-z]+\d|\d[ol]$/i.test(value);
   const mobile = isForeign ? loginKey(value) : numbers.find((number) => /^08\d{8,11}$/.test(number));
   if (mobile && !hasTypo) return mobile;
-  if (/^(?:0|62)[2-79]\d{6,10}$/.test(numbers[0] ?? '')) return null;
+  if (numbers.some((number) => /^(?:0|62)[2-79]\d{6,10}$/.test(number))) return null;
   throw new ListFault('bad-phone', { value });
 }

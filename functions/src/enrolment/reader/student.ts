@@ -1,10 +1,10 @@
 import type { Day, ImportedFacts } from '@rehal/domain';
-import { uniqBy } from 'es-toolkit';
+import { compact, isSubset, maxBy, uniqBy } from 'es-toolkit';
 import { monthNamed, readBirthDate, splitBirth, type DateOrder } from './birthDates';
 import { cellText, codeText, isBlank, lettersOf, type Cell } from './cells';
-import { isLabelAlone, joinClass, type ListedClass } from './classNames';
+import { hasAmbiguousGrade, isLabelAlone, joinClass, parseClass, type ListedClass } from './classNames';
 import { ListFault, type Place } from './faults';
-import { CLASS_FIELDS, NUMBER_FIELDS } from './header';
+import { CLASS_FIELDS, NUMBER_FIELDS, PARENT_NAME_FIELDS } from './header';
 import type { Field } from './headings';
 import { cellAt, type ListRow } from './listRows';
 import { readMobile, readNis, readNisn, splitNumbers } from './numbers';
@@ -35,13 +35,12 @@ export interface SheetHabits {
 }
 
 const LONGEST = { name: 100, place: 100, address: 300, class: 30 };
-const PARENT_NAMES = ['parentName', 'guardianName', 'fatherName', 'motherName'] as const;
 const NAMES_FOR_PHONE = {
   fatherPhone: ['fatherName'],
   motherPhone: ['motherName'],
-  parentPhone: PARENT_NAMES,
-  guardianPhone: ['guardianName', ...PARENT_NAMES],
-  phone: PARENT_NAMES,
+  parentPhone: PARENT_NAME_FIELDS,
+  guardianPhone: ['guardianName', ...PARENT_NAME_FIELDS],
+  phone: PARENT_NAME_FIELDS,
 } as const;
 
 const columnOf = ({ header }: ListRow, ...fields: Field[]) => fields.flatMap((field) => header.columns[field] ?? [])[0];
@@ -91,22 +90,48 @@ const becameDate = (cell: Cell) =>
   /^\d+\W\d+\W\d{4}$/.test(codeText(cell)) ||
   monthNamed(/^\d+-([A-Z][a-z]{2})$/.exec(codeText(cell))?.[1] ?? '') > 0;
 
-function classOf(row: ListRow, { named }: SheetHabits): ListedClass {
-  const cells = (['grade', 'class', 'group'] as const)
-    .map((field) => cellAt(row, field))
-    .filter((cell) => !isBlank(cell));
-  const pieces = cells.map(codeText);
-  const value = pieces.join(' ');
+/** Every filled class cell. A `Kelas` heading merged over two columns leaves the label in the one with no heading. */
+function getClassCells(row: ListRow): Cell[] {
+  const { columns, unheaded } = row.header;
+  const cells = (['grade', 'class', 'group'] as const).flatMap((field) =>
+    (columns[field] ?? []).flatMap((column) => {
+      const adjacentCell = unheaded.includes(column + 1) ? cellAt(row, field, column + 1) : null;
+      const cell = cellAt(row, field, column);
+      const isGradeOnly = adjacentCell && parseClass(codeText(cell))?.label.length === 0;
+      return isGradeOnly && isLabelAlone(codeText(adjacentCell)) ? [cell, adjacentCell] : [cell];
+    }),
+  );
+  return cells.filter((cell) => !isBlank(cell));
+}
+
+/** Rejects columns that disagree, such as last year's class next to this year's. */
+function validateClassTexts(texts: string[]): void {
+  const ambiguousText = texts.find(hasAmbiguousGrade);
+  if (ambiguousText) throw new ListFault('ambiguous-grade', { value: ambiguousText });
+  const classes = compact(texts.map(parseClass));
+  const gradeCount = uniqBy(classes, ({ grade_level }) => grade_level).length;
+  const longestKey = maxBy(classes, ({ key }) => key.length)?.key ?? '';
+  const hasOtherLabel = classes.some(({ key }) => !isSubset(longestKey.split(' '), key.split(' ')));
+  if (gradeCount > 1 || hasOtherLabel) throw new ListFault('conflicting-classes', { value: texts.join(' / ') });
+}
+
+function readClass(row: ListRow, { named }: SheetHabits): ListedClass {
+  const cells = getClassCells(row);
+  const texts = cells.map(codeText);
+  const value = texts.join(' ');
   if (cells.some(becameDate)) throw new ListFault('became-date', { value });
+  validateClassTexts(texts);
   const stream = textAt(row, 'stream');
-  const own = joinClass(pieces, stream, null);
-  const around = (own ? own.label.length === 0 : isLabelAlone(value)) ? classAround(row, named) : null;
-  const room = own && own.grade_level === around?.grade_level ? around : joinClass(pieces, stream, around);
-  const isLeftBlank = !textAt(row, 'class') && !textAt(row, 'group') && columnOf(row, 'class', 'group') !== undefined;
-  if (!room && value) throw new ListFault('bad-class', { value });
-  if (!room || (isLeftBlank && room.label.length === 0)) throw new ListFault('no-class');
-  bounded(room.name, LONGEST.class);
-  return room;
+  const rowClass = joinClass(texts, stream, null);
+  const isIncomplete = rowClass ? rowClass.label.length === 0 : isLabelAlone(value);
+  const sheetClass = isIncomplete ? classAround(row, named) : null;
+  const result =
+    rowClass && rowClass.grade_level === sheetClass?.grade_level ? sheetClass : joinClass(texts, stream, sheetClass);
+  const isClassBlank = !textAt(row, 'class') && !textAt(row, 'group') && columnOf(row, 'class', 'group') !== undefined;
+  if (!result && value) throw new ListFault('bad-class', { value });
+  if (!result || (isClassBlank && result.label.length === 0)) throw new ListFault('no-class');
+  bounded(result.name, LONGEST.class);
+  return result;
 }
 
 /** The place and the date of birth as written, from one column or several. */
@@ -161,7 +186,7 @@ export function readStudent(row: ListRow, habits: SheetHabits, lesser: ListFault
   if (row.grid.rows[row.index]?.slice(row.header.width).some((cell) => !isBlank(cell)))
     throw new ListFault('extra-cells').at(placeOf(row, row.header.width));
   const { nis, nisn, columns } = numbersOf(row);
-  const room = within(row, columnOf(row, ...CLASS_FIELDS), () => classOf(row, habits));
+  const room = within(row, columnOf(row, ...CLASS_FIELDS), () => readClass(row, habits));
   const { place, date } = birthOf(row);
   const facts: ImportedFacts = {
     name,

@@ -10,7 +10,7 @@ const TODAY = '2027-01-11';
 
 describe('classes', () => {
   test.each([
-    ['X-1', ['X-1', 'x.1', '10 1', 'X1', 'Kelas 10 - 01', 'Kelas 10 - 10.1', 'X – 1']],
+    ['X-1', ['X-1', 'x.1', '10 1', 'X1', 'Kelas 10 - 01', 'Kelas 10 - 10.1', 'X – 1', 'X-1 (2026/2027)']],
     ['XI-1', ['Kelas 11 - 01']],
     ['X-10', ['X-10', 'Kelas 10 - 10']],
     ['X-A', ['XA', '10a', 'Kls. X (Sepuluh) A']],
@@ -75,6 +75,9 @@ describe('birth dates', () => {
     ['26 Nopember 2010', '2010-11-26'],
     ['3 Pebruari 2010', '2010-02-03'],
     ['05-Okt-09', '2009-10-05'],
+    ['Tuesday, August 17, 2010', '2010-08-17'],
+    ['2010-08-16T17:00:00.000Z', '2010-08-17'],
+    ['2010-08-17T00:00:00.000Z', '2010-08-17'],
   ])('%s is %s', (text, day) => {
     expect(readBirthDate(text, 'day-first', TODAY)).toBe(day);
   });
@@ -84,6 +87,7 @@ describe('birth dates', () => {
     ['2010', 'bad-date'],
     ['17 Agustus', 'bad-date'],
     ['17/08/2026', 'unlikely-date'],
+    ['1970-01-01', 'unlikely-date'],
   ])('%s is refused as %s', (text, fault) => {
     expect(() => readBirthDate(text, 'day-first', TODAY)).toThrow(fault);
   });
@@ -133,6 +137,27 @@ describe('numbers', () => {
     expect(readMobile('(0265) 000111')).toBeNull();
     expect(() => readMobile('08001234O678')).toThrow('bad-phone');
   });
+
+  test.each([
+    '08001234567 (2)',
+    '08001234567 (ibu 2)',
+    '08001234567/90',
+    '08001234567-080099999999',
+    '1. 08001234567 2. 080099999999',
+  ])('the other digits in %s do not extend the mobile number', (cell) => {
+    expect(readMobile(cell)).toBe('08001234567');
+  });
+
+  test.each(['(+62) 800 1234 5678', '+62 (800) 1234-5678', '80,012,345,678', '0800.1234.5678'])(
+    'the separators in %s do not split the mobile number',
+    (cell) => {
+      expect(readMobile(cell)).toBe('080012345678');
+    },
+  );
+
+  test.each(['belum', 'dalam proses', 'belum ada NISN'])('the placeholder %s is a blank NISN', (cell) => {
+    expect(readNisn(cell)).toBeNull();
+  });
 });
 
 test.each([
@@ -140,7 +165,9 @@ test.each([
     'name',
     ['Nama Peserta Didik', 'NAMA SISWA/I', 'Nama Lengkap*', 'nama_santri', 'Student Name', 'Nama (sesuai ijazah)'],
   ],
-  ['nis', ['NIPD', 'N.I.S.', 'No. Induk', 'Nomor Induk Siswa', 'NIS Lokal']],
+  ['name', ['Nama Calon Siswa', 'Nama Santri Baru', 'Nama-nama Siswa']],
+  ['phone', ['No HP yang bisa dihubungi', 'WA yg aktif']],
+  ['nis', ['No. Stb', 'Student Number', 'NIPD', 'N.I.S.', 'No. Induk', 'Nomor Induk Siswa', 'NIS Lokal']],
   ['nisn', ['Nomor Induk Siswa Nasional', 'No NISN']],
   ['gender', ['L/P', 'JK', 'Jenis Kelamin (L/P)']],
   ['parentPhone', ['No. HP Orang Tua', 'WA Ortu', 'No Telp/HP Orang Tua/Wali', 'Parent phone']],
