@@ -8,9 +8,8 @@ import type { Handler } from '../core/topic';
 import { pdfFile } from '../print';
 import { temporaryPassword } from '../accounts/passwords';
 import { needOpenClass } from '../school/lookups';
+import { throttleAuthUpdates } from './authThrottle';
 import { slipBlocks, type Slip } from './slipLayout';
-
-const PASSWORDS_AT_ONCE = 5;
 
 // A pupil carries the slip home, so it never opens a teacher's or the office's account.
 const needsSlip = (account: Account) => account.active && !account.has_signed_in && !worksAtSchool(account);
@@ -57,35 +56,34 @@ async function slipsFor(db: Database, tx: Transaction, classId: string) {
 export const printSlips: Handler<'printSlips'> = async ({ id, class_id, is_reprint }, context) => {
   const { db, auth, now, school } = context;
   const ref = db.ref('slip_prints', class_id);
-  const { room, everyone } = await db.transaction(async (tx) => {
-    const [room, earlier, everyone] = await Promise.all([
+  const { room, recipients } = await db.transaction(async (tx) => {
+    const [room, previousPrint, recipients] = await Promise.all([
       needOpenClass(context, tx, class_id),
       read(ref, tx),
       slipsFor(db, tx, class_id),
     ]);
-    const user_ids = everyone.filter(({ carrier }) => !carrier).map(({ account }) => account.id);
+    const user_ids = recipients.filter(({ carrier }) => !carrier).map(({ account }) => account.id);
     if (user_ids.length === 0) throw new Problem('no-slips-needed');
-    if (earlier?.request_id !== id) {
-      if (earlier && !is_reprint) throw new Problem('slips-already-printed');
+    if (previousPrint?.request_id !== id) {
+      if (previousPrint && !is_reprint) throw new Problem('slips-already-printed');
       tx.set(ref, { id: class_id, request_id: id, academic_year: room.academic_year, printed_at: now, user_ids });
       const reset = { must_change_password: true, valid_after: Math.floor(Date.parse(now) / 1000) };
       for (const userId of user_ids) tx.update(db.ref('users', userId), reset);
     }
-    return { room, everyone };
+    return { room, recipients };
   });
 
-  const slips = everyone.flatMap(({ carrier, ...owner }): Slip[] =>
+  const slips = recipients.flatMap(({ carrier, ...owner }): Slip[] =>
     carrier ? [] : [{ ...owner, password: temporaryPassword() }],
   );
-  const elsewhere = compact(everyone.map(({ account, carrier }) => carrier && { account, carrier }));
+  const elsewhere = compact(recipients.map(({ account, carrier }) => carrier && { account, carrier }));
   const file = await pdfFile(context, {
     title: `Slip masuk ${room.name}`,
     letterhead: null,
     blocks: slipBlocks({ school: school.name, room: room.name, day: context.today, slips, elsewhere }),
   });
-  for (const some of chunk(slips, PASSWORDS_AT_ONCE))
-    await Promise.all(some.map(({ account, password }) => auth.updateUser(account.id, { password }))).catch(
-      failAs('server-busy'),
-    );
+  await throttleAuthUpdates(slips, ({ account, password }) => auth.updateUser(account.id, { password })).catch(
+    failAs('server-busy'),
+  );
   return file;
 };
