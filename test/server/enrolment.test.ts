@@ -2,6 +2,7 @@ import type { Student } from '@rehal/domain';
 import { list, need, read } from '@rehal/functions/core/database';
 import { expect, test, vi } from 'vitest';
 import { CAST, classId, studentId } from '../../dev/school/cast';
+import { clubsHistory } from '../../dev/school/clubs';
 import { workbookOf } from '../support/files';
 import { everythingStored, expectRefusal, testSchool, type TestSchool } from '../support/school';
 import { csvOf, emisListOf, sent, xlsxOf, type ListFixture } from './enrolmentLists';
@@ -212,6 +213,62 @@ test('a cut run resumes, and never hands importUsers an existing account', async
   // These two siblings are the list's 50th and 51st, where a part ends.
   expect((await accountAt(school, '080010000049')).student_ids).toHaveLength(2);
   expect((await list(school.db.all('import_parts'))).flatMap(({ entries }) => entries)).toEqual([]);
+});
+
+test('a confirmed import is resumable before its first run request', async () => {
+  const school = await testSchool();
+  await confirm(school, 'pending', csvOf(HEADINGS, 'Hana;1;;X-2'));
+  expect(await list(school.db.all('runs').where('finished', '==', false))).toMatchObject([
+    { command: 'runImport', input: '{"id":"pending","file_name":"siswa.csv"}', done: 0, total: 1 },
+  ]);
+});
+
+test('a resumed import moves an existing student on the day it resumes', async () => {
+  const school = await testSchool();
+  await confirm(school, 'delayed', csvOf(HEADINGS, `${CAST.student.name};${CAST.student.login};;XI-1`));
+  school.setClock('2027-01-18T01:00:00Z');
+  await finish(school, 'delayed');
+  expect((await studentNamed(school, CAST.student.name)).class_history).toMatchObject([
+    { class_id: classId(1), to: '2027-01-17' },
+    { class_id: classId(2), from: '2027-01-18' },
+  ]);
+});
+
+test('a resumed import adds nobody to a class that was archived meanwhile', async () => {
+  const school = await testSchool();
+  await confirm(school, 'delayed', csvOf(HEADINGS, 'Hana;1;;X-1', 'Zaki;2;;XI-1'));
+  await school.db.ref('classes', classId(1)).update({ archived: true });
+  await finish(school, 'delayed');
+  expect(await list(school.db.all('students').where('nis', 'in', ['1', '2']))).toMatchObject([{ name: 'Zaki' }]);
+});
+
+test("an import updates a member's name and class on club rosters", async () => {
+  const school = await testSchool();
+  await clubsHistory(school, school.plan, { weeks: 1, large: false });
+  await importList(school, 'move', csvOf(HEADINGS, `Aisyah P. Hakim;${CAST.student.login};;XI-1`));
+  const rosterLines = (await list(school.db.all('club_rosters'))).flatMap(({ members }) => members);
+  expect(rosterLines.find(({ id }) => id === studentId(1, 1))).toMatchObject({
+    name: 'Aisyah P. Hakim',
+    class_name: 'XI-1',
+  });
+});
+
+async function createSchoolWithAlumnus() {
+  const school = await testSchool();
+  await school.db
+    .ref('students', studentId(3, 2))
+    .update({ name: 'Sudah Lulus', class_id: 'last-year', active: false });
+  return school;
+}
+
+test("an earlier year's leaver is recognized by number", async () => {
+  const preview = await previewOf(await createSchoolWithAlumnus(), csvOf(HEADINGS, 'Sudah Lulus;260302;;XII-1'));
+  expect(preview.problems[0]?.message).toContain('Sudah Lulus is recorded as having left');
+});
+
+test("an earlier year's leaver with the same name and class name does not block a new student", async () => {
+  const preview = await previewOf(await createSchoolWithAlumnus(), csvOf(HEADINGS, 'Sudah Lulus;999;;XII-1'));
+  expect(preview).toMatchObject({ created: [{ number: '999' }], problems: [] });
 });
 
 test('two imports of one list duplicate nobody, and an outdated preview is not carried out', async () => {

@@ -1,7 +1,8 @@
-import { Problem } from '@rehal/domain';
+import { Problem, type CommandInput } from '@rehal/domain';
 import { difference } from 'es-toolkit';
 import { audit } from '../core/audit';
 import { read } from '../core/database';
+import { runRef } from '../core/runs';
 import type { Handler } from '../core/topic';
 import { openClassesOf } from '../school/lookups';
 import { entriesOf, partsOf } from './entries';
@@ -10,28 +11,45 @@ import { classKey } from './reader/classNames';
 
 export const confirmImport: Handler<'confirmImport'> = async ({ id, file, fingerprint, sibling_phones }, context) => {
   const { db, school } = context;
-  const firstRef = db.ref('import_parts', `${id}_0`);
-  if (await read(firstRef)) return;
+  const firstPartRef = db.ref('import_parts', `${id}_0`);
+  if (await read(firstPartRef)) return;
 
   const { plan } = await readAndPlan(context, file);
   if (fingerprintOf(plan) !== fingerprint) throw new Problem('preview-outdated');
   const proposed = plan.siblings.map(({ phone }) => phone);
   const { classes, entries } = entriesOf(context, id, plan.students, new Set(difference(proposed, sibling_phones)));
-  const [first, ...rest] = partsOf(entries).map((some, index) => ({
+  const [firstPart, ...otherParts] = partsOf(entries).map((partEntries, index) => ({
     id: `${id}_${index}`,
     import_id: id,
-    entries: some,
+    entries: partEntries,
   }));
-  if (!first) throw new Problem('nothing-to-import');
+  if (!firstPart) throw new Problem('nothing-to-import');
 
   // The first part is written last: an import exists once it is there.
-  await Promise.all(rest.map((part) => db.ref('import_parts', part.id).set(part)));
+  await Promise.all(otherParts.map((part) => db.ref('import_parts', part.id).set(part)));
   await db.transaction(async (tx) => {
-    const [confirmed, open] = await Promise.all([read(firstRef, tx), openClassesOf(db, school.academic_year, tx)]);
+    const [confirmed, openClasses] = await Promise.all([
+      read(firstPartRef, tx),
+      openClassesOf(db, school.academic_year, tx),
+    ]);
     if (confirmed) return;
-    if (open.some((room) => classes.has(classKey(room)))) throw new Problem('preview-outdated');
-    for (const room of classes.values()) tx.set(db.ref('classes', room.id), room);
-    tx.set(firstRef, first);
+    if (openClasses.some((classroom) => classes.has(classKey(classroom)))) throw new Problem('preview-outdated');
+    for (const classroom of classes.values()) tx.set(db.ref('classes', classroom.id), classroom);
+    tx.set(firstPartRef, firstPart);
+    // Home can then resume the import even if the first `runImport` request never arrives.
+    const importRunRef = runRef(db, 'runImport', id);
+    tx.set(importRunRef, {
+      id: importRunRef.id,
+      command: 'runImport',
+      input: JSON.stringify({ id, file_name: file.name } satisfies CommandInput<'runImport'>),
+      label: file.name,
+      by: context.caller.id,
+      started_at: context.now,
+      cursor: '',
+      done: 0,
+      total: otherParts.length + 1,
+      finished: false,
+    });
     audit(
       context,
       tx,

@@ -3,7 +3,7 @@ import { termSpan, type Classroom, type ImportEntry } from '@rehal/domain';
 import { compact, memoize, uniq } from 'es-toolkit';
 import { newAlias } from '../accounts/newAccount';
 import type { ServerContext } from '../core/context';
-import { numbersOf } from './known';
+import { numbersOf } from './existingRecords';
 import type { PlannedStudent } from './plan';
 import type { ListedClass } from './reader/classNames';
 

@@ -32,15 +32,17 @@ export function matchStudents(listed: ListedStudent[], stored: Student[]): Map<L
 }
 
 /**
- * Gives a search among the students whom no row matched. An EMIS list has no NIS and a typed one often no NISN,
+ * Returns a lookup by name among the students whom no row matched. An EMIS list has no NIS and a typed one often no NISN,
  * so one child can arrive twice with no number in common.
  */
-export function namesakeFinder(unmatched: Student[]): (row: ListedStudent) => Student | undefined {
+export function createDuplicateFinder(unmatched: Student[]): (row: ListedStudent) => Student | undefined {
   const byName = new Map(Object.entries(groupBy(unmatched, ({ name }) => nameKey(name))));
   return ({ facts, room }) =>
     byName.get(nameKey(facts.name))?.find((student) => {
       if (facts.birth_date && student.birth_date) return facts.birth_date === student.birth_date;
-      const isClassmate = classKey({ name: student.class_name, grade_level: room.grade_level }) === room.key;
+      // Class names repeat every year, so an inactive student's class identifies nobody.
+      const isClassmate =
+        student.active && classKey({ name: student.class_name, grade_level: room.grade_level }) === room.key;
       return isClassmate && !differ(facts.nisn, student.nisn);
     });
 }

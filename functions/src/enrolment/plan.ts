@@ -1,7 +1,7 @@
 import { IMPORTED_FIELDS, loginKey, type ImportChange, type SiblingProposal, type Student } from '@rehal/domain';
 import { compact, countBy, groupBy, uniq } from 'es-toolkit';
-import { numbersOf, type Known } from './known';
-import { nameKey, namesakeFinder } from './matching';
+import { numbersOf, type ExistingRecords } from './existingRecords';
+import { nameKey, createDuplicateFinder } from './matching';
 import { ListFault } from './reader/faults';
 import type { ListedParent, ListedStudent } from './reader/student';
 
@@ -30,15 +30,15 @@ export interface ImportPlan {
 
 const MOST_SIBLINGS = 10;
 
-function obstacleTo(row: ListedStudent, known: Known, namesake: Student | undefined): ListFault | null {
-  const stored = known.matches.get(row);
+function obstacleTo(row: ListedStudent, existing: ExistingRecords, namesake: Student | undefined): ListFault | null {
+  const stored = existing.matches.get(row);
   const column = row.numberColumns.nisn ?? row.numberColumns.nis;
   if (stored && !stored.active) return new ListFault('has-left', { name: stored.name }).at({ column });
   for (const field of ['nisn', 'nis'] as const) {
     const value = row.facts[field];
-    const holder = value && known.holders.get(loginKey(value));
+    const holder = value && existing.holders.get(loginKey(value));
     if (!holder || holder === stored?.user_id) continue;
-    const name = known.accounts.get(holder)?.name ?? '';
+    const name = existing.accounts.get(holder)?.name ?? '';
     return new ListFault('number-taken', { value, name }).at({ column: row.numberColumns[field] });
   }
   if (stored || !namesake) return null;
@@ -60,14 +60,18 @@ function phoneChecker(rows: ListedStudent[]): (phone: string) => ListFault | nul
   };
 }
 
-function planParent(parent: ListedParent, stored: Student | null, known: Known): PlannedParent | ListFault {
-  const user_id = known.holders.get(parent.phone) ?? null;
+function planParent(
+  parent: ListedParent,
+  stored: Student | null,
+  existing: ExistingRecords,
+): PlannedParent | ListFault {
+  const user_id = existing.holders.get(parent.phone) ?? null;
   const linked = user_id !== null && stored !== null && stored.parent_ids.includes(user_id);
-  const holder = known.accounts.get(user_id ?? '');
+  const holder = existing.accounts.get(user_id ?? '');
   if (holder && !linked && !(holder.active && holder.roles.includes('parent')))
     return new ListFault('phone-taken', { value: parent.phone, name: holder.name });
 
-  const present = compact((stored?.parent_ids ?? []).map((id) => known.accounts.get(id)));
+  const present = compact((stored?.parent_ids ?? []).map((id) => existing.accounts.get(id)));
   const same = user_id ? undefined : present.find(({ name }) => !parent.name || nameKey(name) === nameKey(parent.name));
   if (same) return new ListFault('parent-has-other-phone', { name: same.name, value: same.login_id });
   return { ...parent, user_id, linked };
@@ -83,12 +87,14 @@ function changesTo(stored: Student, { facts }: ListedStudent, classId: string | 
 }
 
 /** A phone needs confirming when two rows share it, or when it would add a child to an account that exists. */
-function proposeSiblings(students: PlannedStudent[], known: Known): SiblingProposal[] {
+function proposeSiblings(students: PlannedStudent[], existing: ExistingRecords): SiblingProposal[] {
   const uses = students.flatMap((student) => student.parents.map((parent) => ({ student, ...parent })));
-  const storedById = new Map([...known.unmatched, ...known.matches.values()].map((student) => [student.id, student]));
+  const storedById = new Map(
+    [...existing.unmatched, ...existing.matches.values()].map((student) => [student.id, student]),
+  );
   return Object.entries(groupBy(uses, ({ phone }) => phone)).flatMap(([phone, sharing]) => {
     const joining = sharing.filter(({ linked }) => !linked);
-    const account = known.accounts.get(known.holders.get(phone) ?? '');
+    const account = existing.accounts.get(existing.holders.get(phone) ?? '');
     if (joining.length < (account ? 1 : 2)) return [];
 
     const present = compact((account?.student_ids ?? []).map((id) => storedById.get(id)));
@@ -107,28 +113,28 @@ function proposeSiblings(students: PlannedStudent[], known: Known): SiblingPropo
 }
 
 /** What a list would do to the school. The preview shows it, and confirming carries it out. */
-export function planImport(rows: ListedStudent[], known: Known): ImportPlan {
-  const findNamesake = namesakeFinder(known.unmatched);
+export function planImport(rows: ListedStudent[], existing: ExistingRecords): ImportPlan {
+  const findDuplicate = createDuplicateFinder(existing.unmatched);
   const doubtAbout = phoneChecker(rows);
   const faults: ListFault[] = [];
   const students: PlannedStudent[] = [];
   for (const listed of rows) {
     const place = { sheet: listed.sheet, row: listed.row };
-    const obstacle = obstacleTo(listed, known, findNamesake(listed));
+    const obstacle = obstacleTo(listed, existing, findDuplicate(listed));
     if (obstacle) {
       faults.push(obstacle.at(place));
       continue;
     }
-    const stored = known.matches.get(listed) ?? null;
+    const stored = existing.matches.get(listed) ?? null;
     const parents: PlannedParent[] = [];
     for (const parent of listed.parents) {
-      const planned = doubtAbout(parent.phone) ?? planParent(parent, stored, known);
+      const planned = doubtAbout(parent.phone) ?? planParent(parent, stored, existing);
       if (planned instanceof ListFault) faults.push(planned.at({ ...place, column: parent.column }));
       else parents.push(planned);
     }
-    const { id: class_id = null, name: class_name = listed.room.name } = known.classes.get(listed.room.key) ?? {};
+    const { id: class_id = null, name: class_name = listed.room.name } = existing.classes.get(listed.room.key) ?? {};
     const changes = stored ? changesTo(stored, listed, class_id, class_name) : [];
     students.push({ listed, stored, class_id, class_name, changes, parents });
   }
-  return { students, siblings: proposeSiblings(students, known), faults };
+  return { students, siblings: proposeSiblings(students, existing), faults };
 }

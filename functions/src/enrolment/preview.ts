@@ -3,14 +3,14 @@ import { byName, type CheckedInput, type ImportChange } from '@rehal/domain';
 import { compact, groupBy, partition } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/topic';
-import { knownOf, numbersOf } from './known';
+import { loadExistingRecords, numbersOf } from './existingRecords';
 import { planImport, type ImportPlan, type PlannedStudent } from './plan';
 import { readStudentList } from './reader';
 import { describeFault } from './reader/faults';
 
 export async function readAndPlan(context: ServerContext, { name, base64 }: CheckedInput<'previewImport'>['file']) {
   const list = await readStudentList(name, Buffer.from(base64, 'base64'), context.today);
-  return { list, plan: planImport(list.students, await knownOf(context, list.students)) };
+  return { list, plan: planImport(list.students, await loadExistingRecords(context, list.students)) };
 }
 
 export function fingerprintOf({ students, siblings }: ImportPlan): string {

@@ -1,10 +1,11 @@
 import { Problem, type ImportEntry, type ImportPart } from '@rehal/domain';
-import { chunk, uniqBy } from 'es-toolkit';
+import { chunk, uniq, uniqBy } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import { refreshAccess } from '../accounts/access';
 import { claimsOf } from '../accounts/newAccount';
+import { refreshClubRosters } from '../clubs/rosterUpkeep';
 import type { ServerContext } from '../core/context';
-import { list } from '../core/database';
+import { list, readMany } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
 import { spreadName } from '../school/copiedNames';
@@ -30,13 +31,24 @@ async function addToAuthentication(auth: Auth, entries: ImportEntry[]) {
   }
 }
 
-async function writePart({ db, auth }: ServerContext, { id, entries }: ImportPart) {
-  if (entries.length === 0) return;
+/** A class can be archived while its import is interrupted. Its entries are then dropped. */
+async function filterByOpenClass({ db }: ServerContext, entries: ImportEntry[]): Promise<ImportEntry[]> {
+  const classIds = uniq(entries.flatMap(({ joins }) => joins?.id ?? []));
+  const classes = await readMany(classIds.map((id) => db.ref('classes', id)));
+  const openClassIds = classes.filter(({ archived }) => !archived).map(({ id }) => id);
+  return entries.filter(({ joins }) => !joins || openClassIds.includes(joins.id));
+}
+
+async function writePart(context: ServerContext, part: ImportPart) {
+  const { db, auth } = context;
+  const entries = await filterByOpenClass(context, part.entries);
   await addToAuthentication(auth, entries);
-  await refreshAccess(db, await db.transaction((tx) => storeEntries(db, tx, entries)));
-  const renamed = entries.filter((entry) => entry.renamed);
-  await Promise.all(renamed.map(({ student_id }) => spreadName(db, 'students', student_id)));
-  await db.ref('import_parts', id).update({ entries: [] });
+  await refreshAccess(db, await db.transaction((tx) => storeEntries(context, tx, entries)));
+  const renamedIds = entries.filter(({ renamed }) => renamed).map(({ student_id }) => student_id);
+  const movedIds = entries.filter(({ joins, login }) => joins && !login.alias).map(({ student_id }) => student_id);
+  await Promise.all(renamedIds.map((id) => spreadName(db, 'students', id)));
+  await refreshClubRosters(context, [...renamedIds, ...movedIds]);
+  await db.ref('import_parts', part.id).update({ entries: [] });
 }
 
 export const runImport: Handler<'runImport'> = ({ id, file_name }, context) =>

@@ -1,12 +1,26 @@
-import { loginKey, movedTo, searchKeys, type ImportEntry, type LoginId, type Role, type Student } from '@rehal/domain';
+import {
+  loginKey,
+  movedTo,
+  searchKeys,
+  type Day,
+  type ImportEntry,
+  type LoginId,
+  type Role,
+  type Student,
+} from '@rehal/domain';
 import { isEqual, omitBy, uniq, uniqBy } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { accessOf } from '../accounts/access';
 import { planAccount, planIdentity } from '../accounts/newAccount';
-import { readMany, type Database } from '../core/database';
-import { numbersOf } from './known';
+import type { ServerContext } from '../core/context';
+import { readMany } from '../core/database';
+import { numbersOf } from './existingRecords';
 
-function studentAfter({ student_id, login, facts, joins, parents }: ImportEntry, before: Student | undefined): Student {
+function applyEntry(
+  { student_id, login, facts, joins, parents }: ImportEntry,
+  before: Student | undefined,
+  today: Day,
+): Student {
   const base: Student = before ?? {
     ...facts,
     id: student_id,
@@ -22,17 +36,22 @@ function studentAfter({ student_id, login, facts, joins, parents }: ImportEntry,
   };
   const student = { ...base, ...omitBy(facts, (value) => value === null) };
   return {
-    ...(joins ? movedTo(student, joins, joins.from) : student),
+    // An existing student moves on the day of the write, so a resumed run never changes a past roster.
+    ...(joins ? movedTo(student, joins, before ? today : joins.from) : student),
     parent_ids: uniq([...base.parent_ids, ...parents.map(({ user_id }) => user_id)]),
     search_keys: searchKeys(student.name, student.nis, student.nisn),
   };
 }
 
 /**
- * Writes students with their own and their parents' accounts. Gives the users who were there before, whose access
+ * Writes students with their own and their parents' accounts. Returns the ids of existing users, whose access
  * may have changed. An identifier that someone else has taken since the import was confirmed stays theirs.
  */
-export async function storeEntries(db: Database, tx: Transaction, entries: ImportEntry[]): Promise<string[]> {
+export async function storeEntries(
+  { db, today }: ServerContext,
+  tx: Transaction,
+  entries: ImportEntry[],
+): Promise<string[]> {
   const parentIds = uniq(entries.flatMap(({ parents }) => parents.map(({ user_id }) => user_id)));
   const [stored, storedParents] = await Promise.all([
     readMany(
@@ -44,7 +63,7 @@ export async function storeEntries(db: Database, tx: Transaction, entries: Impor
       tx,
     ),
   ]);
-  const present = new Set(storedParents.map(({ id }) => id));
+  const existingParentIds = new Set(storedParents.map(({ id }) => id));
   const identifiers = [
     ...[...stored, ...entries.map(({ facts }) => facts)].flatMap((each) => numbersOf(each)),
     ...entries.flatMap(({ parents }) => parents.map(({ phone }) => phone)),
@@ -53,19 +72,19 @@ export async function storeEntries(db: Database, tx: Transaction, entries: Impor
     uniq(identifiers.map(loginKey)).map((key) => db.ref('login_ids', key)),
     tx,
   );
-  const loginsOf = (userId: string) => logins.filter(({ user_id }) => user_id === userId);
-  const holderOf = (identifier: string) => logins.find(({ id }) => id === loginKey(identifier))?.user_id;
+  const getLogins = (userId: string) => logins.filter(({ user_id }) => user_id === userId);
+  const getOwnerId = (identifier: string) => logins.find(({ id }) => id === loginKey(identifier))?.user_id;
 
-  const written = entries.flatMap((whole) => {
-    const { user_id, alias } = whole.login;
-    const before = stored.find(({ id }) => id === whole.student_id);
-    const hasItsNumbers = numbersOf(whole.facts).every((number) => (holderOf(number) ?? user_id) === user_id);
-    if (!hasItsNumbers || before?.active === false) return [];
-    const parents = whole.parents.filter(
-      (parent) => (holderOf(parent.phone) ?? (parent.alias && parent.user_id)) === parent.user_id,
+  const written = entries.flatMap((entry) => {
+    const { user_id, alias } = entry.login;
+    const before = stored.find(({ id }) => id === entry.student_id);
+    const ownsIdentifiers = numbersOf(entry.facts).every((number) => (getOwnerId(number) ?? user_id) === user_id);
+    if (!ownsIdentifiers || before?.active === false) return [];
+    const parents = entry.parents.filter(
+      (parent) => (getOwnerId(parent.phone) ?? (parent.alias && parent.user_id)) === parent.user_id,
     );
-    // A new student whom a cut run already wrote may have been edited since.
-    const student = before && alias ? before : studentAfter({ ...whole, parents }, before);
+    // A new student whom an interrupted run already wrote may have been edited since.
+    const student = before && alias ? before : applyEntry({ ...entry, parents }, before, today);
     return { student, before, alias, parents };
   });
 
@@ -87,7 +106,7 @@ export async function storeEntries(db: Database, tx: Transaction, entries: Impor
     };
     if (alias) create(person, 'student', alias);
     else if (student.name !== before?.name || !isEqual(person.identifiers, numbersOf(before))) {
-      const old = loginsOf(person.id);
+      const old = getLogins(person.id);
       const identity = planIdentity(person, old[0]?.email);
       tx.update(db.ref('users', person.id), identity.fields);
       for (const { id } of old)
@@ -101,10 +120,10 @@ export async function storeEntries(db: Database, tx: Transaction, entries: Impor
     ({ user_id }) => user_id,
   );
   for (const { user_id, name, phone, alias } of parents)
-    if (alias && !present.has(user_id)) create({ id: user_id, name, identifiers: [phone] }, 'parent', alias);
+    if (alias && !existingParentIds.has(user_id)) create({ id: user_id, name, identifiers: [phone] }, 'parent', alias);
 
   return [
-    ...present,
+    ...existingParentIds,
     ...written.flatMap(({ student, before }) => (before ? [student.user_id, ...student.parent_ids] : [])),
   ];
 }
