@@ -8,6 +8,7 @@ import { useImportList, type PreviewedList } from '../../services/enrolment/impo
 import { problemOf } from '../../services/requests';
 import { ListProblems, PreviewDetails, PreviewSummary } from './previewParts';
 import { SiblingChoices } from './SiblingChoices';
+import { TemplateButton } from './TemplateButton';
 
 interface Props {
   list: PreviewedList;
@@ -76,6 +77,7 @@ export function ImportReview({ list, isReading, onPick, onOutdated, onDone }: Pr
     >
       <PreviewSummary preview={preview} />
       <ListProblems problems={preview.problems} />
+      {preview.problems.some(({ row }) => row === null) && <TemplateButton />}
       <SiblingChoices
         proposals={preview.siblings}
         ticked={siblingPhones}

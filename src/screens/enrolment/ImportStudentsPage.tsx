@@ -1,6 +1,5 @@
 import { STUDENT_LIST_LIMITS } from '@rehal/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Download from 'lucide-react-native/icons/download';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -9,9 +8,10 @@ import { useState } from 'react';
 import { Blank, Button, Notice, Page, RowItem, Rows, toast } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
-import { useImportTemplate, usePreviewList, type PreviewedList } from '../../services/enrolment/importing';
+import { usePreviewList, type PreviewedList } from '../../services/enrolment/importing';
 import { pickListFile } from '../../services/enrolment/listFile';
 import { ImportReview } from './ImportReview';
+import { TemplateButton } from './TemplateButton';
 
 const STEPS = [
   ['choose', FileSpreadsheet],
@@ -21,7 +21,6 @@ const STEPS = [
 
 function ImportStart({ isReading, onPick }: { isReading: boolean; onPick: () => unknown }) {
   const { t } = useWords('enrolment');
-  const template = useImportTemplate();
   return (
     <Page
       title={t('title')}
@@ -41,14 +40,7 @@ function ImportStart({ isReading, onPick }: { isReading: boolean; onPick: () => 
         ))}
       </Rows>
       <Notice tone="neutral" text={t('promise')} />
-      <Button
-        kind="soft"
-        icon={Download}
-        label={t('template')}
-        busy={template.busy}
-        needsNetwork
-        onPress={() => template.run({})}
-      />
+      <TemplateButton />
     </Page>
   );
 }
