@@ -78,7 +78,11 @@ const id = {
     empty: 'Belum ada kelas',
     emptyHint: 'Slip bisa dicetak per kelas setelah siswanya terdaftar.',
   },
+  setupClassesHint: 'Lewati jika siswa akan diimpor: kelasnya dibuat otomatis.',
+  yearAvailableFrom: 'Kenaikan kelas sudah dijalankan. Yang berikutnya bisa disiapkan mulai {{day}}.',
   errors: {
+    'import-unfinished': 'Ada impor siswa yang belum selesai. Lanjutkan dahulu dari Beranda.',
+    'year-too-early': 'Kenaikan kelas ke {{year}} sudah dijalankan. Tunggu sampai Januari untuk yang berikutnya.',
     'nothing-to-import': 'Tidak ada siswa yang perlu ditambah atau diubah. Pilih berkas lain.',
     'preview-outdated': 'Data madrasah berubah sejak pratinjau dibuat. Periksa pratinjau yang baru.',
     'slips-already-printed': 'Slip kelas ini sudah pernah dicetak. Pilih Cetak ulang jika perlu yang baru.',
@@ -167,7 +171,11 @@ const en: typeof id = {
     empty: 'No classes yet',
     emptyHint: 'Slips can be printed by class once students are enrolled.',
   },
+  setupClassesHint: 'Skip this if you will import students: their classes are made for you.',
+  yearAvailableFrom: 'The classes have already moved up. You can prepare the next year from {{day}}.',
   errors: {
+    'import-unfinished': 'A student import is not finished. Resume it from Home first.',
+    'year-too-early': 'The classes have already moved up to {{year}}. Wait until January for the next year.',
     'nothing-to-import': 'No student needs adding or changing. Choose another file.',
     'preview-outdated': "The school's records changed after the preview was made. Check the new preview.",
     'slips-already-printed': "This class's slips have been printed before. Choose Reprint if you need new ones.",

@@ -2,9 +2,15 @@ import { lessonsOn, rosterOn, SCHOOL_ID, usualYearChoices, type CommandInput } f
 import { list, need } from '@rehal/functions/core/database';
 import { countBy } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
+import { attendanceHistory } from '../../dev/school/attendance';
 import { CAST, classId, studentId, studentUserId } from '../../dev/school/cast';
+import { financeHistory } from '../../dev/school/finance';
+import { gradesHistory } from '../../dev/school/grades';
+import { memorizationHistory } from '../../dev/school/memorization';
+import { workbookOf } from '../support/files';
 import { everythingStored, expectRefusal, testSchool, type TestSchool } from '../support/school';
 import { accountOf } from './accountsSupport';
+import { csvOf, sent } from './enrolmentLists';
 
 const JULY_MORNING = '2027-07-12T00:00:00Z';
 
@@ -88,6 +94,58 @@ test('a year is refused when a class is unaccounted for, or when it is not the n
   await expectRefusal(begin(school, { academic_year: '2028/2029' }), 'term-changed');
   await expectRefusal(begin(school, { academic_year: '2026/2027' }), 'term-changed');
   expect(await everythingStored(school)).toEqual(before);
+});
+
+test('a second rollover in the same calendar year is refused', async () => {
+  const school = await testSchool();
+  school.setClock(JULY_MORNING);
+  await begin(school);
+  school.setClock('2027-07-13T01:00:00Z');
+  const classes = await list(school.db.all('classes').where('academic_year', '==', '2027/2028'));
+  await expectRefusal(begin(school, { academic_year: '2028/2029', ...usualYearChoices(classes) }), 'year-too-early');
+});
+
+test('a new year is refused while an import is unfinished', async () => {
+  const school = await testSchool();
+  const file = sent(csvOf('Nama;NIS;Kelas', 'Hana;101;X-1'));
+  const { fingerprint } = await school.as('staff').run('previewImport', { file, language: 'en' });
+  await school.as('staff').run('confirmImport', { id: 'pending', file, fingerprint, sibling_phones: [] });
+  await expectRefusal(begin(school), 'import-unfinished');
+});
+
+test("a new year does not modify last year's attendance, grades, receipts or memorization", async () => {
+  const school = await testSchool({ classSizes: [6, 6, 3] });
+  for (const addHistory of [attendanceHistory, gradesHistory, financeHistory, memorizationHistory])
+    await addHistory(school, school.plan, { weeks: 1, large: false });
+  const collections = [
+    'student_attendance',
+    'attendance_months',
+    'grades',
+    'documents',
+    'memorization_logs',
+    'memorization_progress',
+  ] as const;
+  const readHistory = () => Promise.all(collections.map((name) => list(school.db.all(name))));
+  const expected = await readHistory();
+  expect(expected).not.toContainEqual([]);
+
+  school.setClock(JULY_MORNING);
+  await begin(school);
+  expect(await readHistory()).toEqual(expected);
+});
+
+test("last year's attendance report is the same after a new year", async () => {
+  const school = await testSchool();
+  await attendanceHistory(school, school.plan, { weeks: 1, large: false });
+  school.setClock(JULY_MORNING);
+  const exportReport = () =>
+    school
+      .as('staff')
+      .run('exportClassMonth', { class_id: classId(3), month: '2027-01', format: 'xlsx' })
+      .then(workbookOf);
+  const expected = await exportReport();
+  await begin(school);
+  expect(await exportReport()).toEqual(expected);
 });
 
 test('the second semester starts on the day of the switch, which can be undone only that day', async () => {

@@ -3,4 +3,6 @@ export const ENROLMENT_REASONS = [
   'preview-outdated',
   'slips-already-printed',
   'no-slips-needed',
+  'import-unfinished',
+  'year-too-early',
 ] as const;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { planNewYear, shiftedYear, usualYearChoices } from './newYear';
-import type { Classroom } from './records';
+import { isNextYearTooEarly, planNewYear, shiftedYear, usualYearChoices } from './newYear';
+import type { Classroom, DatedTerm } from './records';
 
 const classes = ['X-1', 'XI-1', 'XII-1'].map(
   (name, index) => ({ id: name, name, grade_level: 10 + index }) as Classroom,
@@ -28,4 +28,15 @@ test('every student leaves or has one place in a class that will exist', () => {
       expect(nextClasses).toHaveLength(next_name === 'XI IPA' || next_name === 'Umar' ? 4 : 3);
     }),
   );
+});
+
+test.each([
+  ['2027-12-31', true],
+  ['2028-01-01', false],
+])('after a rollover in July 2027, isNextYearTooEarly on %s is %s', (today, expected) => {
+  const terms: DatedTerm[] = [
+    { academic_year: '2026/2027', semester: 2, from: '2027-01-01' },
+    { academic_year: '2027/2028', semester: 1, from: '2027-07-12' },
+  ];
+  expect(isNextYearTooEarly({ academic_year: '2027/2028', terms }, today)).toBe(expected);
 });

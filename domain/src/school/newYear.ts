@@ -1,5 +1,6 @@
+import type { Day } from '../core/days';
 import { classNameKey, gradeInClassName, nextClassName } from './classNames';
-import type { Classroom, Student } from './records';
+import type { Classroom, SchoolSettings, Student } from './records';
 
 const LAST_GRADE = 12;
 
@@ -19,6 +20,16 @@ export interface NextClass extends Pick<Classroom, 'name' | 'grade_level'> {
 
 export const shiftedYear = (academicYear: string, by: number): string =>
   academicYear.replace(/\d{4}/g, (year) => String(Number(year) + by));
+
+/** The next academic year cannot begin before this date once the school has changed years in the app. */
+export const getEarliestYearStart = ({ academic_year }: Pick<SchoolSettings, 'academic_year'>): Day =>
+  `${academic_year.slice(5)}-01-01`;
+
+/** A second rollover soon after the first would promote every student twice, which cannot be undone. */
+export function isNextYearTooEarly(school: Pick<SchoolSettings, 'academic_year' | 'terms'>, today: Day): boolean {
+  const hasRolledOver = school.terms.some((term) => term.academic_year !== school.academic_year);
+  return hasRolledOver && today < getEarliestYearStart(school);
+}
 
 /** Every class goes up one grade and the last graduates. A name with no grade in it is left for staff to fill. */
 export const usualYearChoices = (classes: readonly Classroom[]): YearChoices => ({

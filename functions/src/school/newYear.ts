@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
+  isNextYearTooEarly,
   leftAfter,
   movedTo,
   planNewYear,
@@ -59,14 +60,18 @@ function classroomOf(year: Year, { key, name, grade_level, namesake }: NextClass
 }
 
 async function checkYear({ context: { db, school, today, command }, term, classes, oldClasses }: Year) {
-  if (oldClasses.some((room) => !classes.some((choice) => choice.class_id === room.id)))
+  if (oldClasses.some(({ id }) => !classes.some((choice) => choice.class_id === id)))
     throw new Problem('classes-changed');
-  const unfinished = await list(db.all('runs').where('command', '==', command.name).where('finished', '==', false));
-  const isResumed = unfinished.some((run) => run.id.endsWith(termKey(term)));
+  const unfinishedRuns = await list(db.all('runs').where('finished', '==', false));
+  const yearRuns = unfinishedRuns.filter((run) => run.command === command.name);
+  const isResumed = yearRuns.some((run) => run.id.endsWith(termKey(term)));
   if (isResumed && term.academic_year === school.academic_year) return;
   if (term.academic_year !== shiftedYear(school.academic_year, 1)) throw new Problem('term-changed');
-  if (unfinished.length > 0 && !isResumed) throw new Problem('year-unfinished');
+  if (yearRuns.length > 0 && !isResumed) throw new Problem('year-unfinished');
   withTermBegun(school, term, today);
+  if (isNextYearTooEarly(school, today)) throw new Problem('year-too-early', { year: school.academic_year });
+  // The import's remaining students would join last year's classes.
+  if (unfinishedRuns.some((run) => run.command === 'runImport')) throw new Problem('import-unfinished');
 }
 
 /** Makes the classes and turns the year before anyone moves, so that nobody joins an old class meanwhile. */

@@ -1,4 +1,11 @@
-import { canUndoSemester, shiftedYear, termSpan, type Term } from '@rehal/domain';
+import {
+  canUndoSemester,
+  getEarliestYearStart,
+  isNextYearTooEarly,
+  shiftedYear,
+  termSpan,
+  type Term,
+} from '@rehal/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -24,11 +31,33 @@ function SemesterSwitch({ to, way }: { to: Term; way: 'next' | 'back' }) {
   );
 }
 
+function NextYearCard() {
+  const { t, show } = useWords('school');
+  const { t: translateEnrolment } = useWords('enrolment');
+  const school = useSchool();
+  const today = useToday();
+  const navigation = useNavigator();
+  const title = t('year.named', { year: shiftedYear(school.academic_year, 1) });
+  if (isNextYearTooEarly(school, today)) {
+    const day = show.day(getEarliestYearStart(school));
+    return <ItemCard icon={GraduationCap} title={title} facts={translateEnrolment('yearAvailableFrom', { day })} />;
+  }
+  return (
+    <ItemCard icon={GraduationCap} title={title} facts={t('year.hint')}>
+      <Button
+        kind={school.semester === 2 ? 'solid' : 'soft'}
+        label={t('year.prepare')}
+        needsNetwork
+        onPress={() => navigation.navigate('NewYear')}
+      />
+    </ItemCard>
+  );
+}
+
 export function NewTermPage() {
   const { t, show } = useWords('school');
   const school = useSchool();
   const today = useToday();
-  const navigation = useNavigator();
   const { academic_year, semester } = school;
   return (
     <Page title={t('term.title')}>
@@ -40,18 +69,7 @@ export function NewTermPage() {
       />
       {semester === 1 && <SemesterSwitch way="next" to={{ academic_year, semester: 2 }} />}
       {canUndoSemester(school, today) && <SemesterSwitch way="back" to={{ academic_year, semester: 1 }} />}
-      <ItemCard
-        icon={GraduationCap}
-        title={t('year.named', { year: shiftedYear(academic_year, 1) })}
-        facts={t('year.hint')}
-      >
-        <Button
-          kind={semester === 2 ? 'solid' : 'soft'}
-          label={t('year.prepare')}
-          needsNetwork
-          onPress={() => navigation.navigate('NewYear')}
-        />
-      </ItemCard>
+      <NextYearCard />
     </Page>
   );
 }

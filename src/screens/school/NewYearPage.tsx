@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSchool } from '../../context/school';
+import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
@@ -23,7 +24,7 @@ import { useClasses } from '../../services/school/directory';
 import { useBeginYear, useStudentsAtSchool } from '../../services/school/manage';
 import { together } from '../../utils/loadable';
 import { ExceptionsSheet } from './ExceptionsSheet';
-import { YearPreview } from './YearPreview';
+import { ExceptionList, YearPreview } from './YearPreview';
 
 interface EndingYear {
   year: string;
@@ -34,12 +35,15 @@ interface EndingYear {
 function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStart: () => void }) {
   const { t } = useWords('school');
   const navigation = useNavigator();
+  const { account } = useSession();
   const begin = useBeginYear();
-  const [opened, setOpened] = useState<Classroom>();
+  const [editedClass, setEditedClass] = useState<Classroom>();
   const academic_year = shiftedYear(year, 1);
   const form = useSavingForm({
     schema: schoolCommands.beginYear.input,
     initial: { academic_year, ...usualYearChoices(classes), keeps_timetable: true },
+    // The draft maps classes by index, so it is valid only for the same list of classes.
+    keepAs: `new-year/${account.id}/${classes.map(({ id }) => id).join()}`,
     save(values) {
       onStart();
       return begin.run(values);
@@ -50,8 +54,8 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
     },
   });
   const { exceptions } = form.values;
-  const studentsIn = (room: Classroom) => students.filter((student) => student.class_id === room.id);
-  const isExcepted = ({ id }: Student) => exceptions.some(({ student_id }) => student_id === id);
+  const getClassStudents = (room: Classroom) => students.filter((student) => student.class_id === room.id);
+  const hasException = ({ id }: Student) => exceptions.some(({ student_id }) => student_id === id);
   async function submit() {
     const question = { title: t('year.ask', { year: academic_year }), body: t('year.askBody') };
     if (await askUser({ ...question, confirm: t('year.begin'), danger: true })) form.submit();
@@ -69,7 +73,7 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
         {classes.map((room, index) => {
           const next = form.field(`classes.${index}.next_name`);
           const graduates = next.value === null;
-          const members = studentsIn(room);
+          const members = getClassStudents(room);
           return (
             <ItemCard key={room.id} title={room.name} facts={t('students.count', { count: members.length })}>
               {!graduates && <TextField label={t('year.nextOf', { name: room.name })} kind="name" {...next} />}
@@ -84,9 +88,9 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
                   kind="soft"
                   size="compact"
                   round
-                  label={t('year.exceptions', { number: members.filter(isExcepted).length })}
+                  label={t('year.exceptions', { number: members.filter(hasException).length })}
                   disabled={members.length === 0}
-                  onPress={() => setOpened(room)}
+                  onPress={() => setEditedClass(room)}
                 />
               </Line>
             </ItemCard>
@@ -99,13 +103,14 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
         {...form.field('keeps_timetable')}
       />
       <YearPreview plan={planNewYear(classes, form.values)} students={students} />
-      {opened && (
+      <ExceptionList exceptions={exceptions} students={students} />
+      {editedClass && (
         <ExceptionsSheet
-          room={opened}
-          students={studentsIn(opened)}
+          room={editedClass}
+          students={getClassStudents(editedClass)}
           choices={form.values}
           onChange={form.field('exceptions').onChange}
-          onClose={() => setOpened(undefined)}
+          onClose={() => setEditedClass(undefined)}
         />
       )}
     </FormPage>

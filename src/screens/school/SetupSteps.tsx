@@ -17,6 +17,7 @@ const SETUP_ORDER = [
 /** It only guides, so it shows nothing while loading, on failure, or once all is done. */
 export function SetupSteps() {
   const { t } = useWords('school');
+  const { t: translateEnrolment } = useWords('enrolment');
   const navigation = useNavigator();
   const isDone = useSetupProgress().data;
   const doneCount = SETUP_ORDER.filter(([step]) => isDone?.[step]).length;
@@ -33,6 +34,7 @@ export function SetupSteps() {
             icon={isDone[step] ? Check : CircleDashed}
             tone={isDone[step] ? 'good' : 'plain'}
             title={t(`setup.${step}`)}
+            facts={step === 'classes' && !isDone.classes ? translateEnrolment('setupClassesHint') : undefined}
             trailing={isDone[step] && <Pill label={t('common:done')} tone="good" />}
             onPress={() => navigation.navigate(route)}
           />

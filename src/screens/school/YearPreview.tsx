@@ -1,6 +1,41 @@
-import { byName, type NewYearPlan, type Student, type YearFate } from '@rehal/domain';
+import { byName, type NewYearPlan, type Student, type YearChoices, type YearFate } from '@rehal/domain';
 import { dotted, Figures, Group, Pill, RowItem, Rows } from '../../components';
 import { useWords } from '../../hooks/useWords';
+
+/** Exceptions by name, so that a mistaken tap is seen before the irreversible run. */
+export function ExceptionList({
+  exceptions,
+  students,
+}: {
+  exceptions: YearChoices['exceptions'];
+  students: Student[];
+}) {
+  const { t } = useWords('school');
+  const rows = exceptions.flatMap(({ student_id, fate }) => {
+    const student = students.find(({ id }) => id === student_id);
+    return student ? [{ ...student, isRepeating: fate === 'repeats' }] : [];
+  });
+  if (rows.length === 0) return null;
+  return (
+    <Group label={t('year.exceptions', { number: rows.length })}>
+      <Rows>
+        {rows.sort(byName).map(({ id, name, class_name, isRepeating }) => (
+          <RowItem
+            key={id}
+            title={name}
+            facts={class_name}
+            trailing={
+              <Pill
+                label={t(isRepeating ? 'year.repeats' : 'students.left')}
+                tone={isRepeating ? 'waiting' : 'neutral'}
+              />
+            }
+          />
+        ))}
+      </Rows>
+    </Group>
+  );
+}
 
 /** Every student is in exactly one figure and in exactly one row. */
 export function YearPreview({ plan, students }: { plan: NewYearPlan; students: Student[] }) {
