@@ -1,5 +1,5 @@
 import { byName, Problem, type Account, type Student } from '@rehal/domain';
-import { chunk, compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { worksAtSchool } from '../core/caller';
 import { list, read, readMany, type Database } from '../core/database';

@@ -28,6 +28,7 @@ import type { CommandContext } from '../core/context';
 import { list, readMany } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
+import { throttleAuthUpdates } from '../enrolment/authThrottle';
 import { withdrawLaterBills } from './leavers';
 import { planEnding } from './lessonEnding';
 import { openClassesOf } from './lookups';
@@ -92,22 +93,22 @@ async function openYear(year: Year): Promise<Day> {
   return termSpan(school, term).from;
 }
 
-async function carryStudents(year: Year, students: Student[], firstDay: Day) {
+async function promoteStudents(year: Year, students: Student[], firstDay: Day) {
   const { db } = year.context;
   const refs = students.map(({ id }) => db.ref('students', id));
   await db.transaction(async (tx) => {
     for (const student of await readMany(refs, tx)) {
       if (!student.active || !year.oldClasses.some(({ id }) => id === student.class_id)) continue;
       const { room } = year.plan.placeOf(student);
-      const carried = room
+      const updatedStudent = room
         ? movedTo(student, classroomOf(year, room), firstDay)
         : leftAfter(student, plusDays(firstDay, -1));
-      tx.set(db.ref('students', student.id), carried);
+      tx.set(db.ref('students', student.id), updatedStudent);
       if (!room) tx.update(db.ref('users', student.user_id), { active: false });
     }
   });
   const leavers = (await readMany(refs)).filter(({ active }) => !active);
-  await Promise.all(leavers.map(({ user_id }) => settleAuthUser(year.context, user_id)));
+  await throttleAuthUpdates(leavers, ({ user_id }) => settleAuthUser(year.context, user_id));
   await withdrawLaterBills(year.context, leavers);
   await refreshAccess(
     db,
@@ -142,14 +143,14 @@ async function carryClass(year: Year, heir: NextClass, firstDay: Day) {
   const { id } = heir.namesake;
   await carryLessons(year, id, classroomOf(year, heir));
   const students = await list(year.context.db.all('students').where('class_ids', 'array-contains', id));
-  await carryStudents(year, students, firstDay);
+  await promoteStudents(year, students, firstDay);
 }
 
 export const beginYear: Handler<'beginYear'> = async (input, context) => {
   const term: Term = { academic_year: input.academic_year, semester: 1 };
   const oldClasses = await openClassesOf(context.db, shiftedYear(input.academic_year, -1));
   const year: Year = { ...input, context, term, oldClasses, plan: planNewYear(oldClasses, input) };
-  const opened = once(() => openYear(year));
+  const openYearOnce = once(() => openYear(year));
   // A step per class, and a last one for what spans the classes.
   const steps = [
     ...year.plan.nextClasses.map((room) => ({
@@ -158,14 +159,14 @@ export const beginYear: Handler<'beginYear'> = async (input, context) => {
     })),
     { key: 'school', run: () => refreshEveryTeacher(context.db).then(() => refreshClubRosters(context)) },
   ];
-  // One at a time: classes share parents and teachers, so their transactions would only block each other.
-  let previous = Promise.resolve();
   return advanceRun(context, {
     id: termKey(term),
     label: termText(term),
     items: () => checkYear(year).then(() => steps),
     keyOf: (step) => step.key,
     chunkSize: 1,
-    work: ([step]) => (previous = previous.then(opened).then((firstDay) => step?.run(firstDay))),
+    // Classes share parents and teachers, so concurrent transactions would contend.
+    concurrency: 1,
+    work: async ([step]) => step?.run(await openYearOnce()),
   });
 };
