@@ -106,6 +106,38 @@ test('a mistaken run is withdrawn and issued anew, sparing what was paid or canc
   ]);
 });
 
+test('withdrawing a run also withdraws its waivers, so the corrected run can bill those students', async () => {
+  const school = await testSchool();
+  await issue(school, { id: 'wrong', concessions: [{ student_id: AISYAH, amount: 0 }] });
+
+  await school.as('staff').run('withdrawBills', { id: 'undo', issue_id: 'wrong', reason: 'Salah siswa' });
+  await issue(school);
+
+  expect(await storedBill(school)).toMatchObject({ status: 'unpaid', amount: 500_000 });
+});
+
+test('a concession is still offered after a withdrawn run that omitted it', async () => {
+  const school = await testSchool();
+  const staff = school.as('staff');
+  const february = { first_month: '2027-02', due: '2027-02-20' };
+  await issue(school, { concessions: [{ student_id: AISYAH, amount: 250_000 }] });
+  await issue(school, { ...february, id: 'wrong', amount: 50_000 });
+
+  await staff.run('withdrawBills', { id: 'undo', issue_id: 'wrong', reason: 'Salah jumlah' });
+
+  expect(await staff.run('previewBills', billing(february))).toMatchObject([{ new_bills: 1, concession: 250_000 }]);
+});
+
+test('a concession is still offered after one of its bills is lowered further', async () => {
+  const school = await testSchool();
+  const staff = school.as('staff');
+  await issue(school, { concessions: [{ student_id: AISYAH, amount: 250_000 }] });
+
+  await staff.run('editBill', { id: sppOf(), revision: 1, amount: 100_000, due: '2027-01-20' });
+
+  expect(await staff.run('previewBills', billing({ first_month: '2027-02' }))).toMatchObject([{ concession: 250_000 }]);
+});
+
 test('three days before the due date a family is reminded once, of what it still has to pay', async () => {
   const school = await testSchool();
   const reminders = async (who: 'parent' | 'student' | 'otherParent') =>

@@ -207,3 +207,22 @@ test("a proof is refused for a PDF, a renamed text file, an oversized image, a f
   await expectRefusal(sendSlip(school, 'student', [JANUARY, sppOf(MARYAM)], 1_000_000), 'not-authorized');
   expect(await storedBill(school)).toMatchObject({ status: 'unpaid', revision: 1 });
 });
+
+test('a resent proof with a changed field is refused instead of reported as saved', async () => {
+  const school = await testSchool();
+  const parent = school.as('parent');
+  await issue(school);
+  const image_url = await parent.upload('payment_proofs', 'slip', slipPicture());
+  const proof = {
+    id: 'slip',
+    bill_ids: [JANUARY],
+    image_url,
+    amount: 500_000,
+    sender_bank: 'BRI',
+    transfer_date: '2027-01-11',
+  };
+  await parent.run('submitProof', proof);
+
+  for (const change of [{ amount: 400_000 }, { sender_bank: 'BSI' }, { transfer_date: '2027-01-10' }])
+    await expectRefusal(parent.run('submitProof', { ...proof, ...change }), 'payment-already-sent');
+});

@@ -25,14 +25,15 @@ export function billRefusal({ title, student_name, status, open, history }: Bill
   return new Problem('bill-pending', { ...facts, sender });
 }
 
-function effectOf(bill: Bill, event: BillEvent): Partial<Bill> {
+function getEventEffect(bill: Bill, event: BillEvent): Partial<Bill> {
   switch (event.kind) {
     case 'issued':
       return { amount: event.amount };
     case 'waived':
       return { amount: 0, status: 'waived' };
     case 'edited':
-      return { amount: event.amount, due: event.due, ...(event.amount !== bill.amount && { concession: null }) };
+      // Raising the amount ends a concession. Lowering it applies to this bill only.
+      return { amount: event.amount, due: event.due, concession: event.amount > bill.amount ? null : bill.concession };
     case 'cancelled':
     case 'withdrawn':
       return { status: 'cancelled', reason: event.reason };
@@ -51,7 +52,7 @@ function effectOf(bill: Bill, event: BillEvent): Partial<Bill> {
 
 /** The only way that a bill changes, so its status, its amounts and its history always agree. */
 export function billAfter(bill: Bill, event: BillEvent): Bill {
-  const effect = effectOf(bill, event);
+  const effect = getEventEffect(bill, event);
   const next = { ...bill, reason: null, ...effect };
   const byAmounts: BillStatus = next.paid_amount < next.amount ? 'unpaid' : 'paid';
   const status = effect.status ?? (next.pending_proof_id ? 'pending' : byAmounts);

@@ -29,7 +29,7 @@ import {
   studentsOfBills,
 } from './ledger';
 import { blankPayment } from './newRecords';
-import { tellResult } from './notices';
+import { notifyPaymentResult } from './notices';
 import { alreadyReviewed } from './proofs';
 import { fileReceipts, receiptCounterOn } from './receipts';
 
@@ -89,7 +89,7 @@ async function book(
   const payment = { ...approved, receipts: fileReceipts(context, tx, approved, students, nextNumber) };
   const { method, claimed_amount, receipts } = payment;
   tx.set(db.ref('payment_proofs', id), payment);
-  tellResult(context, tx, payment, students);
+  notifyPaymentResult(context, tx, payment, students);
   const numbers = receipts.map((receipt) => receipt.number);
   audit(context, tx, { type: 'payment_proofs', id }, { method, amount, claimed_amount, remaining, excess, numbers });
 

@@ -8,17 +8,17 @@ import {
   type Bill,
   type Day,
 } from '@rehal/domain';
-import { pick } from 'es-toolkit';
+import { pick, uniqBy } from 'es-toolkit';
 import { audit } from '../core/audit';
 import type { CommandContext } from '../core/context';
 import { list, need, type Writer } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
 import { familyOf, notify } from '../notifications/notify';
-import { changeBill, needBills } from './ledger';
-import { editNotice } from './notices';
+import { changeBill, needBills, studentsOfBills } from './ledger';
+import { buildCancellationNotice, buildWithdrawalNotice, editNotice } from './notices';
 
-const BILLS_PER_TRANSACTION = 200;
+const BILLS_PER_TRANSACTION = 150;
 
 /** Also brings back a waived or cancelled bill, which no issue run does. */
 export const editBill: Handler<'editBill'> = ({ id, revision, amount, due }, context) =>
@@ -42,19 +42,33 @@ export const cancelBill: Handler<'cancelBill'> = ({ id, reason }, context) =>
     const bill = await need(context.db.ref('bills', id), tx);
     if (bill.status === 'cancelled') return bill;
     if (!isBillCancellable(bill)) throw billRefusal(bill);
+
+    const student = await need(context.db.ref('students', bill.student_id));
+    const cancelled = changeBill(context, tx, bill, { kind: 'cancelled', reason });
+    notify(context, tx, familyOf(student), buildCancellationNotice(cancelled));
     audit(context, tx, { type: 'bills', id }, { amount: bill.amount, reason });
-    return changeBill(context, tx, bill, { kind: 'cancelled', reason });
+    return cancelled;
   });
 
-function withdrawUntouched(context: CommandContext, writer: Writer, bills: Bill[], reason: string): void {
-  const untouched = bills.filter(isBillCancellable);
-  for (const bill of untouched) changeBill(context, writer, bill, { kind: 'withdrawn', reason });
-  const bill_ids = untouched.map(({ id }) => id);
+function writeWithdrawals(context: CommandContext, writer: Writer, bills: Bill[], reason: string): void {
+  for (const bill of bills) changeBill(context, writer, bill, { kind: 'withdrawn', reason });
+  const bill_ids = bills.map(({ id }) => id);
   if (bill_ids[0]) audit(context, writer, { type: 'bills', id: bill_ids[0] }, { bill_ids, reason });
 }
 
 export const withdrawBills: Handler<'withdrawBills'> = ({ id, issue_id, reason }, context) => {
   const { db } = context;
+  const withdrawChunk = (billIds: string[]) =>
+    db.transaction(async (tx) => {
+      const bills = await needBills(db, billIds, tx);
+      const unpaidBills = bills.filter(isBillCancellable);
+      // A waiver left in place would exempt its student from the corrected run.
+      const waivedBills = bills.filter((bill) => bill.status === 'waived');
+      const families = (await studentsOfBills(db, unpaidBills)).flatMap(familyOf);
+      const recipients = uniqBy(families, (recipient) => recipient.user_id);
+      writeWithdrawals(context, tx, [...unpaidBills, ...waivedBills], reason);
+      if (unpaidBills[0]) notify(context, tx, recipients, buildWithdrawalNotice(unpaidBills[0], reason));
+    });
   return advanceRun(context, {
     id,
     label: `Pembatalan tagihan: ${reason}`,
@@ -62,7 +76,7 @@ export const withdrawBills: Handler<'withdrawBills'> = ({ id, issue_id, reason }
       (await db.all('bills').where('issue_id', '==', issue_id).select().get()).docs.map((bill) => bill.id),
     keyOf: (billId) => billId,
     chunkSize: BILLS_PER_TRANSACTION,
-    work: (ids) => db.transaction(async (tx) => withdrawUntouched(context, tx, await needBills(db, ids, tx), reason)),
+    work: withdrawChunk,
   });
 };
 
@@ -71,7 +85,7 @@ export function withdrawBillsAfterLeaving(context: CommandContext, studentId: st
   const { db } = context;
   return db.transaction(async (tx) => {
     const open = await list(db.all('bills').where('student_id', '==', studentId).where('open', '==', true), tx);
-    const later = open.filter((bill) => bill.period > monthOf(lastDay));
-    withdrawUntouched(context, tx, later, 'Siswa sudah keluar');
+    const laterBills = open.filter((bill) => bill.period > monthOf(lastDay) && isBillCancellable(bill));
+    writeWithdrawals(context, tx, laterBills, 'Siswa sudah keluar');
   });
 }

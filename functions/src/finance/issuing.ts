@@ -51,13 +51,15 @@ export const previewBills: Handler<'previewBills'> = async (input, { db }) => {
     .sort((a, b) => byName({ name: a.class_name }, { name: b.class_name }) || byName(a, b))
     .map(({ id, name, class_name }) => {
       const bills = billsOf[id] ?? [];
-      const standing = bills.filter((bill) => bill.period >= input.first_month && !isBillWithdrawn(bill));
-      const concession = bills.at(-1)?.concession ?? input.amount;
+      const existingBills = bills.filter((bill) => bill.period >= input.first_month && !isBillWithdrawn(bill));
+      // A withdrawn run may have dropped a concession by mistake, so it cannot end one.
+      const latestBill = bills.filter((bill) => !isBillWithdrawn(bill) || bill.concession !== null).at(-1);
+      const concession = latestBill?.concession ?? input.amount;
       return {
         id,
         name,
         class_name,
-        new_bills: input.months - standing.length,
+        new_bills: input.months - existingBills.length,
         concession: concession < input.amount ? concession : null,
       };
     });

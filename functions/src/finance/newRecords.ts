@@ -56,6 +56,8 @@ export const blankBill = (student: Student, term: Term, { fee, ...terms }: BillT
   revision: 0,
 });
 
+export const getFeeName = ({ title, period }: Bill): string => title.replace(` ${monthText(period)}`, '');
+
 export const blankPayment = (
   { id, amount, transfer_date, method }: Pick<PaymentProof, 'id' | 'amount' | 'transfer_date' | 'method'>,
   { allocations, excess }: PaymentSplit,

@@ -14,8 +14,9 @@ import { groupBy, uniq } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import type { Writer } from '../core/database';
 import { familyOf, notify, type Notice, type Recipient } from '../notifications/notify';
+import { getFeeName } from './newRecords';
 
-const TITLES_NAMED = 3;
+const MAX_LISTED_TITLES = 3;
 
 /** Each person once, with only the lines of their own children. */
 export function linesByRecipient<Line extends Debt>(students: Student[], lines: Line[]) {
@@ -31,13 +32,11 @@ export function linesByRecipient<Line extends Debt>(students: Student[], lines: 
   return [...found.values()];
 }
 
-function named(lines: Debt[]): string {
+function formatBills(lines: Debt[]): string {
   const titles = uniq(lines.map((line) => line.title));
-  const more = titles.length > TITLES_NAMED ? ` +${titles.length - TITLES_NAMED}` : '';
-  return `${titles.slice(0, TITLES_NAMED).join(', ')}${more} (${uniq(lines.map((line) => line.student_name)).join(', ')})`;
+  const more = titles.length > MAX_LISTED_TITLES ? ` +${titles.length - MAX_LISTED_TITLES}` : '';
+  return `${titles.slice(0, MAX_LISTED_TITLES).join(', ')}${more} (${uniq(lines.map((line) => line.student_name)).join(', ')})`;
 }
-
-const firstBillOf = ([line]: Debt[]) => ({ type: 'bill', id: line?.bill_id ?? '' });
 
 /** It names no child or amount, since a parent of several gets one item for the whole run. */
 export const issueNotice = (input: CheckedInput<'issueBills'>): Notice => ({
@@ -64,11 +63,30 @@ export const editNotice = ({ id, title, student_name, amount, due }: Bill): Noti
   },
 });
 
+export const buildCancellationNotice = ({ id, title, student_name, reason }: Bill): Notice => ({
+  key: `bill_${id}`,
+  target: { type: 'bill', id },
+  words: {
+    id: { title: 'Tagihan dibatalkan', body: `${title} (${student_name}) tidak perlu dibayar. Alasan: ${reason}` },
+    en: { title: 'Bill cancelled', body: `${title} (${student_name}) no longer needs paying. Reason: ${reason}` },
+  },
+});
+
+/** Has the key of `issueNotice`, so it replaces the "new bill" item of the withdrawn run. */
+export const buildWithdrawalNotice = (bill: Bill, reason: string): Notice => ({
+  key: `bills_${bill.issue_id}`,
+  target: { type: 'bills', id: bill.issue_id },
+  words: {
+    id: { title: 'Tagihan dibatalkan', body: `Penerbitan ${getFeeName(bill)} dibatalkan. Alasan: ${reason}` },
+    en: { title: 'Bill cancelled', body: `An issue of ${getFeeName(bill)} was withdrawn. Reason: ${reason}` },
+  },
+});
+
 export function dueNotice(due: string, lines: Debt[]): Notice {
-  const body = `${named(lines)}: ${rupiahText(sumRupiah(lines, (line) => line.owed))}.`;
+  const body = `${formatBills(lines)}: ${rupiahText(sumRupiah(lines, (line) => line.owed))}.`;
   return {
     key: `billsDue_${due}`,
-    target: firstBillOf(lines),
+    target: { type: 'bill', id: lines[0]?.bill_id ?? '' },
     words: {
       id: { title: `Tagihan jatuh tempo ${dayText(due)}`, body },
       en: { title: `Bill due on ${dayText(due, 'en')}`, body },
@@ -76,8 +94,32 @@ export function dueNotice(due: string, lines: Debt[]): Notice {
   };
 }
 
-function resultWords({ review, reason }: PaymentProof, lines: Allocation[]): Notice['words'] {
-  const bills = named(lines);
+function buildApprovalWords({ excess, receipts }: PaymentProof, lines: Allocation[]): Notice['words'] {
+  const paidLines = lines.filter((line) => line.amount > 0);
+  const remaining = sumRupiah(lines, (line) => line.owed - line.amount);
+  const remainingText = rupiahText(remaining);
+  if (paidLines.length === 0)
+    return {
+      id: { title: 'Transfer dipakai untuk tagihan lain', body: `${formatBills(lines)} masih ${remainingText}.` },
+      en: { title: 'Transfer went to other bills', body: `${remainingText} is still owed on ${formatBills(lines)}.` },
+    };
+
+  const includesExcess = excess > 0 && paidLines.some((line) => line.student_id === receipts[0]?.student_id);
+  const paidText = rupiahText(sumRupiah(paidLines, (line) => line.amount));
+  const bills = formatBills(paidLines);
+  const settled = includesExcess
+    ? { id: `Lunas, dengan kelebihan ${rupiahText(excess)}`, en: `Paid in full, with ${rupiahText(excess)} extra` }
+    : { id: 'Lunas', en: 'Paid in full' };
+  const balance = remaining > 0 ? { id: `Sisa ${remainingText}`, en: `${remainingText} remains` } : settled;
+  return {
+    id: { title: 'Pembayaran diterima', body: `${paidText} untuk ${bills}. ${balance.id}.` },
+    en: { title: 'Payment received', body: `${paidText} for ${bills}. ${balance.en}.` },
+  };
+}
+
+function buildResultWords(payment: PaymentProof, lines: Allocation[]): Notice['words'] {
+  const { review, reason } = payment;
+  const bills = formatBills(lines);
   if (review === 'rejected')
     return {
       id: { title: 'Bukti transfer ditolak', body: `Kirim bukti baru untuk ${bills}. Alasan: ${reason}` },
@@ -88,27 +130,28 @@ function resultWords({ review, reason }: PaymentProof, lines: Allocation[]): Not
       id: { title: 'Kwitansi dibatalkan', body: `${bills} kembali belum lunas. Alasan: ${reason}` },
       en: { title: 'Receipt voided', body: `${bills} is open again. Reason: ${reason}` },
     };
-  const paid = rupiahText(sumRupiah(lines, (line) => line.amount));
-  const left = sumRupiah(lines, (line) => line.owed - line.amount);
-  return {
-    id: {
-      title: 'Pembayaran diterima',
-      body: `${paid} untuk ${bills}. ${left ? `Sisa ${rupiahText(left)}` : 'Lunas'}.`,
-    },
-    en: {
-      title: 'Payment received',
-      body: `${paid} for ${bills}. ${left ? `${rupiahText(left)} remains` : 'Paid in full'}.`,
-    },
-  };
+  return buildApprovalWords(payment, lines);
 }
 
-export function tellResult(context: ServerContext, writer: Writer, payment: PaymentProof, students: Student[]): void {
-  const touched = payment.allocations.filter((line) => payment.review !== 'voided' || line.amount > 0);
-  const concerned = students.filter(({ id }) => touched.some((line) => line.student_id === id));
-  for (const { to, lines } of linesByRecipient(concerned, touched))
-    notify(context, writer, [to], {
+/** Reviewing a proof changes the status of all its bills. An office payment or a void changes only those with a share. */
+function getChangedLines({ allocations, image_url, review }: PaymentProof): Allocation[] {
+  const isProofReview = image_url !== null && review !== 'voided';
+  return isProofReview ? allocations : allocations.filter((line) => line.amount > 0);
+}
+
+export function notifyPaymentResult(
+  context: ServerContext,
+  writer: Writer,
+  payment: PaymentProof,
+  students: Student[],
+): void {
+  for (const { to, lines } of linesByRecipient(students, getChangedLines(payment))) {
+    const targetLine = lines.find((line) => line.amount > 0) ?? lines[0];
+    if (!targetLine) continue;
+    notify(context, writer, [{ ...to, student_id: targetLine.student_id }], {
       key: `payment_${payment.id}`,
-      target: firstBillOf(lines),
-      words: resultWords(payment, lines),
+      target: { type: 'bill', id: targetLine.bill_id },
+      words: buildResultWords(payment, lines),
     });
+  }
 }

@@ -1,4 +1,4 @@
-import { Problem, splitPayment, type PaymentProof } from '@rehal/domain';
+import { Problem, splitPayment, type CheckedInput, type PaymentProof } from '@rehal/domain';
 import { xor } from 'es-toolkit';
 import { audit } from '../core/audit';
 import { allowIf, isFamilyOf } from '../core/caller';
@@ -17,7 +17,7 @@ import {
   studentsOfBills,
 } from './ledger';
 import { blankPayment } from './newRecords';
-import { tellResult } from './notices';
+import { notifyPaymentResult } from './notices';
 
 /** A slip shows the sender's bank account, so the rest of the family sees only the bill. */
 export const proofImages: MediaPolicy<PaymentProof> = {
@@ -35,6 +35,17 @@ async function earlierProofWith(db: Database, sha256: string): Promise<string | 
   return (earlier.find(({ review }) => review === 'approved' || review === 'pending') ?? earlier[0])?.id ?? null;
 }
 
+/** A retry with any changed field is refused, since a success reply would hide that the change was not stored. */
+function isSameSubmission(stored: PaymentProof, input: CheckedInput<'submitProof'>): boolean {
+  return (
+    stored.image_url === input.image_url &&
+    stored.claimed_amount === input.amount &&
+    stored.transfer_date === input.transfer_date &&
+    stored.sender_bank === input.sender_bank &&
+    xor(billIdsOf(stored), input.bill_ids).length === 0
+  );
+}
+
 export const submitProof: Handler<'submitProof'> = (input, context) => {
   const { db, caller } = context;
   const { id, bill_ids, image_url, amount, transfer_date, sender_bank } = input;
@@ -44,8 +55,7 @@ export const submitProof: Handler<'submitProof'> = (input, context) => {
     allowIf(bills.every((bill) => isFamilyOf(caller, bill.student_id)));
     if (sent) {
       allowIf(sent.uploaded_by === caller.id);
-      const isSame = sent.image_url === image_url && sent.claimed_amount === amount;
-      if (!isSame || xor(billIdsOf(sent), bill_ids).length > 0) throw new Problem('payment-already-sent');
+      if (!isSameSubmission(sent, input)) throw new Problem('payment-already-sent');
       return { payment: sent, bills };
     }
     checkPaidByToday(context, transfer_date);
@@ -85,7 +95,7 @@ export const rejectProof: Handler<'rejectProof'> = ({ id, reason }, context) => 
     if (proof.review !== 'pending') throw alreadyReviewed(proof);
 
     const payment: PaymentProof = { ...proof, review: 'rejected', reason, reviewed: actOf(context) };
-    tellResult(context, tx, payment, await studentsOfBills(db, bills));
+    notifyPaymentResult(context, tx, payment, await studentsOfBills(db, bills));
     tx.set(ref, payment);
     audit(context, tx, { type: 'payment_proofs', id }, { amount: proof.amount, reason });
     return {

@@ -4,7 +4,7 @@ import { audit } from '../core/audit';
 import { need, readMany } from '../core/database';
 import type { Handler } from '../core/topic';
 import { actOf, billIdsOf, changeBill, needBills, shareOf, studentsOfBills } from './ledger';
-import { tellResult } from './notices';
+import { notifyPaymentResult } from './notices';
 
 /** A waiting proof shows what each of its bills owes, and a void raises that. */
 function withFreshDebts(proof: PaymentProof, reopened: Bill[]): PaymentProof {
@@ -38,7 +38,7 @@ export const voidPayment: Handler<'voidPayment'> = ({ id, reason }, context) => 
     tx.set(refOf(id), payment);
     for (const proof of waiting) tx.set(refOf(proof.id), withFreshDebts(proof, bills));
     for (const receipt of payment.receipts) tx.update(db.ref('documents', receipt.id), { void_reason: reason });
-    tellResult(context, tx, payment, students);
+    notifyPaymentResult(context, tx, payment, students);
     const numbers = payment.receipts.map((receipt) => receipt.number);
     audit(context, tx, { type: 'payment_proofs', id }, { amount: payment.amount, numbers, reason });
     return { payment, bills };
