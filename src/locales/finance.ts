@@ -114,6 +114,7 @@ const id = {
     usualSplit: 'Bagi otomatis',
     owed: 'Tagihan {{amount}}',
     approve: 'Setujui',
+    next: 'Bukti berikutnya',
     booked: 'Kwitansi terbit: {{numbers}}',
     short: {
       title: 'Kurang {{amount}}',
@@ -149,7 +150,7 @@ const id = {
   },
   billing: {
     issue: 'Buat tagihan',
-    hint: 'Pilih siswa untuk melihat tagihan atau mencatat pembayaran',
+    hint: 'Pilih siswa untuk melihat tagihannya',
     fee: 'Nama biaya',
     feeHint: 'Misalnya SPP, Syahriah, atau Uang kitab. Nama bulan ditambahkan otomatis.',
     amount: 'Jumlah per bulan (Rp)',
@@ -336,6 +337,7 @@ const en: typeof id = {
     usualSplit: 'Split automatically',
     owed: '{{amount}} owed',
     approve: 'Approve',
+    next: 'Next proof',
     booked: 'Receipt issued: {{numbers}}',
     short: {
       title: '{{amount}} short',
@@ -371,7 +373,7 @@ const en: typeof id = {
   },
   billing: {
     issue: 'Create bills',
-    hint: 'Choose a student to see bills or record a payment',
+    hint: 'Choose a student to see their bills',
     fee: 'Fee name',
     feeHint: 'Such as SPP, Syahriah or Uang kitab. The month is added for you.',
     amount: 'Amount per month (Rp)',

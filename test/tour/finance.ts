@@ -1,13 +1,17 @@
-import { monthOf } from '@rehal/domain';
 import { list } from '@rehal/functions/core/database';
-import { billIdOf } from '@rehal/functions/finance/newRecords';
 import { parentId, studentId } from '../../dev/school/cast';
 import type { School } from '../../dev/school/connect';
 import type { FinanceRoutes } from '../../src/screens/finance/routes';
 import type { Tour } from './stop';
 
-const partPaidBill = (school: School) => ({ id: billIdOf(studentId(1, 1), 'Uang kitab', monthOf(school.today())) });
 const firstStudent = () => ({ studentId: studentId(1, 1) });
+
+async function findPartPaidBill({ db }: School) {
+  const [bill] = await list(
+    db.all('bills').where('student_id', '==', studentId(1, 1)).where('issue_id', '==', 'kitab'),
+  );
+  return { id: bill?.id ?? '' };
+}
 
 async function shortProof({ db }: School) {
   const [proof] = await list(db.all('payment_proofs').where('uploaded_by', '==', parentId(1, 4)));
@@ -16,8 +20,8 @@ async function shortProof({ db }: School) {
 
 export const finance: Tour<FinanceRoutes> = {
   Bills: { as: ['parent', 'student'] },
-  Bill: { as: ['parent', 'staff'], params: partPaidBill },
-  SendProof: { as: ['parent'], params: partPaidBill },
+  Bill: { as: ['parent', 'staff'], params: findPartPaidBill },
+  SendProof: { as: ['parent'], params: findPartPaidBill },
   ProofQueue: { as: ['staff'] },
   Payment: { as: ['staff'], params: shortProof },
   Billing: { as: ['staff'] },

@@ -1,41 +1,58 @@
 import type { PaymentProof } from '@rehal/domain';
-import { useRef } from 'react';
+import { useState } from 'react';
+import { Button } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
-import { usePayment } from '../../services/finance/payments';
+import { usePayment, useProofQueue } from '../../services/finance/payments';
 import { useCache } from '../../services/reads';
 import { PaymentRecord } from './PaymentRecord';
 import { ProofReview } from './ProofReview';
 
-export function PaymentPage() {
+/** Advances through the queue and wraps around to skipped proofs. After the last proof, its result stays on screen. */
+function QueueReview({ payment }: { payment: PaymentProof }) {
   const { t } = useWords('finance');
-  const { id } = useParams<'Payment'>();
   const navigation = useNavigator();
   const cache = useCache();
-  const read = usePayment(id);
-  // A quick clerk gets ahead of the queue's refresh.
-  const reviewed = useRef(new Set<string>());
+  const queue = useProofQueue().data ?? [];
+  // The cached queue still lists these until its refetch completes.
+  const [reviewedIds, setReviewedIds] = useState<string[]>([]);
 
-  /** Goes on down the queue, then back to any that were passed over. After the last, its result stays. */
-  function goToNext(queue: PaymentProof[]) {
-    reviewed.current.add(id);
-    const later = queue.slice(queue.findIndex((proof) => proof.id === id) + 1);
-    const next = [...later, ...queue].find((proof) => !reviewed.current.has(proof.id));
-    if (!next) return;
-    cache.previewRecord('payment_proofs', next);
-    navigation.setParams({ id: next.id });
+  const currentIndex = queue.findIndex(({ id }) => id === payment.id);
+  const nextProof = [...queue.slice(currentIndex + 1), ...queue].find(
+    ({ id }) => id !== payment.id && !reviewedIds.includes(id),
+  );
+
+  function openNextProof() {
+    setReviewedIds([...reviewedIds, payment.id]);
+    if (!nextProof) return;
+    cache.previewRecord('payment_proofs', nextProof);
+    navigation.setParams({ id: nextProof.id });
   }
 
+  if (payment.review === 'pending') return <ProofReview key={payment.id} proof={payment} onReviewed={openNextProof} />;
+  return (
+    <PaymentRecord
+      key={payment.id}
+      payment={payment}
+      footer={nextProof && <Button label={t('review.next')} onPress={openNextProof} />}
+    />
+  );
+}
+
+function PaymentDetail({ payment }: { payment: PaymentProof }) {
+  const isPending = payment.review === 'pending';
+  const [wasOpenedPending] = useState(isPending);
+  if (isPending || wasOpenedPending) return <QueueReview payment={payment} />;
+  return <PaymentRecord key={payment.id} payment={payment} />;
+}
+
+export function PaymentPage() {
+  const { t } = useWords('finance');
+  const read = usePayment(useParams<'Payment'>().id);
   return (
     <WhenLoaded title={t('payment.title')} read={read}>
-      {(payment) =>
-        payment.review === 'pending' ? (
-          <ProofReview key={id} proof={payment} onReviewed={goToNext} />
-        ) : (
-          <PaymentRecord key={id} payment={payment} />
-        )
-      }
+      {(payment) => <PaymentDetail payment={payment} />}
     </WhenLoaded>
   );
 }

@@ -1,5 +1,5 @@
 import type { PaymentProof, StaffAct } from '@rehal/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Card, dotted, Group, Line, Notice, Page, Pill, RowItem, Rows, Stack, Text } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
@@ -16,22 +16,22 @@ function ActRow({ label, act }: { label: string; act: Omit<StaffAct, 'by'> | nul
 }
 
 /** A payment once it has been approved, rejected or voided. */
-export function PaymentRecord({ payment }: { payment: PaymentProof }) {
+export function PaymentRecord({ payment, footer }: { payment: PaymentProof; footer?: ReactNode }) {
   const { t, show } = useWords('finance');
   const navigation = useNavigator();
   const voidPayment = useVoidPayment();
   const [isVoiding, setVoiding] = useState(false);
   const { id, review, reason, image_url } = payment;
-  const stands = review === 'approved';
+  const isApproved = review === 'approved';
   return (
-    <Page title={t('payment.title')} subtitle={studentNamesOf(payment)}>
+    <Page title={t('payment.title')} subtitle={studentNamesOf(payment)} footer={footer}>
       <Card>
         <Stack gap="xs">
           <Line>
             <Text kind="label" ink="muted" grow>
               {dotted(t(`method.${payment.method}`), payment.sender_bank)}
             </Text>
-            <Pill label={t(`status.${review}`)} tone={stands ? 'good' : 'bad'} />
+            <Pill label={t(`status.${review}`)} tone={isApproved ? 'good' : 'bad'} />
           </Line>
           <Text kind="display">{show.rupiah(payment.amount)}</Text>
           <Text kind="small" ink="muted">
@@ -40,7 +40,7 @@ export function PaymentRecord({ payment }: { payment: PaymentProof }) {
         </Stack>
         {reason !== null && <Notice tone="bad" text={reason} />}
       </Card>
-      <ReceiptRows receipts={payment.receipts.map((each) => ({ ...each, amount: each.total, isVoid: !stands }))} />
+      <ReceiptRows receipts={payment.receipts.map((each) => ({ ...each, amount: each.total, isVoid: !isApproved }))} />
       <Group label={t('review.split')}>
         <Rows>
           <AllocationRows {...payment} onOpen={(line) => navigation.push('Bill', { id: line.bill_id })} />
@@ -60,12 +60,12 @@ export function PaymentRecord({ payment }: { payment: PaymentProof }) {
           )}
         </Rows>
       </Group>
-      {stands && <Button kind="danger" label={t('payment.void')} needsNetwork onPress={() => setVoiding(true)} />}
+      {isApproved && <Button kind="danger" label={t('payment.void')} needsNetwork onPress={() => setVoiding(true)} />}
       {isVoiding && (
         <ReasonSheet
           title={t('payment.void')}
           subtitle={t('payment.voidBody')}
-          save={(why) => voidPayment.run({ id, reason: why })}
+          save={(voidReason) => voidPayment.run({ id, reason: voidReason })}
           onClose={() => setVoiding(false)}
         />
       )}

@@ -1,10 +1,10 @@
-import { debtOf, type PaymentProof } from '@rehal/domain';
+import { debtOf, Problem, type PaymentProof } from '@rehal/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, dotted, FormPage, Line, Loaded, Notice, Stack, Text, toast } from '../../components';
+import { Button, dotted, FormPage, Line, Loaded, Notice, showFailure, Stack, Text, toast } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
-import { useApproveProof, useProofQueue, useRejectProof } from '../../services/finance/payments';
+import { useApproveProof, useRejectProof } from '../../services/finance/payments';
 import { useIsDesktop } from '../../theme';
 import { StoredPicture } from '../files/StoredPicture';
 import { BillTicks } from './BillTicks';
@@ -16,17 +16,16 @@ import { useUntickedBills } from './useUntickedBills';
 
 const USUAL_REASONS = ['blurred', 'missing', 'used'] as const;
 
-export function ProofReview({
-  proof,
-  onReviewed,
-}: {
-  proof: PaymentProof;
-  onReviewed: (queue: PaymentProof[]) => void;
-}) {
+/** The refetch replaces this form with the other clerk's result, so the form's own error notice would vanish. */
+function reportReviewConflict(error: unknown): never {
+  if (error instanceof Problem && error.reason === 'proof-reviewed') showFailure(error);
+  throw error;
+}
+
+export function ProofReview({ proof, onReviewed }: { proof: PaymentProof; onReviewed: () => void }) {
   const { t, show } = useWords('finance');
   const navigation = useNavigator();
   const isDesktop = useIsDesktop();
-  const queue = useProofQueue().data ?? [];
   const approve = useApproveProof();
   const reject = useRejectProof();
   const [isRejecting, setRejecting] = useState(false);
@@ -35,8 +34,11 @@ export function ProofReview({
   const form = useBookingForm({
     debts: [...proof.allocations, ...unticked.added.map(debtOf)],
     initial: { amount, transfer_date },
-    save: (booking) => approve.run({ ...booking, id, added_bill_ids: unticked.added.map((bill) => bill.id) }),
-    onBooked: () => onReviewed(queue),
+    save: (booking) =>
+      approve
+        .run({ ...booking, id, added_bill_ids: unticked.added.map((bill) => bill.id) })
+        .catch(reportReviewConflict),
+    onBooked: onReviewed,
   });
 
   const split = (
@@ -111,11 +113,11 @@ export function ProofReview({
           title={t('review.rejectTitle')}
           subtitle={dotted(studentNamesOf(proof), show.rupiah(amount))}
           suggestions={USUAL_REASONS.map((key) => t(`review.usualReasons.${key}`))}
-          save={(reason) => reject.run({ id, reason })}
+          save={(reason) => reject.run({ id, reason }).catch(reportReviewConflict)}
           onClose={() => setRejecting(false)}
           onSaved={() => {
             toast(t('review.rejected'));
-            onReviewed(queue);
+            onReviewed();
           }}
         />
       )}

@@ -1,5 +1,5 @@
 import { owedOn, sumRupiah, type Bill } from '@rehal/domain';
-import { financeCommands } from '@rehal/domain/finance/commands';
+import { financeCommands, type PaymentOutcome } from '@rehal/domain/finance/commands';
 import { useState } from 'react';
 import { DayField, FormPage, Notice, toast } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
@@ -43,9 +43,10 @@ function ProofForm({ bill, others, bank }: { bill: Bill; others: Bill[]; bank: s
     keepAs: `proof/${account.id}/${bill.id}/${attempt}`,
     // A ticked bill that has been paid since is off the screen, where it could never be unticked.
     save: (values) => submit.run({ ...values, bill_ids: idsOf(among(values.bill_ids)) }),
-    onSaved() {
+    onSaved({ payment }: PaymentOutcome) {
       toast(t('proof.sent'));
-      navigation.popTo('Bill', { id: bill.id });
+      const coversOpenedBill = payment.allocations.some((line) => line.bill_id === bill.id);
+      navigation.popTo('Bill', { id: coversOpenedBill ? bill.id : payment.bill_id });
     },
   });
   const ticked = among(form.values.bill_ids);
