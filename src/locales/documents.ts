@@ -57,6 +57,7 @@ const id = {
     keperluan: 'keperluan',
   },
   errors: {
+    'letter-already-issued': 'Surat {{number}} sudah terbit dengan isian sebelumnya. Kembali, lalu buat surat baru.',
     'letter-fact-missing': 'Surat ini memerlukan data yang masih kosong: {{names}}. Lengkapi dahulu.',
     'letter-for-leaver': 'Siswa ini sudah keluar, jadi tidak bisa diterangkan aktif. Pilih jenis surat lain.',
     'unknown-placeholder': '{{placeholder}} tidak dikenal. Pakai salah satu dari daftar isian otomatis.',
@@ -122,6 +123,8 @@ const en: typeof id = {
     keperluan: 'purpose',
   },
   errors: {
+    'letter-already-issued':
+      'Letter {{number}} was already issued with the earlier entries. Go back and write a new one.',
     'letter-fact-missing': 'This letter needs facts that are still empty: {{names}}. Fill them in first.',
     'letter-for-leaver': 'This student has left, so cannot be certified as enrolled. Choose another kind of letter.',
     'unknown-placeholder': '{{placeholder}} is not known. Use one from the list of placeholders.',

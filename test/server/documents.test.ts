@@ -55,6 +55,16 @@ test("numbers have no gaps or doubles, and start again with the school's new yea
   expect(await issue('c', '2026-12-31T17:00:00Z')).toBe('001/SKA/I/2027');
 });
 
+test('a retry with a different student, kind or purpose is refused with the number already issued', async () => {
+  const staff = (await testSchool()).as('staff');
+  const { number } = await staff.run('issueLetter', request);
+  for (const changes of [{ student_id: studentId(1, 2) }, { kind: 'conduct' }, { purpose: 'lomba' }] as const)
+    await expect(staff.run('issueLetter', { ...request, ...changes })).rejects.toMatchObject({
+      reason: 'letter-already-issued',
+      facts: { number },
+    });
+});
+
 test('a missing fact is named, and no number is used', async () => {
   const school = await testSchool();
   const staff = school.as('staff');

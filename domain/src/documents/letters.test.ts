@@ -35,6 +35,15 @@ test('every missing fact is named, including those of the signature', () => {
   });
 });
 
+test.each([
+  ['Hadir pukul 07:30 di aula.', { label: null, text: 'Hadir pukul 07:30 di aula.' }],
+  ['Lihat https://ma.example', { label: null, text: 'Lihat https://ma.example' }],
+  ['Pukul : 07:30', { label: 'Pukul', text: '07:30' }],
+  ['Nama:{nama}', { label: 'Nama', text: 'Hana' }],
+])('the line %j is parsed as %j', (wording, expected) => {
+  expect(composeLetter(wording, { student, school, purpose: '' }).lines).toEqual([expected]);
+});
+
 test("a user's text is never read as a placeholder or a label", () => {
   const names = fc.string({ unit: fc.constantFrom('{nis}', '$&', ': ', '{', 'a'), minLength: 1 });
   fc.assert(

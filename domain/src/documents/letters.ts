@@ -33,7 +33,8 @@ export type LetterFact = keyof typeof FACT_READERS;
 export const LETTER_SCHOOL_FACTS: LetterFact[] = ['madrasah', 'kota', 'kepala_madrasah'];
 
 const PLACEHOLDER = /\{([^{}\n]*)\}/g;
-const LABELLED_LINE = /^([^:{}]{1,28}?)\s*:\s*(\S.*)$/;
+// A space or a placeholder must follow the colon, so that `07:30` and `https://` do not end a label.
+const LABELLED_LINE = /^([^:{}]{1,28}?)\s*:(?=[\s{])\s*(\S.*)$/;
 
 export const letterFactNames = () => Object.keys(FACT_READERS) as LetterFact[];
 

@@ -1,1 +1,6 @@
-export const DOCUMENTS_REASONS = ['letter-fact-missing', 'letter-for-leaver', 'unknown-placeholder'] as const;
+export const DOCUMENTS_REASONS = [
+  'letter-already-issued',
+  'letter-fact-missing',
+  'letter-for-leaver',
+  'unknown-placeholder',
+] as const;

@@ -43,6 +43,8 @@ export interface LetterLine {
 }
 
 export interface LetterContent {
+  kind: LetterKind;
+  purpose: string;
   lines: LetterLine[];
   issued_on: Day;
 }

@@ -3,6 +3,8 @@ import {
   letterNumber,
   Problem,
   STANDARD_LETTERS,
+  type CheckedInput,
+  type IssuedDocument,
   type LetterContent,
   type LetterKind,
 } from '@rehal/domain';
@@ -14,19 +16,30 @@ import type { Handler } from '../core/topic';
 import { familyOf, notify } from '../notifications/notify';
 import { fileDocument } from './issue';
 
-const templateOf = async (db: Database, tx: Transaction, kind: LetterKind) =>
+const readTemplate = async (db: Database, tx: Transaction, kind: LetterKind) =>
   (await read(db.ref('letter_templates', kind), tx)) ?? STANDARD_LETTERS[kind];
 
-export const issueLetter: Handler<'issueLetter'> = ({ id, student_id, kind, purpose }, context) => {
+function matchesInput(document: IssuedDocument, input: CheckedInput<'issueLetter'>): boolean {
+  if (document.layout !== 'letter' || document.owner_student_id !== input.student_id) return false;
+  const { kind, purpose } = document.facts as LetterContent;
+  return kind === input.kind && purpose === input.purpose;
+}
+
+export const issueLetter: Handler<'issueLetter'> = (input, context) => {
+  const { id, student_id, kind, purpose } = input;
   const { db, school, today } = context;
   return db.transaction(async (tx) => {
     const [issued, student, template, nextSerial] = await Promise.all([
       read(db.ref('documents', id), tx),
       need(db.ref('students', student_id), tx),
-      templateOf(db, tx, kind),
+      readTemplate(db, tx, kind),
       openCounter(db, tx, `letters_${today.slice(0, 4)}`),
     ]);
-    if (issued) return issued;
+    if (issued) {
+      // The user may have edited the form between a lost response and the retry.
+      if (!matchesInput(issued, input)) throw new Problem('letter-already-issued', { number: issued.number });
+      return issued;
+    }
     if (kind === 'enrolment' && !student.active) throw new Problem('letter-for-leaver');
     const { lines, missing } = composeLetter(template.wording, { student, school, purpose });
     if (missing.includes('keperluan')) throw new Problem('required', {}, 'purpose');
@@ -38,7 +51,7 @@ export const issueLetter: Handler<'issueLetter'> = ({ id, student_id, kind, purp
       layout: 'letter',
       title: template.title,
       number: letterNumber(nextSerial(), template.code, today),
-      facts: { lines, issued_on: today },
+      facts: { kind, purpose, lines, issued_on: today },
     });
     notify(context, tx, familyOf(student), {
       key: `document_${id}`,
@@ -64,7 +77,7 @@ export const voidLetter: Handler<'voidLetter'> = ({ id, reason }, { db }) =>
 
 export const saveLetterTemplate: Handler<'saveLetterTemplate'> = ({ revision, ...edited }, { db }) =>
   db.transaction(async (tx) => {
-    const current = await templateOf(db, tx, edited.id);
+    const current = await readTemplate(db, tx, edited.id);
     if (!isNewEdit(current, revision, edited)) return current;
     const saved = { ...edited, revision: current.revision + 1 };
     tx.set(db.ref('letter_templates', saved.id), saved);
