@@ -76,6 +76,7 @@ function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
       <TickField label={t('pin')} hint={t('pinHint')} {...form.field('pinned')} />
       <OneFileField
         label={t('common:files.attachment')}
+        hint={t('attachmentHint')}
         collection="announcements"
         record={form.values.id}
         {...form.field('attachment_url')}
