@@ -43,8 +43,8 @@ const TASKS = [
 /** For Fikih in X-1, which the cast's teacher teaches, and due tonight. */
 export const assignmentInput = (
   school: Pick<School, 'today'>,
-  changes: Partial<CommandInput<'assignWork'>> = {},
-): CommandInput<'assignWork'> => ({
+  changes: Partial<CommandInput<'saveAssignment'>> = {},
+): CommandInput<'saveAssignment'> => ({
   id: 'zakat',
   revision: 0,
   class_id: classId(1),
@@ -58,7 +58,7 @@ export const assignmentInput = (
 });
 
 /** The cast's student's answer to `assignmentInput`. */
-export const answerInput = (changes: Partial<CommandInput<'handInWork'>> = {}): CommandInput<'handInWork'> => ({
+export const answerInput = (changes: Partial<CommandInput<'submitAnswer'>> = {}): CommandInput<'submitAnswer'> => ({
   assignment_id: 'zakat',
   student_id: studentId(1, 1),
   revision: 0,
@@ -98,6 +98,7 @@ function inventWork(plan: SchoolPlan, course: Lesson, today: string, dueInDays: 
         late: isPastDeadline({ due_at }, submitted_at),
         score: isGraded ? inventScore(seat, serial) : null,
         comment: isGraded ? pickFrom(['Sudah baik dan rapi.', 'Lengkapi dengan contoh.', null], turn) : null,
+        corrected_by_name: null,
         revision: isGraded ? 2 : 1,
         work_revision: 1,
       },
@@ -114,6 +115,7 @@ function inventWork(plan: SchoolPlan, course: Lesson, today: string, dueInDays: 
     attachment_url: null,
     submitted_count: submissions.length,
     graded_count: isGraded ? submissions.length : 0,
+    max_deleted_revision: 0,
   };
   return { assignment, submissions };
 }
@@ -140,5 +142,5 @@ export const assignmentsHistory: History = async (school, plan, { weeks }) => {
 
   const teacher = school.as('teacher', schoolInstant(plusDays(today, -1), '08:20', 'WIB'));
   const attachment_url = await teacher.upload('assignments', 'zakat', boardPicture(9));
-  await teacher.run('assignWork', assignmentInput(school, { due_day: plusDays(today, 1), attachment_url }));
+  await teacher.run('saveAssignment', assignmentInput(school, { due_day: plusDays(today, 1), attachment_url }));
 };

@@ -4,32 +4,43 @@ import { classId, studentId } from '../../dev/school/cast';
 import { boardPicture } from '../../dev/school/pictures';
 import * as queries from '../../src/services/assignments/queries';
 import { MONDAY_MORNING, type TestSchool } from '../support/school';
-import { EVERYONE, FAMILY, queryRow, type AccessTable } from './table';
+import { EVERYONE, FAMILY, queryRow, STAFF, type AccessTable } from './table';
 
 const TEACHING = ['teacher', 'staff'] as const;
 const id = 'zakat';
 const class_id = classId(1);
 const student_id = studentId(1, 1);
 const submissionId = courseworkEntryId(id, student_id);
-const mark = { assignment_id: id, student_id, revision: 1, score: 90, comment: 'Tepat.' };
+const submissionKey = { assignment_id: id, student_id, revision: 1 };
+const grade = { ...submissionKey, score: 90, comment: 'Tepat.' };
+const correction = {
+  ...submissionKey,
+  text: 'Ralat',
+  file_urls: [],
+  submitted_day: '2027-01-11',
+  submitted_time: '07:00',
+};
 
-async function assign(school: TestSchool) {
+async function createAssignment(school: TestSchool) {
   const attachment_url = await school.as('teacher').upload('assignments', id, boardPicture(0, 40, 30));
-  await school.as('teacher').run('assignWork', assignmentInput(school, { attachment_url }));
+  await school.as('teacher').run('saveAssignment', assignmentInput(school, { attachment_url }));
   return attachment_url;
 }
 
-async function handIn(school: TestSchool) {
-  await assign(school);
+async function createSubmission(school: TestSchool) {
+  await createAssignment(school);
   const path = await school.as('student').upload('submissions', submissionId, boardPicture(1, 40, 30));
-  await school.as('student').run('handInWork', answerInput({ file_urls: [path] }));
+  await school.as('student').run('submitAnswer', answerInput({ file_urls: [path] }));
   return path;
 }
 
 export const assignments: AccessTable = {
   collections: {
-    assignments: { arrange: (school) => assign(school).then(() => id), allowed: EVERYONE },
-    submissions: { arrange: (school) => handIn(school).then(() => submissionId), allowed: [...TEACHING, ...FAMILY] },
+    assignments: { arrange: (school) => createAssignment(school).then(() => id), allowed: EVERYONE },
+    submissions: {
+      arrange: (school) => createSubmission(school).then(() => submissionId),
+      allowed: [...TEACHING, ...FAMILY],
+    },
   },
   queries: [
     queryRow(queries.everyAssignment, {}, EVERYONE),
@@ -41,13 +52,18 @@ export const assignments: AccessTable = {
     queryRow(queries.submissionsStillDue, { student_id, due_at: MONDAY_MORNING }, ['staff', ...FAMILY]),
   ],
   commands: {
-    assignWork: { arrange: (school) => assignmentInput(school), allowed: TEACHING },
-    withdrawAssignment: { arrange: (school) => assign(school).then(() => ({ id })), allowed: TEACHING },
-    handInWork: { arrange: (school) => assign(school).then(() => answerInput()), allowed: ['student'] },
-    gradeWork: { arrange: (school) => handIn(school).then(() => mark), allowed: TEACHING },
+    saveAssignment: { arrange: (school) => assignmentInput(school), allowed: TEACHING },
+    deleteAssignment: {
+      arrange: (school) => createSubmission(school).then(() => ({ id, confirmed_submission_count: 1 })),
+      allowed: TEACHING,
+    },
+    submitAnswer: { arrange: (school) => createAssignment(school).then(() => answerInput()), allowed: ['student'] },
+    gradeAnswer: { arrange: (school) => createSubmission(school).then(() => grade), allowed: TEACHING },
+    correctAnswer: { arrange: (school) => createSubmission(school).then(() => correction), allowed: STAFF },
+    deleteAnswer: { arrange: (school) => createSubmission(school).then(() => submissionKey), allowed: STAFF },
   },
   media: {
-    assignments: { arrange: assign, uploaders: TEACHING, readers: EVERYONE },
-    submissions: { arrange: handIn, uploaders: ['student'], readers: [...TEACHING, ...FAMILY] },
+    assignments: { arrange: createAssignment, uploaders: TEACHING, readers: EVERYONE },
+    submissions: { arrange: createSubmission, uploaders: ['staff', 'student'], readers: [...TEACHING, ...FAMILY] },
   },
 };

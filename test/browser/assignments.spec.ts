@@ -1,7 +1,7 @@
 import { plusDays, schoolInstant } from '@rehal/domain';
 import { list } from '@rehal/functions/core/database';
 import { answerInput, assignmentInput } from '../../dev/school/assignments';
-import { CAST, studentId } from '../../dev/school/cast';
+import { CAST, classId, studentId } from '../../dev/school/cast';
 import { boardPicture } from '../../dev/school/pictures';
 import { button, chooseFile, expect, field, test, text } from './fixtures';
 
@@ -62,8 +62,8 @@ test("on-time work resubmitted after the deadline is warned first, whatever the 
 }) => {
   const due_day = plusDays(school.today(), -1);
   const beforeDeadline = schoolInstant(due_day, '20:00', 'WIB');
-  await school.as('teacher').run('assignWork', assignmentInput(school, { due_day }));
-  await school.as('student', beforeDeadline).run('handInWork', answerInput());
+  await school.as('teacher').run('saveAssignment', assignmentInput(school, { due_day }));
+  await school.as('student', beforeDeadline).run('submitAnswer', answerInput());
 
   const page = await open('student', `/tugas/zakat/${studentId(1, 1)}`);
   await page.clock.setFixedTime(beforeDeadline);
@@ -76,4 +76,31 @@ test("on-time work resubmitted after the deadline is warned first, whatever the 
   await button(page, 'Tetap kirim').click();
   await expect(text(page, /^Terlambat$/)).toBeVisible();
   expect(await list(school.db.all('submissions'))).toMatchObject([{ late: true, text: 'Ralat' }]);
+});
+
+test("staff record, correct and delete a student's answer", async ({ open, school }) => {
+  const listSubmissions = () => list(school.db.all('submissions'));
+  const due_day = plusDays(school.today(), -2);
+  await school.as('teacher').run('saveAssignment', assignmentInput(school, { due_day }));
+  const page = await open('staff', `/tugas-kelas/${classId(1)}/zakat`);
+  const studentRow = button(page, CAST.student.name);
+
+  await studentRow.click();
+  await field(page, 'Jawaban').fill('Dikumpulkan di kertas');
+  await button(page, 'Simpan').click();
+  await expect(studentRow).toContainText('Terlambat');
+
+  await studentRow.click();
+  await button(page, 'Ralat jawaban').click();
+  await field(page, 'Tanggal dikumpulkan').fill(due_day);
+  await button(page, 'Simpan').click();
+  await expect(studentRow).toContainText('Terkumpul');
+  expect(await listSubmissions()).toMatchObject([{ late: false, corrected_by_name: CAST.staff.name }]);
+
+  await studentRow.click();
+  await button(page, 'Ralat jawaban').click();
+  await button(page, 'Hapus jawaban').click();
+  await button(page, /^Hapus$/).click();
+  await expect(studentRow).toContainText('Lewat tenggat');
+  expect(await listSubmissions()).toEqual([]);
 });

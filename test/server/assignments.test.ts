@@ -1,7 +1,9 @@
 import { courseworkEntryId, type CommandInput } from '@rehal/domain';
-import { list, need } from '@rehal/functions/core/database';
+import { submitAnswer as submitAnswerHandler } from '@rehal/functions/assignments/submissions';
+import { openCallerContext } from '@rehal/functions/core/context';
+import { list, need, type Database } from '@rehal/functions/core/database';
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { answerInput, assignmentInput } from '../../dev/school/assignments';
 import { CAST, classId, parentId, studentId, studentUserId } from '../../dev/school/cast';
 import { everythingStored, expectRefusal, testSchool } from '../support/school';
@@ -9,36 +11,48 @@ import { everythingStored, expectRefusal, testSchool } from '../support/school';
 const LAST_MINUTE = '2027-01-11T23:59:30+07:00';
 const MIDNIGHT = '2027-01-12T00:00:00+07:00';
 
-/** Work for X-1, due on Monday at 23:59. */
-async function withWork(classSizes = [2, 2, 2]) {
+/** An assignment for X-1, due on Monday at 23:59. */
+async function setUpAssignment(classSizes = [2, 2, 2]) {
   const school = await testSchool({ classSizes });
   const { db } = school;
-  const assign = (changes?: Partial<CommandInput<'assignWork'>>) =>
-    school.as('teacher').run('assignWork', assignmentInput(school, changes));
-  await assign();
+  const saveAssignment = (changes?: Partial<CommandInput<'saveAssignment'>>) =>
+    school.as('teacher').run('saveAssignment', assignmentInput(school, changes));
+  await saveAssignment();
   return {
     school,
-    assign,
-    handIn: (changes?: Partial<CommandInput<'handInWork'>>, at?: string, seat = 1) =>
+    saveAssignment,
+    submitAnswer: (changes?: Partial<CommandInput<'submitAnswer'>>, at?: string, seat = 1) =>
       school
         .as(studentUserId(1, seat), at)
-        .run('handInWork', answerInput({ student_id: studentId(1, seat), ...changes })),
-    grade: (revision: number, score: string, who = 'teacher') =>
+        .run('submitAnswer', answerInput({ student_id: studentId(1, seat), ...changes })),
+    gradeAnswer: (revision: number, score: string, who = 'teacher') =>
+      school.as(who).run('gradeAnswer', {
+        assignment_id: 'zakat',
+        student_id: studentId(1, 1),
+        revision,
+        score,
+        comment: 'Teliti.',
+      }),
+    correctAnswer: (changes?: Partial<CommandInput<'correctAnswer'>>) =>
       school
-        .as(who)
-        .run('gradeWork', { assignment_id: 'zakat', student_id: studentId(1, 1), revision, score, comment: 'Teliti.' }),
-    assignment: () => need(db.ref('assignments', 'zakat')),
-    submission: () => need(db.ref('submissions', courseworkEntryId('zakat', studentId(1, 1)))),
-    told: async (heading: string) =>
+        .as('staff', MIDNIGHT)
+        .run('correctAnswer', { ...answerInput(), submitted_day: '2027-01-11', submitted_time: '20:00', ...changes }),
+    deleteAnswer: (revision: number) =>
+      school.as('staff').run('deleteAnswer', { assignment_id: 'zakat', student_id: studentId(1, 1), revision }),
+    deleteAssignment: (confirmed_submission_count: number) =>
+      school.as('teacher').run('deleteAssignment', { id: 'zakat', confirmed_submission_count }),
+    readAssignment: () => need(db.ref('assignments', 'zakat')),
+    readSubmission: () => need(db.ref('submissions', courseworkEntryId('zakat', studentId(1, 1)))),
+    listNotifications: async (heading: string) =>
       (await list(db.all('notifications'))).filter(({ title }) => title.startsWith(heading)),
   };
 }
 
 test('work due at 23:59 is on time at 23:59:30 and late at 00:00:00, whatever the phone claims', async () => {
-  const { handIn } = await withWork();
+  const { submitAnswer } = await setUpAssignment();
   const claims = { text: 'Jawaban', late: false, score: 100, submitted_at: '2027-01-11T01:00:00.000Z' };
-  expect(await handIn({}, LAST_MINUTE)).toMatchObject({ late: false });
-  expect(await handIn(claims, MIDNIGHT, 2)).toMatchObject({
+  expect(await submitAnswer({}, LAST_MINUTE)).toMatchObject({ late: false });
+  expect(await submitAnswer(claims, MIDNIGHT, 2)).toMatchObject({
     late: true,
     score: null,
     submitted_at: '2027-01-11T17:00:00.000Z',
@@ -46,80 +60,81 @@ test('work due at 23:59 is on time at 23:59:30 and late at 00:00:00, whatever th
 });
 
 test('on-time work resubmitted after the deadline is warned first, then late, until the deadline moves', async () => {
-  const { assign, handIn, submission, told } = await withWork();
-  const onTime = await handIn({}, LAST_MINUTE);
-  expect(await handIn({}, MIDNIGHT), 'a retry after a lost reply').toEqual(onTime);
-  await expectRefusal(handIn({ revision: 1, text: 'Ralat' }, MIDNIGHT), 'work-would-be-late');
-  expect(await submission()).toEqual(onTime);
+  const { saveAssignment, submitAnswer, readSubmission, listNotifications } = await setUpAssignment();
+  const onTime = await submitAnswer({}, LAST_MINUTE);
+  expect(await submitAnswer({}, MIDNIGHT), 'a retry after a lost reply').toEqual(onTime);
+  await expectRefusal(submitAnswer({ revision: 1, text: 'Ralat' }, MIDNIGHT), 'work-would-be-late');
+  expect(await readSubmission()).toEqual(onTime);
 
-  expect(await handIn({ revision: 1, text: 'Ralat', accepts_late: true }, MIDNIGHT)).toMatchObject({ late: true });
-  await expectRefusal(handIn({}, MIDNIGHT), 'stale');
+  expect(await submitAnswer({ revision: 1, text: 'Ralat', accepts_late: true }, MIDNIGHT)).toMatchObject({
+    late: true,
+  });
+  await expectRefusal(submitAnswer({}, MIDNIGHT), 'stale');
 
-  await assign({ revision: 1, due_day: '2027-01-13' });
-  expect(await submission()).toMatchObject({ text: 'Ralat', late: false, due_at: '2027-01-13T16:59:59.999Z' });
-  expect(await told('Tugas diubah')).toHaveLength(4);
+  await saveAssignment({ revision: 1, due_day: '2027-01-13' });
+  expect(await readSubmission()).toMatchObject({ text: 'Ralat', late: false, due_at: '2027-01-13T16:59:59.999Z' });
+  expect(await listNotifications('Tugas diubah')).toHaveLength(4);
 });
 
 test('a score never lands on work that the teacher did not see, and it ends resubmission', async () => {
-  const { assignment, grade, handIn, submission, told } = await withWork();
-  const seen = await handIn();
-  await handIn({ revision: 1, text: 'Ralat' });
-  await expectRefusal(grade(seen.revision, '90'), 'work-resubmitted');
-  await expectRefusal(grade(2, '105'), 'bad-score');
-  await expectRefusal(grade(2, '90', 'teacherParent'), 'not-authorized');
-  expect(await submission()).toMatchObject({ score: null });
+  const { readAssignment, gradeAnswer, submitAnswer, readSubmission, listNotifications } = await setUpAssignment();
+  const seen = await submitAnswer();
+  await submitAnswer({ revision: 1, text: 'Ralat' });
+  await expectRefusal(gradeAnswer(seen.revision, '90'), 'work-resubmitted');
+  await expectRefusal(gradeAnswer(2, '105'), 'bad-score');
+  await expectRefusal(gradeAnswer(2, '90', 'teacherParent'), 'not-authorized');
+  expect(await readSubmission()).toMatchObject({ score: null });
 
-  await grade(2, '87,5');
-  await expectRefusal(handIn({ revision: 3, text: 'Lagi' }), 'work-graded');
-  expect(await assignment()).toMatchObject({ submitted_count: 1, graded_count: 1 });
-  expect(await told('Tugas dinilai')).toMatchObject([
+  await gradeAnswer(2, '87,5');
+  await expectRefusal(submitAnswer({ revision: 3, text: 'Lagi' }), 'work-graded');
+  expect(await readAssignment()).toMatchObject({ submitted_count: 1, graded_count: 1 });
+  expect(await listNotifications('Tugas dinilai')).toMatchObject([
     { user_id: CAST.parent.id, body: 'Aisyah Putri Hakim · Fikih · Nilai 87,5 · Teliti.' },
     { user_id: CAST.student.id, en: { title: 'Assignment graded: Menghitung zakat mal' } },
   ]);
 
-  await grade(3, '');
-  await expectRefusal(grade(2, '87,5'), 'stale');
-  expect(await handIn({ revision: 3, text: 'Lagi' })).toMatchObject({ text: 'Lagi', score: null });
-  expect(await assignment()).toMatchObject({ submitted_count: 1, graded_count: 0 });
+  await gradeAnswer(3, '');
+  await expectRefusal(gradeAnswer(2, '87,5'), 'stale');
+  expect(await submitAnswer({ revision: 3, text: 'Lagi' })).toMatchObject({ text: 'Lagi', score: null });
+  expect(await readAssignment()).toMatchObject({ submitted_count: 1, graded_count: 0 });
 });
 
 test('a class of 40 hands in at once, each student only their own work', async () => {
-  const { school, assignment, handIn } = await withWork([40, 2, 2]);
-  await expectRefusal(handIn({ student_id: studentId(1, 2) }), 'not-authorized');
+  const { school, readAssignment, submitAnswer } = await setUpAssignment([40, 2, 2]);
+  await expectRefusal(submitAnswer({ student_id: studentId(1, 2) }), 'not-authorized');
   await expectRefusal(
-    school.as('otherStudent').run('handInWork', answerInput({ student_id: studentId(2, 2) })),
+    school.as('otherStudent').run('submitAnswer', answerInput({ student_id: studentId(2, 2) })),
     'not-authorized',
   );
-  await expectRefusal(handIn({ text: ' ' }), 'work-empty');
+  await expectRefusal(submitAnswer({ text: ' ' }), 'work-empty');
 
-  await Promise.all(range(1, 41).map((seat) => handIn({}, undefined, seat)));
-  expect(await assignment()).toMatchObject({ submitted_count: 40 });
-  await expectRefusal(school.as('teacher').run('withdrawAssignment', { id: 'zakat' }), 'assignment-has-work');
+  await Promise.all(range(1, 41).map((seat) => submitAnswer({}, undefined, seat)));
+  expect(await readAssignment()).toMatchObject({ submitted_count: 40 });
 });
 
 test("new work reaches the class's families, and leaves their inboxes when it is deleted", async () => {
-  const { school, assign, told } = await withWork();
-  await expectRefusal(assign({ id: 'other', subject: 'Matematika' }), 'not-authorized');
-  await expectRefusal(assign({ class_id: classId(2) }), 'assignment-already-set');
-  expect((await told('Tugas baru')).map((item) => item.user_id).sort()).toEqual([
+  const { saveAssignment, deleteAssignment, listNotifications } = await setUpAssignment();
+  await expectRefusal(saveAssignment({ id: 'other', subject: 'Matematika' }), 'not-authorized');
+  await expectRefusal(saveAssignment({ class_id: classId(2) }), 'assignment-already-set');
+  expect((await listNotifications('Tugas baru')).map((item) => item.user_id).sort()).toEqual([
     parentId(1, 1),
     parentId(1, 2),
     studentUserId(1, 1),
     studentUserId(1, 2),
   ]);
-  await school.as('teacher').run('withdrawAssignment', { id: 'zakat' });
-  expect(await told('')).toEqual([]);
+  await deleteAssignment(0);
+  expect(await listNotifications('')).toEqual([]);
 });
 
 test('the daily job reminds of work due tomorrow and not yet in, once even if it runs twice', async () => {
-  const { school, assign, handIn, told } = await withWork();
-  await assign({ id: 'first', due_day: '2027-01-12', due_time: '00:00' });
-  await assign({ id: 'last', due_day: '2027-01-12' });
-  await assign({ id: 'later', due_day: '2027-01-13', due_time: '00:00' });
-  await handIn({ assignment_id: 'first' });
+  const { school, saveAssignment, submitAnswer, listNotifications } = await setUpAssignment();
+  await saveAssignment({ id: 'first', due_day: '2027-01-12', due_time: '00:00' });
+  await saveAssignment({ id: 'last', due_day: '2027-01-12' });
+  await saveAssignment({ id: 'later', due_day: '2027-01-13', due_time: '00:00' });
+  await submitAnswer({ assignment_id: 'first' });
 
   await school.server.daily();
-  const reminded = (await told('Tenggat besok')).filter(({ role }) => role === 'student');
+  const reminded = (await listNotifications('Tenggat besok')).filter(({ role }) => role === 'student');
   expect(reminded.map((item) => [item.target_id, item.student_id])).toEqual([
     ['first', studentId(1, 2)],
     ['last', studentId(1, 1)],
@@ -131,4 +146,130 @@ test('the daily job reminds of work due tomorrow and not yet in, once even if it
   school.setClock(LAST_MINUTE);
   await school.server.daily();
   expect(await everythingStored(school)).toEqual(afterOne);
+});
+
+test('a deadline extension that commits during a submission applies to it', async () => {
+  const { school, readSubmission, saveAssignment } = await setUpAssignment();
+  school.setClock(MIDNIGHT);
+  const input = answerInput();
+  const context = await openCallerContext(school.server.parts, await school.as('student').token());
+  const db: Database = {
+    ...context.db,
+    // The handler has already read the old `due_at` when it opens its transaction.
+    async transaction(callback) {
+      await saveAssignment({ revision: 1, due_day: '2027-01-13' });
+      return context.db.transaction(callback);
+    },
+  };
+  await submitAnswerHandler(input, { ...context, db, command: { name: 'submitAnswer', input } });
+  expect(await readSubmission()).toMatchObject({ late: false, due_at: '2027-01-13T16:59:59.999Z' });
+});
+
+test('a student who joined the class after the deadline is not notified of an edit', async () => {
+  const { school, saveAssignment, listNotifications } = await setUpAssignment();
+  school.setClock('2027-01-20T01:00:00Z');
+  await school.as('staff').run('moveStudent', { id: studentId(2, 2), class_id: classId(1), from: '2027-01-20' });
+  await saveAssignment({ revision: 1, title: 'Zakat emas', due_day: '2027-01-11' });
+  const notifiedIds = new Set((await listNotifications('Tugas diubah')).map(({ student_id }) => student_id));
+  expect(notifiedIds).toEqual(new Set([studentId(1, 1), studentId(1, 2)]));
+});
+
+describe('deleteAssignment', () => {
+  test('deletes the submissions', async () => {
+    const { school, deleteAssignment, submitAnswer } = await setUpAssignment();
+    await submitAnswer();
+    await deleteAssignment(1);
+    expect(await list(school.db.all('assignments'))).toEqual([]);
+    expect(await list(school.db.all('submissions'))).toEqual([]);
+  });
+
+  test('is refused if a submission arrived after the confirmation', async () => {
+    const { deleteAssignment, readSubmission, submitAnswer } = await setUpAssignment();
+    const submission = await submitAnswer();
+    await expectRefusal(deleteAssignment(0), 'assignment-has-new-submissions');
+    expect(await readSubmission()).toEqual(submission);
+  });
+});
+
+describe('correctAnswer', () => {
+  test("creates a submission under the staff member's name", async () => {
+    const { correctAnswer, readAssignment } = await setUpAssignment();
+    expect(await correctAnswer()).toMatchObject({ corrected_by_name: CAST.staff.name, score: null });
+    expect(await readAssignment()).toMatchObject({ submitted_count: 1 });
+  });
+
+  test('recomputes late from the corrected time and keeps the score', async () => {
+    const { correctAnswer, gradeAnswer, submitAnswer } = await setUpAssignment();
+    await submitAnswer({}, MIDNIGHT);
+    await gradeAnswer(1, '90');
+    expect(await correctAnswer({ revision: 2 })).toMatchObject({ late: false, score: 90 });
+  });
+
+  test("keeps the student's version in the audit log", async () => {
+    const { school, correctAnswer, submitAnswer } = await setUpAssignment();
+    const before = await submitAnswer();
+    await correctAnswer({ revision: 1, text: 'Ralat' });
+    expect(await list(school.db.all('audit_entries'))).toMatchObject([{ by: CAST.staff.id, details: { before } }]);
+  });
+
+  test('refuses a submission time in the future', async () => {
+    const { correctAnswer } = await setUpAssignment();
+    await expectRefusal(correctAnswer({ submitted_day: '2027-01-12', submitted_time: '00:01' }), 'submitted-in-future');
+    await expectRefusal(correctAnswer({ submitted_day: '2027-01-13' }), 'future-date');
+  });
+
+  test('refuses a student of another class', async () => {
+    const { correctAnswer } = await setUpAssignment();
+    await expectRefusal(correctAnswer({ student_id: studentId(2, 2) }), 'not-assigned');
+  });
+
+  test('does not overwrite a newer submission', async () => {
+    const { correctAnswer, submitAnswer } = await setUpAssignment();
+    await submitAnswer();
+    await expectRefusal(correctAnswer({ revision: 0, text: 'Di kertas' }), 'stale');
+  });
+
+  test('blocks a score that was entered for the previous text', async () => {
+    const { correctAnswer, gradeAnswer, submitAnswer } = await setUpAssignment();
+    const { revision } = await submitAnswer();
+    await correctAnswer({ revision, text: 'Ralat' });
+    await expectRefusal(gradeAnswer(revision, '90'), 'work-resubmitted');
+  });
+});
+
+describe('deleteAnswer', () => {
+  test("decrements the assignment's counts", async () => {
+    const { deleteAnswer, gradeAnswer, readAssignment, submitAnswer } = await setUpAssignment();
+    await submitAnswer();
+    await gradeAnswer(1, '90');
+    await deleteAnswer(2);
+    expect(await readAssignment()).toMatchObject({ submitted_count: 0, graded_count: 0 });
+  });
+
+  test("replaces the family's notifications of the score", async () => {
+    const { deleteAnswer, gradeAnswer, listNotifications, submitAnswer } = await setUpAssignment();
+    await submitAnswer();
+    await gradeAnswer(1, '90');
+    await deleteAnswer(2);
+    expect(await listNotifications('Tugas dinilai')).toEqual([]);
+    expect(await listNotifications('Jawaban dihapus')).toMatchObject([
+      { user_id: CAST.parent.id },
+      { user_id: CAST.student.id },
+    ]);
+  });
+
+  test('is refused after a resubmission', async () => {
+    const { deleteAnswer, submitAnswer } = await setUpAssignment();
+    const { revision } = await submitAnswer();
+    await submitAnswer({ revision, text: 'Ralat' });
+    await expectRefusal(deleteAnswer(revision), 'stale');
+  });
+
+  test('blocks a score for the deleted submission from applying to its replacement', async () => {
+    const { deleteAnswer, gradeAnswer, submitAnswer } = await setUpAssignment();
+    const { revision } = await submitAnswer();
+    await deleteAnswer(revision);
+    await submitAnswer({ text: 'Jawaban baru' });
+    await expectRefusal(gradeAnswer(revision, '90'), 'work-resubmitted');
+  });
 });

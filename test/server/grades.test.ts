@@ -108,7 +108,7 @@ test("a semester's grades read as they did after a change of class and a new yea
 test('a renamed subject keeps its teacher, its assignments and one average', async () => {
   const { school, define, enter } = await gradebook();
   await enter([cell(80)]);
-  await school.as('teacher').run('assignWork', assignmentInput(school));
+  await school.as('teacher').run('saveAssignment', assignmentInput(school));
   await school.as('staff').run('saveSubject', { name: 'Fiqih', replaces: 'Fikih' });
 
   const final = await define({ id: 'final', subject: 'Fiqih', weight: 5 });

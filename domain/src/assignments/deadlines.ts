@@ -7,3 +7,9 @@ export const deadlineAt = (day: Day, time: TimeOfDay, zone: Zone): Instant =>
   new Date(schoolInstant(day, time, zone).getTime() + REST_OF_MINUTE_MS).toISOString();
 
 export const isPastDeadline = ({ due_at }: { due_at: Instant }, at: Instant): boolean => at > due_at;
+
+/** The fields of a submission that depend on its assignment's deadline. */
+export const getDeadlineFields = ({ due_at }: { due_at: Instant }, submittedAt: Instant) => ({
+  due_at,
+  late: isPastDeadline({ due_at }, submittedAt),
+});

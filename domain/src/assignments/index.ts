@@ -1,3 +1,4 @@
 export * from './deadlines';
+export * from './recipients';
 export * from './records';
 export * from './standing';

@@ -3,6 +3,8 @@ export const ASSIGNMENTS_REASONS = [
   'work-graded',
   'work-would-be-late',
   'work-resubmitted',
-  'assignment-has-work',
+  'submitted-in-future',
+  'not-assigned',
+  'assignment-has-new-submissions',
   'assignment-already-set',
 ] as const;

@@ -1,7 +1,7 @@
 import type { Instant } from '../core/days';
-import { wasSetFor } from '../grades/courses';
 import type { SchoolSettings, Student } from '../school/records';
 import { isPastDeadline } from './deadlines';
+import { isAssignedTo } from './recipients';
 import type { ClassAssignment, WorkSubmission } from './records';
 
 export type WorkStanding = 'open' | 'missed' | 'submitted' | 'late' | 'graded';
@@ -17,11 +17,11 @@ export function workStanding(
 }
 
 /** A student's assignments with their submissions: open work by nearest deadline, then the rest, newest first. */
-export function workOfStudent(
+export function listStudentAssignments(
   student: Student,
   assignments: readonly ClassAssignment[],
   submissions: readonly WorkSubmission[],
-  school: Pick<SchoolSettings, 'terms'>,
+  school: Pick<SchoolSettings, 'zone'>,
   now: Instant,
 ) {
   const all = assignments
@@ -29,7 +29,7 @@ export function workOfStudent(
       const submission = submissions.find(({ assignment_id }) => assignment_id === assignment.id) ?? null;
       return { id: assignment.id, assignment, submission, standing: workStanding(assignment, submission, now) };
     })
-    .filter(({ assignment, submission }) => submission || wasSetFor(assignment, student, school))
+    .filter(({ assignment, submission }) => submission || isAssignedTo(assignment, student, school))
     .sort((a, b) => Date.parse(a.assignment.due_at) - Date.parse(b.assignment.due_at));
   return [
     ...all.filter(({ standing }) => standing === 'open'),

@@ -1,4 +1,4 @@
-import type { Day } from '../core/days';
+import type { Day, Span } from '../core/days';
 import { byName } from '../core/search';
 import type { Lesson, SchoolSettings, Student, Term } from '../school/records';
 import { termSpan } from '../school/terms';
@@ -14,26 +14,27 @@ export function isLessonHeld(lesson: Lesson, school: Terms, term: Term, today: D
   return (lesson.to === null || lesson.to >= (end ?? today)) && (end === null || lesson.from <= end);
 }
 
-/** Whether the student was in the class on any day from its setting to the semester's end. */
-export function wasSetFor(work: Coursework, student: Student, school: Terms): boolean {
-  const end = termSpan(school, work).to;
-  return student.class_history.some(
+/** Whether the student was in the class on any day of `span`. */
+export const wasInClassDuring = (student: Pick<Student, 'class_history'>, classId: string, span: Span): boolean =>
+  student.class_history.some(
     ({ class_id, from, to }) =>
-      class_id === work.class_id && (to === null || to >= work.set_on) && (end === null || from <= end),
+      class_id === classId && (to === null || to >= span.from) && (span.to === null || from <= span.to),
   );
-}
 
-/** The students that it was set for, by name, each with their grade or submission. No record is left out. */
-export function courseworkRoster<Entry extends { student_id: string }>(
-  work: Coursework,
+/** A student who joins the class later in the semester can still be given a score. */
+export const isAssessedIn = (assessment: Coursework, student: Student, school: Terms): boolean =>
+  wasInClassDuring(student, assessment.class_id, { from: assessment.set_on, to: termSpan(school, assessment).to });
+
+/** One row, sorted by name, for each student who has a grade or submission in `entries` or passes `isIncluded`. */
+export function buildCourseworkRoster<Entry extends { student_id: string }>(
   students: readonly Student[],
   entries: readonly Entry[],
-  school: Terms,
+  isIncluded: (student: Student) => boolean,
 ): { id: string; name: string; entry: Entry | null }[] {
   return students
     .flatMap((student) => {
       const entry = entries.find(({ student_id }) => student_id === student.id) ?? null;
-      return entry || wasSetFor(work, student, school) ? [{ id: student.id, name: student.name, entry }] : [];
+      return entry || isIncluded(student) ? [{ id: student.id, name: student.name, entry }] : [];
     })
     .sort(byName);
 }

@@ -2,12 +2,13 @@ import type { assignmentsCommands } from '@rehal/domain/assignments/commands';
 import { isFamilyOf, worksAtSchool } from '../core/caller';
 import type { ServerTopic } from '../core/topic';
 import { mayTeach } from '../grades/courses';
+import { deleteAssignment, saveAssignment } from './assignments';
+import { correctAnswer, deleteAnswer } from './corrections';
 import { remindOfWorkDue } from './reminders';
-import { assignWork, withdrawAssignment } from './setting';
-import { gradeWork, handInWork, ownAssignment } from './submissions';
+import { findOwnAssignment, gradeAnswer, submitAnswer } from './submissions';
 
 export const assignments: ServerTopic<typeof assignmentsCommands> = {
-  handlers: { assignWork, withdrawAssignment, handInWork, gradeWork },
+  handlers: { saveAssignment, deleteAssignment, submitAnswer, gradeAnswer, correctAnswer, deleteAnswer },
   daily: remindOfWorkDue,
   media: {
     assignments: {
@@ -17,8 +18,9 @@ export const assignments: ServerTopic<typeof assignmentsCommands> = {
     },
     submissions: {
       async mayUpload(context, _submission, id) {
+        if (context.isStaff) return true;
         const [assignmentId = '', ...studentId] = id.split('_');
-        return (await ownAssignment(context, assignmentId, studentId.join('_'))) !== null;
+        return (await findOwnAssignment(context, assignmentId, studentId.join('_'))) !== null;
       },
       mayRead: ({ caller }, { student_id, class_id }) =>
         isFamilyOf(caller, student_id) || (caller.roles.includes('teacher') && caller.class_ids.includes(class_id)),

@@ -18,6 +18,7 @@ const HEADINGS = {
   due: { id: 'Tenggat besok', en: 'Due tomorrow' },
   graded: { id: 'Tugas dinilai', en: 'Assignment graded' },
   returned: { id: 'Tugas dikembalikan', en: 'Assignment returned' },
+  answerDeleted: { id: 'Jawaban dihapus tata usaha', en: 'Answer deleted by staff' },
 };
 const DEADLINE = { id: 'Tenggat', en: 'Due' };
 const SCORE = { id: 'Nilai', en: 'Score' };
@@ -62,12 +63,18 @@ export function dueNotice(assignment: ClassAssignment, student: Student, zone: Z
   return noticeOf(key, 'due', assignment, student, deadlineFacts(assignment, zone));
 }
 
-export const gradedNotice = (
+// Shared by both notices below, so that a deletion replaces the notification of the deleted score.
+const RESULT_KEY = 'answer-result';
+
+export const createGradedNotice = (
   assignment: ClassAssignment,
   student: Student,
   { score, comment }: WorkSubmission,
 ): Notice =>
-  noticeOf('work-graded', score === null ? 'returned' : 'graded', assignment, student, (language) => [
+  noticeOf(RESULT_KEY, score === null ? 'returned' : 'graded', assignment, student, (language) => [
     score === null ? null : `${SCORE[language]} ${numberText(score, language)}`,
     comment,
   ]);
+
+export const createAnswerDeletedNotice = (assignment: ClassAssignment, student: Student): Notice =>
+  noticeOf(RESULT_KEY, 'answerDeleted', assignment, student, () => []);

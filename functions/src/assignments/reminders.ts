@@ -6,6 +6,7 @@ import { everInClass } from '../grades/courses';
 import { familyOf, notifyOnce } from '../notifications/notify';
 import { dueNotice } from './notices';
 import { assignmentsDueBetween } from './queries';
+import { querySubmissions } from './submissionRecords';
 
 /** Tells the families of those who have yet to hand in work that is due tomorrow. */
 export const remindOfWorkDue: DailyJob = async (context) => {
@@ -23,7 +24,7 @@ export const remindOfWorkDue: DailyJob = async (context) => {
     due.map(async (assignment) => {
       const [roster, submissions] = await Promise.all([
         rosterOf(assignment.class_id),
-        list(db.all('submissions').where('assignment_id', '==', assignment.id)),
+        list(querySubmissions(db, assignment.id)),
       ]);
       const items = roster
         .filter(({ id }) => !submissions.some(({ student_id }) => student_id === id))

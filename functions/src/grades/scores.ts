@@ -1,4 +1,4 @@
-import { courseworkEntryId, Problem, wasSetFor, type GradeCell } from '@rehal/domain';
+import { courseworkEntryId, isAssessedIn, Problem, type GradeCell } from '@rehal/domain';
 import { pick } from 'es-toolkit';
 import { need, readMany } from '../core/database';
 import { isNewEdit } from '../core/edits';
@@ -25,7 +25,7 @@ export const enterScores: Handler<'enterScores'> = ({ assessment_id, cells }, co
       if (!isNewEdit(stored, revision, { score }) && stored) return stored;
       const student = students.find(({ id }) => id === student_id);
       if (!student) throw new Problem('not-found');
-      if (!stored && !wasSetFor(assessment, student, school))
+      if (!stored && !isAssessedIn(assessment, student, school))
         throw new Problem('not-in-this-class', { name: student.name });
 
       const ref = gradeRef({ student_id });

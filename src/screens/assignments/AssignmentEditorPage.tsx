@@ -19,7 +19,7 @@ import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
-import { useAssignWork } from '../../services/assignments/teaching';
+import { useSaveAssignment } from '../../services/assignments/teaching';
 import { useTaughtClasses, type TaughtClass } from '../../services/grades/courses';
 import { useRecord } from '../../services/reads';
 import { ready, together } from '../../utils/loadable';
@@ -56,10 +56,10 @@ function AssignmentEditor({ stored, classes, classId }: Props) {
     attachment_url: stored?.attachment_url ?? null,
   };
   const form = useSavingForm({
-    schema: assignmentsCommands.assignWork.input,
+    schema: assignmentsCommands.saveAssignment.input,
     initial,
     keepAs: `assignment/${account.id}/${stored?.id ?? 'new'}`,
-    save: useAssignWork().run,
+    save: useSaveAssignment().run,
     onSaved() {
       toast(t('common:saved'));
       navigation.goBack();

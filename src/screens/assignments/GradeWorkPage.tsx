@@ -1,11 +1,13 @@
 import { courseworkEntryId, type ClassAssignment, type WorkSubmission } from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
-import { Button, FormPage, Notice, TextField, toast } from '../../components';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Button, FormPage, Notice, RoundButton, TextField, toast } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
+import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
-import { useGradeWork } from '../../services/assignments/teaching';
+import { useGradeAnswer } from '../../services/assignments/teaching';
 import { useRecord } from '../../services/reads';
 import { useStudent } from '../../services/school/directory';
 import { together } from '../../utils/loadable';
@@ -13,13 +15,14 @@ import { WorkAnswer } from './workParts';
 
 function GradeWork({ assignment, submission }: { assignment: ClassAssignment; submission: WorkSubmission }) {
   const { t, show } = useWords('assignments');
+  const isStaff = useSession().role === 'staff';
   const navigation = useNavigator();
   const { assignment_id, student_id, revision, score, comment } = submission;
   const initial = { assignment_id, student_id, revision, score: score === null ? '' : show.number(score), comment };
   const form = useSavingForm({
-    schema: assignmentsCommands.gradeWork.input,
+    schema: assignmentsCommands.gradeAnswer.input,
     initial,
-    save: useGradeWork(),
+    save: useGradeAnswer(),
     onSaved() {
       toast(t('common:saved'));
       navigation.goBack();
@@ -31,6 +34,16 @@ function GradeWork({ assignment, submission }: { assignment: ClassAssignment; su
     <FormPage
       title={useStudent(student_id).data?.name ?? t('answer')}
       subtitle={assignment.title}
+      actions={
+        isStaff && (
+          <RoundButton
+            icon={Pencil}
+            label={t('correction.edit')}
+            needsNetwork
+            onPress={() => navigation.replace('AnswerCorrection', { id: assignment_id, studentId: student_id })}
+          />
+        )
+      }
       form={form}
       submitLabel={t('saveScore')}
       footer={

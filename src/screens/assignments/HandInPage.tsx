@@ -1,20 +1,14 @@
-import {
-  courseworkEntryId,
-  isPastDeadline,
-  MOST_SUBMISSION_FILES,
-  type CommandInput,
-  type Problem,
-} from '@rehal/domain';
+import { courseworkEntryId, isPastDeadline, type CommandInput, type Problem } from '@rehal/domain';
 import { assignmentsCommands } from '@rehal/domain/assignments/commands';
-import { askUser, FormPage, Notice, Text, TextField, toast } from '../../components';
+import { askUser, FormPage, Notice, Text, toast } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
-import { useHandInWork, useWorkAndAnswer } from '../../services/assignments/studying';
+import { useSubmitAnswer, useWorkAndAnswer } from '../../services/assignments/studying';
 import { useThisMinute } from '../../services/assignments/useThisMinute';
-import { FilesField } from '../files/FilesField';
+import { AnswerFields } from './AnswerFields';
 import type { WorkAndAnswer } from './workParts';
 
 function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { studentId: string }) {
@@ -22,7 +16,7 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
   const { account } = useSession();
   const navigation = useNavigator();
   const now = useThisMinute();
-  const handIn = useHandInWork();
+  const handIn = useSubmitAnswer();
   const record = courseworkEntryId(assignment.id, studentId);
   const initial = {
     assignment_id: assignment.id,
@@ -33,14 +27,14 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
     accepts_late: false,
   };
   // The server raises the warning, since the phone's clock may be wrong.
-  const send = (input: CommandInput<'handInWork'>) =>
+  const send = (input: CommandInput<'submitAnswer'>) =>
     handIn.run(input).catch(async (problem: Problem) => {
       const warning = { title: t('turnsLate.title'), body: t('turnsLate.body'), confirm: t('turnsLate.confirm') };
       if (problem.reason !== 'work-would-be-late' || !(await askUser(warning))) throw problem;
       return handIn.run({ ...input, accepts_late: true });
     });
   const form = useSavingForm({
-    schema: assignmentsCommands.handInWork.input,
+    schema: assignmentsCommands.submitAnswer.input,
     initial,
     keepAs: `submission/${account.id}/${record}`,
     save: send,
@@ -58,14 +52,11 @@ function HandIn({ assignment, submission, studentId }: WorkAndAnswer & { student
     >
       {isPastDeadline(assignment, now) && <Notice text={t('duePassed')} />}
       {assignment.instructions ? <Text ink="muted">{assignment.instructions}</Text> : null}
-      <TextField kind="paragraphs" lines={8} label={t('answer')} {...form.field('text')} />
-      <FilesField
-        label={t('files')}
-        hint={t('filesHint')}
-        collection="submissions"
-        record={record}
-        most={MOST_SUBMISSION_FILES}
-        {...form.field('file_urls')}
+      <AnswerFields
+        assignmentId={assignment.id}
+        studentId={studentId}
+        textField={form.field('text')}
+        filesField={form.field('file_urls')}
       />
     </FormPage>
   );

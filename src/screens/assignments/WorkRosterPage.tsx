@@ -1,19 +1,20 @@
-import { byName, workStanding, type WorkSubmission } from '@rehal/domain';
+import { byName, courseworkEntryId, workStanding, type ClassAssignment, type WorkSubmission } from '@rehal/domain';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { askUser, Glyph, Group, ItemCard, ListPage, RoundButton, toast } from '../../components';
+import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
-import { useWithdrawAssignment, useWorkRoster } from '../../services/assignments/teaching';
+import { useDeleteAssignment, useWorkRoster } from '../../services/assignments/teaching';
 import { useThisMinute } from '../../services/assignments/useThisMinute';
 import { useCache } from '../../services/reads';
 import { derive } from '../../utils/loadable';
 import { StandingPills, WorkBrief } from './workParts';
 
 /** Work to grade comes first, then what is missing, then what is done. */
-const urgencyOf = ({ entry }: { entry: WorkSubmission | null }) => (!entry ? 1 : entry.score === null ? 2 : 0);
+const getSortPriority = ({ entry }: { entry: WorkSubmission | null }) => (!entry ? 1 : entry.score === null ? 2 : 0);
 
 export function WorkRosterPage() {
   const { classId, id } = useParams<'WorkRoster'>();
@@ -22,20 +23,27 @@ export function WorkRosterPage() {
   const navigation = useNavigator();
   const cache = useCache();
   const now = useThisMinute();
-  const withdraw = useWithdrawAssignment();
+  const isStaff = useSession().role === 'staff';
+  const deleteAssignment = useDeleteAssignment();
   const { assignment, rows } = useWorkRoster(classId, id);
-  const handedIn = rows.data?.filter(({ entry }) => entry).length;
+  const submissionCount = rows.data?.filter(({ entry }) => entry).length;
 
-  async function remove() {
-    const question = { title: t('remove.title'), body: t('remove.body'), confirm: t('common:remove'), danger: true };
-    if (!(await askUser(question))) return;
-    await withdraw.run({ id });
+  async function confirmDeletion({ submitted_count }: ClassAssignment) {
+    const body = submitted_count > 0 ? t('remove.withAnswers', { total: submitted_count }) : t('remove.body');
+    if (!(await askUser({ title: t('remove.title'), body, confirm: t('common:remove'), danger: true }))) return;
+    await deleteAssignment.run({ id, confirmed_submission_count: submitted_count });
     toast(t('common:removed'));
     navigation.goBack();
   }
-  function open(submission: WorkSubmission) {
-    cache.previewRecord('submissions', submission);
-    navigation.navigate('GradeWork', { id, studentId: submission.student_id });
+
+  function openAnswer(studentId: string, submission: WorkSubmission | null) {
+    if (submission) {
+      cache.previewRecord('submissions', submission);
+      navigation.navigate('GradeWork', { id, studentId });
+    } else {
+      cache.putRecord('submissions', courseworkEntryId(id, studentId), null);
+      navigation.navigate('AnswerCorrection', { id, studentId });
+    }
   }
 
   return (
@@ -44,16 +52,14 @@ export function WorkRosterPage() {
       actions={
         assignment && (
           <>
-            {handedIn === 0 && (
-              <RoundButton
-                kind="danger"
-                icon={Trash}
-                label={t('remove.action')}
-                busy={withdraw.busy}
-                needsNetwork
-                onPress={remove}
-              />
-            )}
+            <RoundButton
+              kind="danger"
+              icon={Trash}
+              label={t('remove.action')}
+              busy={deleteAssignment.busy}
+              needsNetwork
+              onPress={() => confirmDeletion(assignment)}
+            />
             <RoundButton
               icon={Pencil}
               label={t('edit')}
@@ -67,21 +73,21 @@ export function WorkRosterPage() {
         assignment && (
           <>
             <WorkBrief assignment={assignment} />
-            {rows.data && <Group label={t('roster', { done: handedIn, total: rows.data.length })} />}
+            {rows.data && <Group label={t('roster', { done: submissionCount, total: rows.data.length })} />}
           </>
         )
       }
-      read={derive(rows, (all) => [...all].sort((a, b) => urgencyOf(b) - urgencyOf(a) || byName(a, b)))}
+      read={derive(rows, (all) => [...all].sort((a, b) => getSortPriority(b) - getSortPriority(a) || byName(a, b)))}
       empty={{ icon: Users, title: t('common:students.none'), hint: grades.t('noStudentsHint') }}
-      row={({ name, entry }) => (
+      row={({ id: studentId, name, entry }) => (
         <ItemCard
           title={name}
-          onPress={entry ? () => open(entry) : undefined}
+          onPress={entry || isStaff ? () => openAnswer(studentId, entry) : undefined}
           trailing={
             assignment && (
               <>
                 <StandingPills standing={workStanding(assignment, entry, now)} submission={entry} />
-                {entry && <Glyph icon={ChevronRight} size={18} />}
+                {(entry || isStaff) && <Glyph icon={ChevronRight} size={18} />}
               </>
             )
           }

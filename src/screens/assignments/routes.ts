@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { i18n } from '../../locales';
-import { EMPLOYEES, FAMILIES, type InboxTargets, type RouteTable } from '../../navigation/types';
+import { EMPLOYEES, FAMILIES, STAFF, type InboxTargets, type RouteTable } from '../../navigation/types';
+import { AnswerCorrectionPage } from './AnswerCorrectionPage';
 import { AssignmentEditorPage } from './AssignmentEditorPage';
 import { AssignmentsPage } from './AssignmentsPage';
 import { ChildAssignmentPage } from './ChildAssignmentPage';
@@ -16,6 +17,7 @@ export type AssignmentsRoutes = {
   AssignmentEditor: { id?: string; classId?: string } | undefined;
   WorkRoster: { classId: string; id: string };
   GradeWork: OneStudentsWork;
+  AnswerCorrection: OneStudentsWork;
   ChildAssignments: undefined;
   ChildAssignment: OneStudentsWork;
   HandIn: OneStudentsWork;
@@ -28,6 +30,7 @@ export const routes: RouteTable<AssignmentsRoutes> = {
   AssignmentEditor: { path: 'tulis-tugas/:id?', roles: EMPLOYEES, screen: () => AssignmentEditorPage },
   WorkRoster: { path: 'tugas-kelas/:classId/:id', roles: EMPLOYEES, screen: () => WorkRosterPage },
   GradeWork: { path: 'periksa-tugas/:id/:studentId', roles: EMPLOYEES, screen: () => GradeWorkPage },
+  AnswerCorrection: { path: 'koreksi-jawaban/:id/:studentId', roles: STAFF, screen: () => AnswerCorrectionPage },
   ChildAssignments: { path: 'tugas', roles: FAMILIES, screen: () => ChildAssignmentsPage, tile },
   ChildAssignment: { path: 'tugas/:id/:studentId', roles: FAMILIES, screen: () => ChildAssignmentPage },
   HandIn: { path: 'tugas/:id/:studentId/kumpulkan', roles: ['student'], screen: () => HandInPage },

@@ -73,6 +73,11 @@ export function WorkAnswer({ assignment, submission }: WorkAndAnswer) {
         </Line>
         {submission?.text ? <Text selectable>{submission.text}</Text> : null}
         <FileTiles paths={submission?.file_urls ?? []} />
+        {submission?.corrected_by_name ? (
+          <Text kind="small" ink="muted">
+            {t('correction.author', { name: submission.corrected_by_name })}
+          </Text>
+        ) : null}
       </Card>
     </Group>
   );

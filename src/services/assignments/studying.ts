@@ -1,4 +1,4 @@
-import { courseworkEntryId, schoolInstant, workOfStudent } from '@rehal/domain';
+import { courseworkEntryId, schoolInstant, listStudentAssignments } from '@rehal/domain';
 import { useSchool, useToday } from '../../context/school';
 import { derive, together } from '../../utils/loadable';
 import { useCommand } from '../commands';
@@ -23,7 +23,7 @@ export function useChildWork(studentId: string) {
 
   const work = derive(together({ student: child, assignments: set, submissions: sent }), (parts) => {
     const { student, assignments, submissions } = parts;
-    const all = student ? workOfStudent(student, assignments, submissions, school, now) : [];
+    const all = student ? listStudentAssignments(student, assignments, submissions, school, now) : [];
     // Past the last submission read so far, work would wrongly look as if it was never handed in.
     const edge = sent.loadMore && submissions.at(-1);
     return edge ? all.filter(({ assignment, submission }) => submission || assignment.due_at > edge.due_at) : all;
@@ -45,7 +45,9 @@ export function useWorkDue(studentId: string) {
   });
   return derive(parts, ({ student, assignments, submissions }) =>
     student
-      ? workOfStudent(student, assignments, submissions, school, now).filter(({ standing }) => standing === 'open')
+      ? listStudentAssignments(student, assignments, submissions, school, now).filter(
+          ({ standing }) => standing === 'open',
+        )
       : [],
   );
 }
@@ -56,5 +58,5 @@ export const useWorkAndAnswer = (assignmentId: string, studentId: string) =>
     submission: useOptionalRecord('submissions', courseworkEntryId(assignmentId, studentId)),
   });
 
-export const useHandInWork = () =>
-  useCommand('handInWork', ['submissions'], (cache, saved) => cache.putRecord('submissions', saved.id, saved));
+export const useSubmitAnswer = () =>
+  useCommand('submitAnswer', ['submissions'], (cache, saved) => cache.putRecord('submissions', saved.id, saved));

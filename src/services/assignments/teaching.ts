@@ -1,4 +1,4 @@
-import { courseKey, type ClassAssignment, type CommandInput } from '@rehal/domain';
+import { courseKey, isAssignedTo, type ClassAssignment, type CommandInput } from '@rehal/domain';
 import { useSession } from '../../context/session';
 import { derive, type Loadable } from '../../utils/loadable';
 import { useCommand } from '../commands';
@@ -24,27 +24,34 @@ export function useWorkSet(classes: Loadable<TaughtClass[]>, classId: string | n
 export function useWorkRoster(classId: string, id: string) {
   const assignment = useRecord('assignments', id);
   const submissions = useList(submissionsOfAssignment, { assignment_id: id, class_id: classId });
-  return { assignment: assignment.data, rows: useCourseworkRoster(classId, assignment, submissions) };
+  return { assignment: assignment.data, rows: useCourseworkRoster(classId, assignment, submissions, isAssignedTo) };
 }
 
-export const useAssignWork = () =>
-  useCommand('assignWork', ['assignments', 'submissions'], (cache, saved) =>
+export const useSaveAssignment = () =>
+  useCommand('saveAssignment', ['assignments', 'submissions'], (cache, saved) =>
     cache.putRecord('assignments', saved.id, saved),
   );
 
-export const useWithdrawAssignment = () => useCommand('withdrawAssignment', ['assignments']);
+export const useDeleteAssignment = () => useCommand('deleteAssignment', ['assignments']);
+
+export const useCorrectAnswer = () =>
+  useCommand('correctAnswer', ['assignments', 'submissions'], (cache, saved) =>
+    cache.putRecord('submissions', saved.id, saved),
+  );
+
+export const useDeleteAnswer = () => useCommand('deleteAnswer', ['assignments', 'submissions']);
 
 /** The reply updates the roster, which is read again only after a failure and not after every student. */
-export function useGradeWork() {
+export function useGradeAnswer() {
   const { refresh } = useCache();
-  const { run } = useCommand('gradeWork', ['assignments'], (cache, saved) => {
+  const { run } = useCommand('gradeAnswer', ['assignments'], (cache, saved) => {
     const { id, assignment_id, class_id } = saved;
     cache.putRecord('submissions', id, saved);
     cache.changeList(submissionsOfAssignment, { assignment_id, class_id }, (all) =>
       all.map((each) => (each.id === id ? saved : each)),
     );
   });
-  return (input: CommandInput<'gradeWork'>) =>
+  return (input: CommandInput<'gradeAnswer'>) =>
     run(input).catch((problem: unknown) => {
       refresh('submissions');
       throw problem;

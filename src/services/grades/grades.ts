@@ -1,4 +1,4 @@
-import { subjectResults, termOf, type Course, type Term } from '@rehal/domain';
+import { isAssessedIn, subjectResults, termOf, type Course, type Term } from '@rehal/domain';
 import { derive, together } from '../../utils/loadable';
 import { useCommand } from '../commands';
 import { useList, useRecord } from '../reads';
@@ -14,7 +14,7 @@ export const useCourseAssessments = (course: Omit<Course, 'class_name'> | null, 
 export function useScoreSheet(classId: string, id: string) {
   const assessment = useRecord('assessments', id);
   const grades = useList(gradesOfAssessment, { assessment_id: id, class_id: classId });
-  return together({ assessment, rows: useCourseworkRoster(classId, assessment, grades) });
+  return together({ assessment, rows: useCourseworkRoster(classId, assessment, grades, isAssessedIn) });
 }
 
 export type ScoreSheet = NonNullable<ReturnType<typeof useScoreSheet>['data']>;

@@ -1,13 +1,15 @@
 import {
   courseKey,
   deadlineAt,
-  isPastDeadline,
+  getDeadlineFields,
+  isAssignedTo,
   Problem,
   rosterOn,
   termOf,
   type CheckedInput,
   type ClassAssignment,
 } from '@rehal/domain';
+import { audit } from '../core/audit';
 import type { CommandContext } from '../core/context';
 import { list, read } from '../core/database';
 import { isNewEdit } from '../core/edits';
@@ -16,9 +18,13 @@ import { everInClass, lessonsOfCourse, mustTeach, newCoursework } from '../grade
 import { needUploads } from '../media/uploads';
 import { familyOf, notify } from '../notifications/notify';
 import { assignedNotice } from './notices';
+import { querySubmissions } from './submissionRecords';
 
-/** Work that staff set goes under the name of the lesson's teacher. */
-async function newAssignment(context: CommandContext, { id, class_id, subject }: CheckedInput<'assignWork'>) {
+/** An assignment that staff create is attributed to the lesson's teacher. */
+async function createAssignmentBase(
+  context: CommandContext,
+  { id, class_id, subject }: CheckedInput<'saveAssignment'>,
+) {
   const { caller, school } = context;
   const course = { class_id, subject, ...termOf(school) };
   const [work, lessons] = await Promise.all([
@@ -33,10 +39,11 @@ async function newAssignment(context: CommandContext, { id, class_id, subject }:
     teacher_name: lesson?.teacher_name ?? caller.name,
     submitted_count: 0,
     graded_count: 0,
+    max_deleted_revision: 0,
   };
 }
 
-export const assignWork: Handler<'assignWork'> = (input, context) =>
+export const saveAssignment: Handler<'saveAssignment'> = (input, context) =>
   context.db.transaction(async (tx) => {
     const { db, school, today } = context;
     const { id, revision, title, instructions, attachment_url } = input;
@@ -50,32 +57,40 @@ export const assignWork: Handler<'assignWork'> = (input, context) =>
       throw new Problem('assignment-already-set', { class: stored.class_name, subject: stored.subject });
     if (!isNewEdit(stored, revision, fields) && stored) return stored;
 
-    const isMoved = stored !== null && stored.due_at !== due_at;
-    const isNews = isMoved || stored?.title !== title;
+    const isDeadlineChanged = stored !== null && stored.due_at !== due_at;
+    const shouldNotify = isDeadlineChanged || stored?.title !== title;
     await needUploads(db, { collection: 'assignments', record: id }, [attachment_url], tx);
     const [base, students, submissions] = await Promise.all([
-      stored ?? newAssignment(context, input),
-      isNews ? everInClass(context, (stored ?? input).class_id) : [],
-      isMoved ? list(db.all('submissions').where('assignment_id', '==', id), tx) : [],
+      stored ?? createAssignmentBase(context, input),
+      shouldNotify ? everInClass(context, (stored ?? input).class_id) : [],
+      isDeadlineChanged ? list(querySubmissions(db, id), tx) : [],
     ]);
     const assignment: ClassAssignment = { ...base, ...fields, revision: revision + 1 };
     tx.set(ref, assignment);
-    for (const each of submissions)
-      tx.update(db.ref('submissions', each.id), { due_at, late: isPastDeadline(assignment, each.submitted_at) });
-    for (const student of rosterOn(students, assignment.class_id, today))
+    for (const submission of submissions)
+      tx.update(db.ref('submissions', submission.id), getDeadlineFields(assignment, submission.submitted_at));
+    const recipients = rosterOn(students, assignment.class_id, today).filter((student) =>
+      isAssignedTo(assignment, student, school),
+    );
+    for (const student of recipients)
       notify(context, tx, familyOf(student), assignedNotice(assignment, student, school.zone));
     return assignment;
   });
 
-export const withdrawAssignment: Handler<'withdrawAssignment'> = ({ id }, context) =>
+export const deleteAssignment: Handler<'deleteAssignment'> = ({ id, confirmed_submission_count }, context) =>
   context.db.transaction(async (tx) => {
     const { db } = context;
     const ref = db.ref('assignments', id);
     const stored = await read(ref, tx);
     if (!stored) return;
     await mustTeach(context, stored);
-    if (stored.submitted_count > 0) throw new Problem('assignment-has-work');
-    const items = db.all('notifications').where('target_type', '==', 'assignment').where('target_id', '==', id);
-    for (const item of (await tx.get(items)).docs) tx.delete(item.ref);
+    if (stored.submitted_count > confirmed_submission_count) throw new Problem('assignment-has-new-submissions');
+
+    const [submissions, notifications] = await Promise.all([
+      tx.get(querySubmissions(db, id)),
+      tx.get(db.all('notifications').where('target_type', '==', 'assignment').where('target_id', '==', id)),
+    ]);
+    for (const document of [...submissions.docs, ...notifications.docs]) tx.delete(document.ref);
     tx.delete(ref);
+    if (!submissions.empty) audit(context, tx, { type: 'assignments', id }, { before: stored });
   });
