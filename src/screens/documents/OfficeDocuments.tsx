@@ -36,6 +36,7 @@ function VoidLetterSheet({ letter, onClose }: { letter: IssuedDocument; onClose:
       title={t('void.title')}
       subtitle={dotted(letter.number, letter.student_name)}
       submitLabel={t('void.action')}
+      submitKind="danger"
       onClose={onClose}
     >
       <TextField label={t('void.reason')} hint={t('void.hint')} {...form.field('reason')} />
