@@ -1,6 +1,5 @@
 import { isBillOverdue, owedOn, type Bill } from '@rehal/domain';
-import FileText from 'lucide-react-native/icons/file-text';
-import { dotted, IconWell, ItemCard } from '../../components';
+import { dotted, ItemCard } from '../../components';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
@@ -42,7 +41,6 @@ export function BillCard({ bill }: { bill: Bill }) {
   const isPartPaid = bill.open && bill.paid_amount > 0;
   return (
     <ItemCard
-      leading={<IconWell icon={FileText} size={36} />}
       title={bill.title}
       facts={dotted(
         isPartPaid ? t('remains', { amount: show.rupiah(owedOn(bill)) }) : show.rupiah(bill.amount),

@@ -17,11 +17,12 @@ export function PaymentsPage() {
   const [to, setTo] = useState(today);
   const checked = checkInput(reportRangeInput, { from, to });
   const range = checked.ok ? checked.value : null;
-  const errorAt = (field: string) =>
+  const getFieldError = (field: string) =>
     !checked.ok && checked.problems[0].field === field ? show.problem(checked.problems[0]) : undefined;
   const payments = usePaymentsIn(range);
   const totals = usePaymentTotals(range);
   const spreadsheet = usePaymentsSpreadsheet();
+  const showsListError = payments.error !== null && payments.data === undefined;
   return (
     <ListPage
       title={t('payments.title')}
@@ -33,14 +34,15 @@ export function PaymentsPage() {
             label={t('payments.from')}
             value={from}
             onChange={setFrom}
-            error={errorAt('from')}
+            error={getFieldError('from')}
             max={today}
           />
-          <DayField grow label={t('payments.to')} value={to} onChange={setTo} error={errorAt('to')} max={today} />
+          <DayField grow label={t('payments.to')} value={to} onChange={setTo} error={getFieldError('to')} max={today} />
         </Line>
       }
       above={
-        range && (
+        range &&
+        !showsListError && (
           <Loaded read={totals} small>
             {(sums) => (
               <Card>

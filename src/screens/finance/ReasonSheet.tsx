@@ -26,7 +26,7 @@ export function ReasonSheet({ suggestions, save, onSaved, children, ...sheet }: 
   });
   const reason = form.field('reason');
   return (
-    <FormSheet {...sheet} form={form} submitLabel={sheet.title}>
+    <FormSheet {...sheet} form={form} submitLabel={sheet.title} submitKind="danger">
       {suggestions && (
         <ChoiceField
           label={t('review.usualReasons.label')}
