@@ -22,8 +22,7 @@ const WEEKS_OF_LAST_SEMESTER = 5;
 
 const morningOf = (day: Day) => schoolInstant(day, '09:00', 'WIB');
 
-async function addClub(school: School, plan: SchoolPlan, club: DemoClub, weeks: number) {
-  const today = school.today();
+async function addClub(school: School, plan: SchoolPlan, club: DemoClub, weeks: number, today: Day) {
   const terms = openClubTerms(plan.settings);
   const [lastTerm, thisTerm] = [pickFrom(terms, 0), pickFrom(terms, 1)];
   const founder = school.as('staff', morningOf(lastTerm.from));
@@ -64,10 +63,12 @@ async function addClub(school: School, plan: SchoolPlan, club: DemoClub, weeks: 
 
 /** Five clubs, with the end of last semester and its results. This semester is not graded yet. */
 export const clubsHistory: History = async (school, plan, { weeks }) => {
-  // One after another, since their members' accounts overlap.
-  for (const club of DEMO_CLUBS) await addClub(school, plan, club, weeks);
-
+  // Read once, so that a seed that runs across midnight stays consistent.
   const today = school.today();
+  // Sequential, because the clubs share member accounts.
+  for (const club of DEMO_CLUBS) await addClub(school, plan, club, weeks, today);
+
+  const yesterdayMorning = morningOf(plusDays(today, -1));
   const hadrah = pickFrom(DEMO_CLUBS, 1);
   await school.as('teacherParent', morningOf(plusDays(today, -3))).run('saveClubAchievement', {
     id: 'festival-hadrah',
@@ -86,15 +87,13 @@ export const clubsHistory: History = async (school, plan, { weeks }) => {
     points: 25,
   });
   await school
-    .as('otherStudent')
+    .as('otherStudent', yesterdayMorning)
     .run('askToJoinClub', { club_id: hadrah.id, student_id: studentId(2, 2), attempt: 'first' });
-  await school
-    .as('otherTeacher')
-    .run('cancelClubMeeting', {
-      id: 'futsal-off',
-      club_id: 'futsal',
-      revision: 0,
-      date: plusDays(today, 6),
-      reason: 'GOR dipakai turnamen desa',
-    });
+  await school.as('otherTeacher', yesterdayMorning).run('cancelClubMeeting', {
+    id: 'futsal-off',
+    club_id: 'futsal',
+    revision: 0,
+    date: plusDays(today, 6),
+    reason: 'GOR dipakai turnamen desa',
+  });
 };

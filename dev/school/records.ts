@@ -22,18 +22,17 @@ const DEMO_ENTRIES: DemoEntry[] = [
 
 /** The same few entries in the large school: a record's reads do not depend on how many there are. */
 export const recordsHistory: History = async (school) => {
+  const today = school.today();
   for (const [index, [by, student_id, daysAgo, category, points, description]] of DEMO_ENTRIES.entries()) {
-    const date = plusDays(school.today(), -daysAgo);
-    await school
-      .as(by, schoolInstant(date, '10:00', 'WIB'))
-      .run('saveDisciplineEntry', {
-        id: `entry-${index}`,
-        revision: 0,
-        student_id,
-        date,
-        category,
-        points,
-        description,
-      });
+    const date = plusDays(today, -daysAgo);
+    await school.as(by, schoolInstant(date, '10:00', 'WIB')).run('saveDisciplineEntry', {
+      id: `entry-${index}`,
+      revision: 0,
+      student_id,
+      date,
+      category,
+      points,
+      description,
+    });
   }
 };
