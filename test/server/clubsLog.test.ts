@@ -3,6 +3,7 @@ import { list, need } from '@rehal/functions/core/database';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CAST } from '../../dev/school/cast';
+import { boardPicture } from '../../dev/school/pictures';
 import { everythingStored, expectRefusal, testSchool, type TestSchool } from '../support/school';
 import {
   addMembers,
@@ -122,4 +123,27 @@ test('members and parents are told of a cancellation once, and again when it is 
   expect(await inboxTitles(school, CAST.parent.id)).toEqual(['Pertemuan Pramuka tidak jadi batal']);
   expect(await need(school.db.ref('clubs', club_id))).toMatchObject({ cancelled_days: [], last_met_on: null });
   expect(await list(school.db.all('club_meetings'))).toEqual([]);
+});
+
+test('a cancellation that is retried with a different date is refused', async () => {
+  const school = await testSchool();
+  const advisor = school.as('teacher');
+  const cancellation = { id: 'cancellation', club_id, revision: 0, date: '2027-01-18', reason: 'Ujian' };
+  await foundClub(school);
+  await advisor.run('cancelClubMeeting', cancellation);
+  await expectRefusal(advisor.run('cancelClubMeeting', { ...cancellation, date: '2027-01-25' }), 'club-meeting-stored');
+});
+
+test('a meeting with six photos is refused', async () => {
+  const school = await testSchool();
+  const advisor = school.as('teacher');
+  const meeting = meetingOn('2027-01-04');
+  await foundClub(school, []);
+  const photo_urls = await Promise.all(
+    range(6).map((variant) => advisor.upload('club_meetings', meeting.id, boardPicture(variant, 40, 30))),
+  );
+  await expect(advisor.run('saveClubMeeting', { ...meeting, photo_urls })).rejects.toMatchObject({
+    reason: 'too-many',
+    facts: { max: 5 },
+  });
 });

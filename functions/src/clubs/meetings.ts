@@ -62,10 +62,11 @@ export const cancelClubMeeting: Handler<'cancelClubMeeting'> = ({ reason, revisi
   context.db.transaction(async (tx) => {
     const log = await openMeeting(context, tx, input);
     const { stored } = log;
-    const isDayOff = log.othersThatDay.length > 0 && log.othersThatDay.every((other) => other.cancelled);
-    if ((!stored && isDayOff) || !isNewEdit(stored, revision, { cancelled: true })) return;
+    // Checked before the idempotency test, so that a retry with a different `date` is not reported as a success.
+    if (stored && stored.date !== input.date) throw new Problem(revision === 0 ? 'club-meeting-stored' : 'stale');
+    const isDayCancelled = log.othersThatDay.length > 0 && log.othersThatDay.every((other) => other.cancelled);
+    if ((!stored && isDayCancelled) || !isNewEdit(stored, revision, { cancelled: true })) return;
 
-    if (stored && stored.date !== input.date) throw new Problem('stale');
     if (!stored) checkNotArchived(log.club);
     checkDayIsFree(log);
     const base = stored ?? { ...input, ...log.term, topic: '', notes: '', photo_urls: [] };
