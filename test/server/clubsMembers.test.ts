@@ -1,5 +1,5 @@
 import { clubMemberId, type Problem } from '@rehal/domain';
-import { refreshClubRosters } from '@rehal/functions/clubs/rosterUpkeep';
+import { refreshClubRosters, refreshTodaysRosters } from '@rehal/functions/clubs/rosterUpkeep';
 import { openContext } from '@rehal/functions/core/context';
 import { list, need, read } from '@rehal/functions/core/database';
 import { expect, test } from 'vitest';
@@ -141,4 +141,22 @@ test("a member stays in the club in a new class, and a leaver's membership ends 
   expect(await membershipOf(school, CLASSMATE)).toMatchObject({ current: false });
   expect(await storedClub(school)).toMatchObject({ member_count: 1 });
   await expectRefusal(addMembers(school, [CLASSMATE]), 'club-student-left');
+});
+
+test("the daily job restores a family's access after an interrupted admission", async () => {
+  const school = await testSchool();
+  const audience_keys = await parentKeys(school);
+  await foundClub(school);
+  await school.db.ref('users', CAST.parent.id).update({ audience_keys });
+
+  await refreshTodaysRosters(await openContext(school.server.parts));
+  expect(await parentKeys(school)).toContain('club:pramuka');
+});
+
+test("a withdrawn request is removed from the advisor's inbox", async () => {
+  const school = await testSchool();
+  await foundClub(school, []);
+  await school.as('student').run('askToJoinClub', { club_id, student_id: AISYAH, attempt: 'first' });
+  await school.as('student').run('withdrawClubRequest', { club_id, student_id: AISYAH });
+  expect(await inboxTitles(school, CAST.teacher.id)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { keyBy, uniq } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import { list, listAmong, need } from '../core/database';
 import type { DailyJob } from '../core/topic';
-import { readRoster, readStudents, rosterFacts, writeRoster } from './roster';
+import { readRoster, readStudents, refreshFamilyAccess, rosterFacts, writeRoster } from './roster';
 
 function refreshRoster(context: ServerContext, clubId: string, only?: readonly string[]) {
   const { db, today } = context;
@@ -42,11 +42,16 @@ export async function refreshClubRosters(context: ServerContext, studentIds?: re
   await Promise.all(uniq(clubIds).map((id) => refreshRoster(context, id, studentIds)));
 }
 
-/** Mends, before a club meets, what a command that was cut short left undone. */
+/** Repairs the roster and the families' read access of each club that meets today, in case a command was interrupted. */
 export const refreshTodaysRosters: DailyJob = async (context) => {
   const { db, today } = context;
-  const meeting = await list(db.all('clubs').where('archived', '==', false).where('weekday', '==', weekdayOf(today)));
-  await Promise.all(meeting.map(({ id }) => refreshRoster(context, id)));
+  const clubs = await list(db.all('clubs').where('archived', '==', false).where('weekday', '==', weekdayOf(today)));
+  // Sequential, because clubs share member accounts and their transactions would contend.
+  for (const club of clubs) {
+    await refreshRoster(context, club.id);
+    const memberIds = (await readRoster(db, club.id)).map(({ id }) => id);
+    await refreshFamilyAccess(db, await readStudents(db, memberIds));
+  }
 };
 
 export const renameClubAdvisor = ({ db }: ServerContext, { id, name }: Pick<Account, 'id' | 'name'>): Promise<void> =>
