@@ -8,6 +8,11 @@ const id = {
   findMember: 'Cari anggota',
   noMatch: 'Tidak ada yang cocok',
   turnout: 'Hadir {{present}} dari {{total}}',
+  restored: {
+    unsaved: 'Ini isian Anda sebelumnya yang belum selesai.',
+    saved: 'Isian ini sudah tersimpan. Untuk mencatat yang lain, mulai formulir baru.',
+    restart: 'Mulai baru',
+  },
   list: {
     hint: 'Kegiatan di luar jam pelajaran',
     filters: { running: 'Aktif', quiet: 'Lama tidak bertemu', archived: 'Diarsipkan' },
@@ -29,7 +34,6 @@ const id = {
     advisors: 'Pembina',
     addAdvisor: 'Tambah pembina',
     coach: 'Pelatih dari luar',
-    schedule: 'Jadwal',
     weekday: 'Hari',
     start: 'Mulai',
     end: 'Selesai',
@@ -116,6 +120,8 @@ const id = {
     attendance: 'Kehadiran',
     photoCount_one: '{{count}} foto',
     photoCount_other: '{{count}} foto',
+    showPhotos_one: 'Lihat {{count}} foto',
+    showPhotos_other: 'Lihat {{count}} foto',
     cancel: 'Batalkan pertemuan',
     cancelComing: 'Batalkan pertemuan mendatang',
     cancelHint: 'Anggota dan orang tuanya akan diberi tahu. Pertemuan ini tidak dihitung dalam kehadiran.',
@@ -155,7 +161,7 @@ const id = {
     useSuggestion: 'Pakai kalimat saran',
     clear: 'Kosongkan nilai',
     graded: '{{done}} dari {{total}} dinilai',
-    state: { draft: 'Belum terbit', behind: 'Ada yang belum terbit', published: 'Sudah terbit' },
+    state: { unpublished: 'Belum terbit', outdated: 'Ada yang belum terbit', published: 'Sudah terbit' },
     saveDraft: 'Simpan draf',
     publish: 'Terbitkan',
     publishAsk: 'Terbitkan nilai?',
@@ -206,6 +212,7 @@ const id = {
     'club-meeting-stored':
       'Formulir ini sudah tersimpan sebagai pertemuan pada tanggal lain. Kembali ke daftar kegiatan.',
     'club-nothing-graded': 'Belum ada anggota yang dinilai. Pilih predikatnya dahulu.',
+    'club-results-changed': 'Nilai baru saja diubah di tempat lain. Periksa nilainya sebelum menerbitkan.',
   },
 };
 
@@ -219,6 +226,11 @@ const en: typeof id = {
   findMember: 'Find a member',
   noMatch: 'Nobody matches',
   turnout: 'Attended {{present}} of {{total}}',
+  restored: {
+    unsaved: 'This is the form that you left unfinished.',
+    saved: 'This form is already saved. To record something else, start a new one.',
+    restart: 'Start new',
+  },
   list: {
     hint: 'Activities outside lessons',
     filters: { running: 'Running', quiet: 'Not met lately', archived: 'Archived' },
@@ -240,7 +252,6 @@ const en: typeof id = {
     advisors: 'Advisors',
     addAdvisor: 'Add an advisor',
     coach: 'Outside coach',
-    schedule: 'Schedule',
     weekday: 'Day',
     start: 'Starts',
     end: 'Ends',
@@ -326,6 +337,8 @@ const en: typeof id = {
     attendance: 'Attendance',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
+    showPhotos_one: 'Show {{count}} photo',
+    showPhotos_other: 'Show {{count}} photos',
     cancel: 'Cancel the meeting',
     cancelComing: 'Cancel a coming meeting',
     cancelHint: 'Members and their parents will be told. The meeting does not count towards attendance.',
@@ -365,7 +378,7 @@ const en: typeof id = {
     useSuggestion: 'Use the suggested sentence',
     clear: 'Clear the grade',
     graded: '{{done}} of {{total}} graded',
-    state: { draft: 'Not published', behind: 'Unpublished changes', published: 'Published' },
+    state: { unpublished: 'Not published', outdated: 'Unpublished changes', published: 'Published' },
     saveDraft: 'Save draft',
     publish: 'Publish',
     publishAsk: 'Publish the results?',
@@ -414,6 +427,7 @@ const en: typeof id = {
     'club-meeting-stored':
       'This form was already saved as the meeting of another date. Go back to the list of activities.',
     'club-nothing-graded': 'No member is graded yet. Choose the predicates first.',
+    'club-results-changed': 'These results were just changed elsewhere. Check them before you publish.',
   },
 };
 

@@ -109,3 +109,52 @@ test("the class's spreadsheet names the ungraded and those with no club; the clu
       .match(/DCTDecode/g),
   ).toHaveLength(1);
 });
+
+test("correcting an award's rank corrects the parent's inbox item", async () => {
+  const school = await testSchool();
+  await foundClub(school);
+  await school.as('teacher').run('saveClubAchievement', AWARD);
+  await school.as('teacher').run('saveClubAchievement', { ...AWARD, revision: 1, rank: 'Juara 3' });
+
+  const inbox = await list(school.db.all('notifications').where('user_id', '==', CAST.parent.id));
+  expect(inbox.map(({ body }) => body)).toEqual(['Juara 3, Lomba Pionering, tingkat Kabupaten/Kota.']);
+});
+
+test('a draft that the publisher has not seen is not published', async () => {
+  const school = await testSchool();
+  await foundClub(school);
+  await school.as('staff').run('saveClubResults', goodResults(school, false));
+
+  const publication = { ...goodResults(school, true), grades: {} };
+  await expectRefusal(school.as('teacher').run('saveClubResults', publication), 'club-results-changed');
+});
+
+test('publishing again after another meeting updates the published attendance', async () => {
+  const school = await testSchool();
+  const advisor = school.as('teacher');
+  await foundClub(school);
+  await advisor.run('saveClubMeeting', meetingOn('2027-01-04'));
+  await advisor.run('saveClubResults', goodResults(school, true));
+  await advisor.run('saveClubMeeting', meetingOn('2027-01-11', { [AISYAH]: 'absent' }));
+
+  const draft = await advisor.run('saveClubResults', { ...goodResults(school, true), revision: 1, grades: {} });
+  expect(draft.published_attendance).toEqual({ [AISYAH]: '1/2' });
+  expect(await list(school.db.all('club_results'))).toMatchObject([{ present: 1, total: 2 }]);
+});
+
+test("each semester's report names the officer of that semester", async () => {
+  const school = await testSchool();
+  const from = '2026-07-13';
+  const advisorInJuly = school.as('teacher', `${from}T01:00:00.000Z`);
+  const advisor = school.as('teacher');
+  const membership = { club_id, student_id: AISYAH, from, to: null };
+  await foundClub(school, []);
+  await advisorInJuly.run('addClubMembers', { club_id, student_ids: [AISYAH], class_ids: [], from });
+  await advisorInJuly.run('editClubMember', { ...membership, office: 'Sekretaris' });
+  await advisor.run('editClubMember', { ...membership, office: 'Ketua' });
+
+  const printReport = (semester: 1 | 2) =>
+    advisor.run('printClubReport', { club_id, term: { academic_year: '2026/2027', semester } }).then(pdfText);
+  expect(await printReport(1)).toContain('Aisyah Putri Hakim X-1 Sekretaris');
+  expect(await printReport(2)).toContain('Aisyah Putri Hakim X-1 Ketua');
+});

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { plusDays, weekdayOf, type Span } from '../core/days';
 import { MARKS, type Mark } from '../core/marks';
-import { isInClubOn, spansAfterJoining, spansAfterLeaving } from './membership';
+import { getClubOfficeInTerm, isInClubOn, spansAfterJoining, spansAfterLeaving } from './membership';
+import type { ClubResultDraft } from './records';
 import { blankClubRegister, marksAtMeeting, marksOfMember, registerWith, registerWithout } from './register';
-import { isClubResultDue } from './results';
+import { getClubPublicationState, isClubResultDue, type ClubGridLine } from './results';
 import { clubTimesClash, isClubQuiet, nextClubDay } from './schedule';
 import { suggestedClubSentence } from './wording';
 
@@ -86,4 +87,51 @@ test('the suggested sentence follows the predicate and the attendance', () => {
   expect(suggestedClubSentence('Hadrah', 'fair', null)).toBe(
     'Menunjukkan perkembangan yang cukup dalam kegiatan Hadrah.',
   );
+});
+
+test.each([
+  ['2025/2026', 1, ''],
+  ['2025/2026', 2, 'Ketua'],
+  ['2026/2027', 1, 'Ketua'],
+  ['2026/2027', 2, ''],
+] as const)('the office in %s, semester %i, is "%s"', (academic_year, semester, expected) => {
+  const office_history = { '2026-2027-2': '', '2025-2026-2': 'Ketua' };
+  expect(getClubOfficeInTerm({ office_history }, { academic_year, semester })).toBe(expected);
+});
+
+const PUBLISHED_DRAFT: ClubResultDraft = {
+  id: 'draft',
+  grades: { s1: { predicate: 'good', sentence: null } },
+  revision: 1,
+  published_revision: 1,
+  published_attendance: { s1: '12/14' },
+};
+
+const makeGridLine = (id: string, present: number): ClubGridLine => ({
+  id,
+  name: id,
+  class_id: 'c1',
+  class_name: 'X-1',
+  office: '',
+  spans: [],
+  present,
+  total: 14,
+  rate: null,
+});
+
+test("an ungraded member's attendance does not outdate published results", () => {
+  expect(getClubPublicationState(PUBLISHED_DRAFT, [makeGridLine('s1', 12), makeGridLine('s2', 3)])).toBe('published');
+});
+
+test("a change to a graded member's attendance outdates published results", () => {
+  expect(getClubPublicationState(PUBLISHED_DRAFT, [makeGridLine('s1', 13)])).toBe('outdated');
+});
+
+test('a newer draft revision outdates published results', () => {
+  expect(getClubPublicationState({ ...PUBLISHED_DRAFT, revision: 2 }, [makeGridLine('s1', 12)])).toBe('outdated');
+});
+
+test('withdrawn results are unpublished', () => {
+  const withdrawn = { ...PUBLISHED_DRAFT, grades: {}, published_attendance: {} };
+  expect(getClubPublicationState(withdrawn, [makeGridLine('s1', 12)])).toBe('unpublished');
 });

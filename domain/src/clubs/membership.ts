@@ -1,5 +1,7 @@
 import { plusDays, spanHolds, type Day, type Span } from '../core/days';
-import type { DatedTerm } from '../school/records';
+import type { DatedTerm, Term } from '../school/records';
+import { termKey } from '../school/terms';
+import type { ClubMember } from './records';
 
 type Stays = { spans: readonly Span[] };
 
@@ -22,6 +24,15 @@ export const spansAfterLeaving = (spans: readonly Span[], lastDay: Day): Span[] 
   spans
     .filter(({ from }) => from <= lastDay)
     .map(({ from, to }) => ({ from, to: to !== null && to < lastDay ? to : lastDay }));
+
+/** The office held at the end of `term`; empty for an ordinary member. */
+export function getClubOfficeInTerm({ office_history }: Pick<ClubMember, 'office_history'>, term: Term): string {
+  const latestKey = Object.keys(office_history)
+    .filter((key) => key <= termKey(term))
+    .sort()
+    .at(-1);
+  return latestKey ? (office_history[latestKey] ?? '') : '';
+}
 
 /** A club's log and results can be changed for this semester and the last. The roster covers just those. */
 export const openClubTerms = ({ terms }: { terms: DatedTerm[] }): DatedTerm[] => terms.slice(-2);

@@ -16,4 +16,5 @@ export const CLUBS_REASONS = [
   'club-meeting-stored',
   'club-term-closed',
   'club-nothing-graded',
+  'club-results-changed',
 ] as const;

@@ -46,6 +46,8 @@ export interface ClubMember {
   current: boolean;
   /** Such as Ketua; empty for an ordinary member. */
   office: string;
+  /** The last value of `office` in each semester in which it changed, keyed by `termKey`. */
+  office_history: Record<string, string>;
 }
 
 export interface ClubStudent {
@@ -150,6 +152,8 @@ export interface ClubResultDraft {
   revision: number;
   /** The revision that families see. */
   published_revision: number | null;
+  /** The attendance in each published result, such as `12/14`, keyed by student id. */
+  published_attendance: Record<string, string>;
 }
 
 export interface ClubResult extends StudentStamp {

@@ -2,7 +2,7 @@ import { daysApart, type Day, type Span } from '../core/days';
 import { byName } from '../core/search';
 import type { Student } from '../school/records';
 import { isInClubOn, isStillInClub, wasInClubDuring } from './membership';
-import type { Club, ClubGrade, ClubMember, ClubRegister, ClubResult, ClubRosterLine } from './records';
+import type { Club, ClubGrade, ClubMember, ClubRegister, ClubResult, ClubResultDraft, ClubRosterLine } from './records';
 import { clubTurnout, marksOfMember, type ClubTurnout } from './register';
 import { suggestedClubSentence } from './wording';
 
@@ -36,6 +36,24 @@ export const clubGridLines = (
 
 export const clubGradeSentence = (clubName: string, grade: ClubGrade, { rate }: ClubTurnout): string =>
   grade.sentence ?? suggestedClubSentence(clubName, grade.predicate, rate);
+
+/** The value of `published_attendance` if `grades` were published now. */
+export const summarizeGradedAttendance = (
+  lines: readonly ClubGridLine[],
+  grades: ClubResultDraft['grades'],
+): ClubResultDraft['published_attendance'] =>
+  Object.fromEntries(lines.filter(({ id }) => grades[id]).map(({ id, present, total }) => [id, `${present}/${total}`]));
+
+/** A published result is a snapshot: a later change to a grade or to a graded member's attendance outdates it. */
+export function getClubPublicationState(
+  draft: ClubResultDraft | null,
+  lines: readonly ClubGridLine[],
+): 'unpublished' | 'outdated' | 'published' {
+  if (!draft || Object.keys(draft.published_attendance).length === 0) return 'unpublished';
+  const attendance = summarizeGradedAttendance(lines, draft.grades);
+  const hasSameAttendance = Object.keys(draft.grades).every((id) => attendance[id] === draft.published_attendance[id]);
+  return hasSameAttendance && draft.published_revision === draft.revision ? 'published' : 'outdated';
+}
 
 export interface ClubStanding extends Pick<Student, 'id' | 'name' | 'nis' | 'nisn'> {
   /** Empty for a student with no club. A result is null until it is published. */

@@ -10,7 +10,7 @@ import {
   type DisciplineEntry,
   type Student,
 } from '@rehal/domain';
-import { pick, union } from 'es-toolkit';
+import { isEqual, pick, union } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { allowIf } from '../core/caller';
 import type { CallerContext } from '../core/context';
@@ -55,7 +55,7 @@ interface AwardChange {
   students: Student[];
 }
 
-/** Stores or deletes an award, and brings each winner's points and inbox into line with it. */
+/** Stores or deletes an award, and updates each winner's points and inbox item to match. */
 async function writeAward(context: CallerContext, tx: Transaction, { id, before, after, students }: AwardChange) {
   const { db } = context;
   const studentIds = students.map((student) => student.id);
@@ -68,12 +68,11 @@ async function writeAward(context: CallerContext, tx: Transaction, { id, before,
   ]);
   for (const student of students) {
     replaceEntry(entries.find((entry) => entry.student_id === student.id) ?? null, awardEntry(context, after, student));
-    if (after && !before?.student_ids.includes(student.id))
-      notify(context, tx, familyOf(student), awardNotice(after, student));
-    if (before && !after?.student_ids.includes(student.id)) {
-      const { key } = awardNotice(before, student);
-      for (const { user_id } of familyOf(student)) tx.delete(inboxItemRef(context, user_id, key));
-    }
+    const oldNotice = before?.student_ids.includes(student.id) ? awardNotice(before, student) : null;
+    const newNotice = after?.student_ids.includes(student.id) ? awardNotice(after, student) : null;
+    if (newNotice && !isEqual(oldNotice, newNotice)) notify(context, tx, familyOf(student), newNotice);
+    if (oldNotice && !newNotice)
+      for (const { user_id } of familyOf(student)) tx.delete(inboxItemRef(context, user_id, oldNotice.key));
   }
   if (after) tx.set(db.ref('club_achievements', id), after);
   else tx.delete(db.ref('club_achievements', id));

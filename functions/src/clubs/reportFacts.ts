@@ -5,6 +5,7 @@ import {
   clubMemberId,
   clubResultDay,
   clubTermId,
+  getClubOfficeInTerm,
   termSpan,
   type Club,
   type Term,
@@ -38,12 +39,12 @@ export async function readReportFacts({ db, school, today }: ServerContext, club
   ]);
 
   const semester = termSpan(school, term);
-  const membershipOf = keyBy(memberships, (member) => member.student_id);
+  const membershipsByStudentId = keyBy(memberships, (member) => member.student_id);
   const members = students.sort(byName).map((student) => {
     const classId = classOn(student, clubResultDay(semester, today));
     const class_name = classes.find(({ id }) => id === classId)?.name ?? student.class_name;
-    const { spans = [], office = '' } = membershipOf[student.id] ?? {};
-    return { ...rosterFacts(student), class_name, spans, office };
+    const { spans = [], office_history = {} } = membershipsByStudentId[student.id] ?? {};
+    return { ...rosterFacts(student), class_name, spans, office: getClubOfficeInTerm({ office_history }, term) };
   });
   return {
     meetings: sortBy(meetings, ['date']).filter(({ date }) => date <= today),

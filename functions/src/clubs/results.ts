@@ -6,6 +6,7 @@ import {
   clubTermId,
   Problem,
   stampOf,
+  summarizeGradedAttendance,
   termSpan,
   type Club,
   type ClubGrade,
@@ -70,6 +71,13 @@ async function publishGrid(context: ServerContext, tx: Transaction, { club, term
   }
 }
 
+/** `isNewEdit` accepts any `revision` when `grades` is empty, which would publish another advisor's draft unseen. */
+function checkDraftWasSeen(stored: ClubResultDraft | null, input: { revision: number; grades: object }): void {
+  if (!stored || stored.published_revision === stored.revision) return;
+  if (Object.keys(input.grades).length === 0 && input.revision !== stored.revision)
+    throw new Problem('club-results-changed');
+}
+
 export const saveClubResults: Handler<'saveClubResults'> = ({ club_id, term, publish, ...input }, context) =>
   context.db.transaction(async (tx) => {
     const { db, school } = context;
@@ -82,17 +90,24 @@ export const saveClubResults: Handler<'saveClubResults'> = ({ club_id, term, pub
       readRegister(db, club_id, term, tx),
     ]);
     const lines = clubGridLines(roster, register, termSpan(school, term));
-    const wanted = { ...stored?.grades, ...input.grades };
-    const grades = Object.fromEntries(lines.flatMap(({ id }) => (wanted[id] ? [[id, wanted[id]] as const] : [])));
+    const merged = { ...stored?.grades, ...input.grades };
+    const grades = Object.fromEntries(lines.flatMap(({ id }) => (merged[id] ? [[id, merged[id]] as const] : [])));
 
-    const revision = (stored?.revision ?? 0) + Number(isNewEdit(stored, input.revision, { grades }));
-    const published_revision = publish ? revision : (stored?.published_revision ?? null);
-    // Publishing an emptied grid is how results are withdrawn.
-    if (publish && Object.keys(grades).length === 0 && !stored?.published_revision)
-      throw new Problem('club-nothing-graded');
-    if (publish) await publishGrid(context, tx, { club, term, lines, grades });
-
-    const draft: ClubResultDraft = { id: ref.id, grades, revision, published_revision };
+    const draft: ClubResultDraft = {
+      id: ref.id,
+      grades,
+      revision: (stored?.revision ?? 0) + Number(isNewEdit(stored, input.revision, { grades })),
+      published_revision: stored?.published_revision ?? null,
+      published_attendance: stored?.published_attendance ?? {},
+    };
+    if (publish) {
+      checkDraftWasSeen(stored, input);
+      // Publishing an emptied grid is how results are withdrawn.
+      if (Object.keys(grades).length === 0 && !draft.published_revision) throw new Problem('club-nothing-graded');
+      await publishGrid(context, tx, { club, term, lines, grades });
+      draft.published_revision = draft.revision;
+      draft.published_attendance = summarizeGradedAttendance(lines, grades);
+    }
     tx.set(ref, draft);
     return draft;
   });

@@ -5,8 +5,11 @@ import {
   isStillInClub,
   MOST_CLUB_MEMBERS,
   Problem,
+  termKey,
+  termOn,
   wasInClubDuring,
   type Club,
+  type ClubMember,
   type ClubRosterLine,
   type Student,
 } from '@rehal/domain';
@@ -44,7 +47,7 @@ function checkRoom({ capacity, member_count }: Club, count: number) {
 
 /** The only writer of memberships, so that they, the roster and the count agree. A line with no spans is erased. */
 export function writeRoster(
-  { db, school }: ServerContext,
+  { db, school, today }: ServerContext,
   tx: Transaction,
   club: Club,
   roster: ClubRosterLine[],
@@ -60,8 +63,23 @@ export function writeRoster(
   for (const { id: student_id, spans, office } of changed) {
     if (isEqual([spans, office], [before[student_id]?.spans, before[student_id]?.office])) continue;
     const ref = db.ref('club_members', clubMemberId(club.id, student_id));
-    if (spans.length === 0) tx.delete(ref);
-    else tx.set(ref, { id: ref.id, club_id: club.id, student_id, spans, office, current: isStillInClub({ spans }) });
+    const lastSpan = spans.at(-1);
+    if (!lastSpan) {
+      tx.delete(ref);
+      continue;
+    }
+    const member: Partial<ClubMember> = {
+      id: ref.id,
+      club_id: club.id,
+      student_id,
+      spans,
+      office,
+      current: lastSpan.to === null,
+    };
+    if (office !== before[student_id]?.office)
+      member.office_history = { [termKey(termOn(school, lastSpan.to ?? today))]: office };
+    // `merge` preserves the other semesters' keys in `office_history`.
+    tx.set(ref, member, { merge: true });
   }
   if (!isEqual(members, roster)) tx.set(db.ref('club_rosters', club.id), { id: club.id, members });
   if (member_count !== club.member_count) tx.update(db.ref('clubs', club.id), { member_count });

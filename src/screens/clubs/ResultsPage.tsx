@@ -1,5 +1,6 @@
 import {
   clubPredicateText,
+  getClubPublicationState,
   isClubResultDue,
   openClubTerms,
   sameTerm,
@@ -55,8 +56,8 @@ interface Grid {
 function GridFooter({ lines, draft, form }: Grid & { form: ReturnType<typeof useGridForm> }) {
   const { t } = useWords('clubs');
   const progress = { done: lines.filter(({ id }) => form.grades[id]).length, total: lines.length };
-  const isBehind = form.isDirty || draft?.published_revision !== draft?.revision;
-  const state = !draft?.published_revision ? 'draft' : isBehind ? 'behind' : 'published';
+  const savedState = getClubPublicationState(draft, lines);
+  const state = savedState === 'published' && form.isDirty ? 'outdated' : savedState;
   async function publish() {
     if (
       await askUser({
@@ -65,7 +66,7 @@ function GridFooter({ lines, draft, form }: Grid & { form: ReturnType<typeof use
         confirm: t('results.publish'),
       })
     )
-      await form.send(true);
+      await form.saveGrades(true);
   }
   return (
     <>
@@ -82,7 +83,7 @@ function GridFooter({ lines, draft, form }: Grid & { form: ReturnType<typeof use
           label={t('results.saveDraft')}
           disabled={!form.isDirty || form.busy}
           needsNetwork
-          onPress={() => form.send(false)}
+          onPress={() => form.saveGrades(false)}
         />
         <Button size="share" label={t('results.publish')} busy={form.busy} needsNetwork onPress={publish} />
       </Line>
@@ -98,17 +99,21 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
   const filter = useMemberFilter(lines);
   const [edited, setEdited] = useState<ClubGridLine | null>(null);
   const editedGrade = edited && form.grades[edited.id];
-  const gradeOne = useSteadyCallback((line: ClubGridLine, predicate: ClubPredicate) => form.grade([line], predicate));
+  const gradeOne = useSteadyCallback((line: ClubGridLine, predicate: ClubPredicate) =>
+    form.setPredicate([line], predicate),
+  );
   const due = filter.shown.filter((line) => isClubResultDue(line, semester));
 
   async function gradeAll(predicate: ClubPredicate) {
     const replaces = due.some(({ id }) => (form.grades[id]?.predicate ?? predicate) !== predicate);
     const body = t('results.replaceBody', { predicate: clubPredicateText(predicate, language) });
     if (!replaces || (await askUser({ title: t('results.replaceAsk'), body, confirm: t('results.replace') })))
-      form.grade(due, predicate);
+      form.setPredicate(due, predicate);
   }
-  async function leaveFor(other: Term) {
-    if (!form.isDirty || (await confirmDiscard())) onTerm(other);
+  async function switchTerm(nextTerm: Term) {
+    if (form.isDirty && !(await confirmDiscard())) return;
+    form.discardChanges();
+    onTerm(nextTerm);
   }
 
   return (
@@ -117,7 +122,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
         dense
         title={t('results.title')}
         subtitle={club.name}
-        toolbar={<OpenTermStepper term={term} onTerm={leaveFor} />}
+        toolbar={<OpenTermStepper term={term} onTerm={switchTerm} />}
         above={
           <>
             {filter.toolbar}
@@ -136,7 +141,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
           clubName={club.name}
           line={edited}
           grade={editedGrade}
-          onChange={(grade) => form.change({ [edited.id]: grade })}
+          onChange={(grade) => form.updateGrades({ [edited.id]: grade })}
           onClose={() => setEdited(null)}
         />
       )}

@@ -1,4 +1,12 @@
-import { byName, clubTurnout, isInClubOn, termSpan, wasInClubDuring, type Term } from '@rehal/domain';
+import {
+  byName,
+  clubTurnout,
+  getClubOfficeInTerm,
+  isInClubOn,
+  termSpan,
+  wasInClubDuring,
+  type Term,
+} from '@rehal/domain';
 import { useSchool } from '../../context/school';
 import { derive, together } from '../../utils/loadable';
 import { useList, usePagedList } from '../reads';
@@ -26,10 +34,12 @@ export function useChildClubs(studentId: string, term: Term) {
     [...found.clubs].sort(byName).flatMap((club) => {
       const isOfClub = ({ club_id }: { club_id: string }) => club_id === club.id;
       const member = found.memberships.find(isOfClub);
+      if (!member) return [];
       const marks = found.attendance.find(isOfClub)?.marks ?? [];
-      return member
-        ? [{ club, member, marks, turnout: clubTurnout(marks, member), result: found.results.find(isOfClub) }]
-        : [];
+      const office = getClubOfficeInTerm(member, term);
+      return [
+        { club, member, office, marks, turnout: clubTurnout(marks, member), result: found.results.find(isOfClub) },
+      ];
     }),
   );
   const timeline = derive(together({ joined, meetings }), (found) =>
