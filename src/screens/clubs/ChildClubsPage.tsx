@@ -22,11 +22,11 @@ import { useCache } from '../../services/reads';
 import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
 import { StudentAwards } from './AwardCard';
 import { PREDICATE_TONES } from './GradeLine';
-import { MeetingStory } from './meetingCards';
+import { findLatestPhotoMeetingId, MeetingCard } from './meetingCards';
 import { NextMeetingLine } from './NextMeetingLine';
 import { useClubWords } from './useClubWords';
 
-function JoinedClubCard({ club, member, turnout, result, isThisTerm }: JoinedClub & { isThisTerm: boolean }) {
+function JoinedClubCard({ club, member, office, turnout, result, isThisTerm }: JoinedClub & { isThisTerm: boolean }) {
   const { t, show, language, scheduleOf, staysOf } = useClubWords();
   const navigation = useNavigator();
   const cache = useCache();
@@ -38,7 +38,7 @@ function JoinedClubCard({ club, member, turnout, result, isThisTerm }: JoinedClu
   return (
     <ItemCard
       leading={<Monogram name={club.name} size={44} />}
-      title={dotted(club.name, member.office)}
+      title={dotted(club.name, office)}
       facts={member.current ? scheduleOf(club) : staysOf(member)}
       onPress={open}
     >
@@ -71,6 +71,7 @@ function ChildSemester({ studentId, term, onTerm }: { studentId: string; term: T
   const navigation = useNavigator();
   const isThisTerm = sameTerm(useSchool(), term);
   const { joined, timeline } = useChildClubs(studentId, term);
+  const latestPhotoMeetingId = findLatestPhotoMeetingId(timeline.data?.map(({ meeting }) => meeting));
   const hasClubs = Boolean(joined.data?.length);
   return (
     <ListPage
@@ -97,7 +98,7 @@ function ChildSemester({ studentId, term, onTerm }: { studentId: string; term: T
         title: t(hasClubs ? 'log.empty' : 'child.none'),
         hint: t(hasClubs ? 'log.emptyHint' : 'child.noneHint'),
       }}
-      row={(item) => <MeetingStory {...item} />}
+      row={(item) => <MeetingCard {...item} defersPhotos={item.id !== latestPhotoMeetingId} />}
     />
   );
 }

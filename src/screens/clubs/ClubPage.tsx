@@ -17,7 +17,7 @@ import { AwardCard } from './AwardCard';
 import { ClubSummary } from './ClubSummary';
 import { ClubTools } from './ClubTools';
 import { JoinBar } from './JoinBar';
-import { MeetingLink, MeetingStory } from './meetingCards';
+import { findLatestPhotoMeetingId, MeetingCard, MeetingLink } from './meetingCards';
 
 const CLUB_LISTS = ['log', 'award'] as const;
 
@@ -86,7 +86,7 @@ export function ClubPage() {
         ) : isEmployee ? (
           <MeetingLink meeting={item} />
         ) : (
-          <MeetingStory meeting={item} />
+          <MeetingCard meeting={item} defersPhotos={item.id !== findLatestPhotoMeetingId(meetings.data)} />
         )
       }
     />

@@ -29,7 +29,7 @@ import { useClubRoster } from '../../services/clubs/members';
 import { useClub, useClubRights } from '../../services/clubs/profiles';
 import { derive, together } from '../../utils/loadable';
 import { CancelMeetingSheet } from './CancelMeetingSheet';
-import { MeetingStory } from './meetingCards';
+import { MeetingCard } from './meetingCards';
 
 function MeetingActions({ club, meeting }: { club: Club; meeting: ClubMeeting }) {
   const { t } = useWords('clubs');
@@ -88,7 +88,7 @@ export function MeetingPage() {
   if (!isOpen || meeting.cancelled)
     return (
       <Page {...frame}>
-        <Loaded read={read}>{(found) => <MeetingStory meeting={found} />}</Loaded>
+        <Loaded read={read}>{(found) => <MeetingCard meeting={found} />}</Loaded>
       </Page>
     );
   return (
@@ -97,7 +97,7 @@ export function MeetingPage() {
       dense
       above={
         <>
-          <MeetingStory meeting={meeting} />
+          <MeetingCard meeting={meeting} />
           {members.data && <RosterTally tally={tallyMarks(members.data.flatMap(({ mark }) => mark ?? []))} />}
         </>
       }

@@ -1,5 +1,7 @@
 import type { ClubMeeting, Mark } from '@rehal/domain';
-import { dotted, ItemCard, MARK_TONES, Text } from '../../components';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { Button, dotted, ItemCard, MARK_TONES, Text } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useCache } from '../../services/reads';
@@ -25,8 +27,35 @@ export function MeetingLink({ meeting }: { meeting: ClubMeeting }) {
   );
 }
 
-/** A meeting in full, with one member's mark if given. */
-export function MeetingStory({ meeting, clubName, mark }: { meeting: ClubMeeting; clubName?: string; mark?: Mark }) {
+/** `meetings` is sorted newest first. */
+export const findLatestPhotoMeetingId = (meetings: readonly ClubMeeting[] = []): string | undefined =>
+  meetings.find(({ cancelled, photo_urls }) => !cancelled && photo_urls.length > 0)?.id;
+
+function MeetingPhotos({ paths, isDeferred }: { paths: string[]; isDeferred: boolean }) {
+  const { t } = useWords('clubs');
+  const [isRequested, setRequested] = useState(false);
+  if (!isDeferred || isRequested) return <FileTiles paths={paths} />;
+  return (
+    <Button
+      kind="soft"
+      size="compact"
+      icon={Images}
+      label={t('log.showPhotos', { count: paths.length })}
+      onPress={() => setRequested(true)}
+    />
+  );
+}
+
+interface MeetingCardProps {
+  meeting: ClubMeeting;
+  clubName?: string;
+  /** One member's mark at this meeting. */
+  mark?: Mark;
+  /** Downloads the photos only after a tap. A timeline page can reference 50 full-size photos. */
+  defersPhotos?: boolean;
+}
+
+export function MeetingCard({ meeting, clubName, mark, defersPhotos = false }: MeetingCardProps) {
   const { t, show } = useWords('clubs');
   const { date, topic, notes, cancelled, cancel_reason, photo_urls } = meeting;
   const body = cancelled ? topic && cancel_reason : notes;
@@ -41,7 +70,7 @@ export function MeetingStory({ meeting, clubName, mark }: { meeting: ClubMeeting
       }
     >
       {body ? <Text>{body}</Text> : null}
-      {!cancelled && <FileTiles paths={photo_urls} />}
+      {!cancelled && photo_urls.length > 0 && <MeetingPhotos paths={photo_urls} isDeferred={defersPhotos} />}
     </ItemCard>
   );
 }
