@@ -1,5 +1,6 @@
 import { AWARD_LEVELS, awardLevelText, type Club, type ClubAchievement, type ClubRosterLine } from '@rehal/domain';
 import { clubsCommands } from '@rehal/domain/clubs/commands';
+import { useState } from 'react';
 import { ChoiceField, DayField, FilterChips, FormPage, Stack, TextField, toast } from '../../components';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
@@ -13,6 +14,7 @@ import { ready, together } from '../../utils/loadable';
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
 import { WhenLoaded } from '../../components/WhenLoaded';
+import { RestoredFormNotice } from './RestoredFormNotice';
 import { WinnersField } from './WinnersField';
 
 // As certificates write them, whatever the app's language.
@@ -32,9 +34,10 @@ function AwardEditor({ club, roster, award }: { club: Club; roster: ClubRosterLi
   const { t, language } = useWords('clubs');
   const navigation = useNavigator();
   const today = useToday();
+  const [generatedId] = useState(newId);
   const form = useSavingForm({
     schema: clubsCommands.saveClubAchievement.input,
-    initial: award ?? { ...NEW_AWARD, id: newId(), club_id: club.id, date: today, student_ids: [] },
+    initial: award ?? { ...NEW_AWARD, id: generatedId, club_id: club.id, date: today, student_ids: [] },
     keepAs: `${useSession().account.id}/club-award/${award?.id ?? club.id}`,
     save: useSaveClubAward().run,
     onSaved() {
@@ -42,9 +45,11 @@ function AwardEditor({ club, roster, award }: { club: Club; roster: ClubRosterLi
       navigation.goBack();
     },
   });
-  const longGone = award?.winners.filter((winner) => !roster.some(({ id }) => id === winner.id)) ?? [];
+  const isRestored = !award && form.values.id !== generatedId;
+  const winnersNotOnRoster = award?.winners.filter((winner) => !roster.some(({ id }) => id === winner.id)) ?? [];
   return (
     <FormPage title={t(award ? 'award.edit' : 'award.add')} subtitle={club.name} form={form}>
+      {isRestored && <RestoredFormNotice collection="club_achievements" recordId={form.values.id} />}
       <TextField label={t('award.event')} {...form.field('event')} />
       <TextField label={t('award.organizer')} {...form.field('organizer')} />
       <DayField label={t('common:date')} max={today} {...form.field('date')} />
@@ -61,7 +66,11 @@ function AwardEditor({ club, roster, award }: { club: Club; roster: ClubRosterLi
           {...form.field('rank')}
         />
       </Stack>
-      <WinnersField label={t('award.winners')} members={[...longGone, ...roster]} {...form.field('student_ids')} />
+      <WinnersField
+        label={t('award.winners')}
+        members={[...winnersNotOnRoster, ...roster]}
+        {...form.field('student_ids')}
+      />
       <TextField label={t('award.points')} hint={t('award.pointsHint')} kind="number" {...form.field('points')} />
       <OneFileField
         label={t('award.certificate')}

@@ -1,5 +1,6 @@
 import { DAYS_OF_WEEK, type Club } from '@rehal/domain';
 import { clubsCommands } from '@rehal/domain/clubs/commands';
+import { useState } from 'react';
 import {
   askUser,
   Button,
@@ -19,6 +20,7 @@ import { useClub, useRemoveClub, useSaveClub } from '../../services/clubs/profil
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
 import { AdvisorsField } from './AdvisorsField';
+import { RestoredFormNotice } from './RestoredFormNotice';
 import { WhenLoaded } from '../../components/WhenLoaded';
 
 const NEW_CLUB = {
@@ -61,9 +63,10 @@ function ClubEditor({ club }: { club: Club | null }) {
   const { account } = useSession();
   const navigation = useNavigator();
   const isStaff = account.roles.includes('staff');
+  const [generatedId] = useState(newId);
   const form = useSavingForm({
     schema: clubsCommands.saveClub.input,
-    initial: club ?? { ...NEW_CLUB, id: newId(), advisor_ids: [] },
+    initial: club ?? { ...NEW_CLUB, id: generatedId, advisor_ids: [] },
     keepAs: `${account.id}/club/${club?.id ?? 'new'}`,
     save: useSaveClub().run,
     onSaved(_result, { id }) {
@@ -72,12 +75,14 @@ function ClubEditor({ club }: { club: Club | null }) {
       else navigation.replace('Club', { id });
     },
   });
+  const isRestored = !club && form.values.id !== generatedId;
   return (
     <FormPage
       title={t(club ? 'club.edit' : 'club.create')}
       form={form}
       submitLabel={club?.archived ? t('club.revive') : undefined}
     >
+      {isRestored && <RestoredFormNotice collection="clubs" recordId={form.values.id} />}
       <TextField label={t('common:name')} kind="name" {...form.field('name')} />
       <TextField label={t('club.description')} kind="paragraphs" {...form.field('description')} />
       {isStaff && <AdvisorsField label={t('club.advisors')} club={club} {...form.field('advisor_ids')} />}

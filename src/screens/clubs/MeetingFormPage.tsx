@@ -24,33 +24,33 @@ import { useClubRoster } from '../../services/clubs/members';
 import { useClub } from '../../services/clubs/profiles';
 import { derive, ready, together } from '../../utils/loadable';
 import { FilesField } from '../files/FilesField';
+import { RestoredFormNotice } from './RestoredFormNotice';
 import { useMeetingForm, type MeetingForm, type MeetingSources } from './useMeetingForm';
 import { useMemberFilter } from './useMemberFilter';
 import { WhenLoaded } from '../../components/WhenLoaded';
 
-/** Said before the roll is taken, and not only when saving is refused. */
-function AlreadyLogged({ form }: { form: MeetingForm }) {
+/** Warns of `club-day-taken` before the marks are entered. */
+function DuplicateDateNotice({ form }: { form: MeetingForm }) {
   const { t } = useWords('clubs');
   const navigation = useNavigator();
   const school = useSchool();
-  const { id, club_id, date, revision } = form.values;
+  const { id, club_id, date } = form.values;
   const register = useClubRegister(club_id, isDay(date) ? termOn(school, date) : undefined).data;
-  const other = register?.meetings.find(
-    (meeting) => meeting.date === date && (revision === 0 || meeting.id !== id) && !meeting.cancelled,
-  );
+  const other = register?.meetings.find((meeting) => meeting.date === date && meeting.id !== id && !meeting.cancelled);
   if (!other) return null;
   const open = () => navigation.push('ClubMeeting', { clubId: club_id, id: other.id });
   return <Notice text={t('log.taken')} action={{ label: t('log.open'), onPress: open }} />;
 }
 
-function MeetingFields({ form, hidden }: { form: MeetingForm; hidden: boolean }) {
+function MeetingFields({ form, isRestored, hidden }: { form: MeetingForm; isRestored: boolean; hidden: boolean }) {
   const { t } = useWords('clubs');
   const school = useSchool();
   const today = useToday();
   const [hasNotes, setHasNotes] = useState(form.values.notes !== '');
   return (
     <Stack style={hidden && styles.hidden}>
-      <AlreadyLogged form={form} />
+      {isRestored && <RestoredFormNotice collection="club_meetings" recordId={form.values.id} />}
+      <DuplicateDateNotice form={form} />
       <TextField label={t('log.topic')} {...form.field('topic')} />
       <Line style={styles.onBaseline}>
         <DayField grow label={t('common:date')} min={firstOpenClubDay(school)} max={today} {...form.field('date')} />
@@ -72,8 +72,8 @@ function MeetingFields({ form, hidden }: { form: MeetingForm; hidden: boolean })
 
 function MeetingEditor(sources: MeetingSources) {
   const { t } = useWords('clubs');
-  const { form, roll, onMark } = useMeetingForm(sources);
-  const filter = useMemberFilter(roll);
+  const { form, members, onMark, isRestored } = useMeetingForm(sources);
+  const filter = useMemberFilter(members);
   useLeaveGuard(form.isDirty, { isSaved: form.isSaved, onDiscard: form.discard });
   // A new key returns the list to its top, where the missing topic is, from hundreds of rows down.
   const [listKey, setListKey] = useState(0);
@@ -89,8 +89,13 @@ function MeetingEditor(sources: MeetingSources) {
       dense
       title={t(sources.meeting ? 'log.edit' : 'log.add')}
       subtitle={sources.club.name}
-      toolbar={filter.toolbar}
-      above={<MeetingFields form={form} hidden={filter.isSearching && !form.hasFieldErrors} />}
+      // The filter scrolls with the list: pinned, it would leave no room for a field above a small phone's keyboard.
+      above={
+        <Stack>
+          <MeetingFields form={form} isRestored={isRestored} hidden={filter.isSearching && !form.hasFieldErrors} />
+          {filter.toolbar}
+        </Stack>
+      }
       read={ready(filter.shown)}
       empty={filter.noMatch ?? { icon: Users, title: t('log.nobody'), hint: t('log.nobodyHint') }}
       row={({ id, name, class_name, mark }) => (
@@ -99,7 +104,7 @@ function MeetingEditor(sources: MeetingSources) {
       footer={
         <SubmitBar
           form={{ ...form, submit }}
-          footer={<RosterTally tally={tallyMarks(roll.map(({ mark }) => mark))} />}
+          footer={<RosterTally tally={tallyMarks(members.map(({ mark }) => mark))} />}
         />
       }
     />

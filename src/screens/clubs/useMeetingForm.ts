@@ -1,5 +1,6 @@
 import { isInClubOn, type Club, type ClubMeeting, type ClubRosterLine, type Day, type Mark } from '@rehal/domain';
 import { clubsCommands } from '@rehal/domain/clubs/commands';
+import { useState } from 'react';
 import { toast } from '../../components';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
@@ -23,12 +24,13 @@ export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSo
   const navigation = useNavigator();
   const today = useToday();
   const command = useSaveClubMeeting();
-  const membersOn = (day: Day) => roster.filter((line) => isInClubOn(line, day));
+  const [generatedId] = useState(newId);
+  const getMembersOn = (day: Day) => roster.filter((line) => isInClubOn(line, day));
 
   const form = useSavingForm({
     schema: clubsCommands.saveClubMeeting.input,
     initial: {
-      id: newId(),
+      id: generatedId,
       club_id: club.id,
       revision: 0,
       date: today,
@@ -40,7 +42,7 @@ export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSo
       shown_ids: [],
     },
     keepAs: `${useSession().account.id}/club-meeting/${meeting?.id ?? club.id}`,
-    save: (typed) => command.run({ ...typed, shown_ids: membersOn(typed.date).map(({ id }) => id) }),
+    save: (values) => command.run({ ...values, shown_ids: getMembersOn(values.date).map(({ id }) => id) }),
     onSaved() {
       toast(t('log.saved'));
       navigation.goBack();
@@ -48,8 +50,11 @@ export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSo
   });
   const onMark = useSteadyCallback((id: string, mark: Mark) => form.set(`marks.${id}`, mark));
   const { date, marks } = form.values;
-  const roll = membersOn(date).map((line) => ({ ...line, mark: marks[line.id] ?? storedMarks[line.id] ?? 'present' }));
-  return { form, onMark, roll };
+  const members = getMembersOn(date).map((line) => ({
+    ...line,
+    mark: marks[line.id] ?? storedMarks[line.id] ?? 'present',
+  }));
+  return { form, onMark, members, isRestored: !meeting && form.values.id !== generatedId };
 }
 
 export type MeetingForm = ReturnType<typeof useMeetingForm>['form'];
