@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import {
   Blank,
+  Button,
   DayField,
   dotted,
   FilterChips,
@@ -51,17 +52,20 @@ export function AddMembersPage() {
   useLeaveGuard(form.isDirty, { isSaved: form.isSaved });
 
   const { student_ids, class_ids } = form.values;
-  const counts = [
+  const selectionLabels = [
     class_ids.length > 0 && t('roster.classes', { count: class_ids.length }),
     student_ids.length > 0 && t('roster.students', { count: student_ids.length }),
-  ];
+  ].filter(Boolean);
   const startField = <DayField label={t('roster.from')} max={today} {...form.field('from')} />;
   const frame = {
     title: t('roster.add'),
     subtitle: club.data?.name,
-    footer: (
-      <SubmitBar form={form} submitLabel={`${t('roster.addChosen')} ${counts.filter(Boolean).join(' + ')}`.trim()} />
-    ),
+    footer:
+      selectionLabels.length > 0 ? (
+        <SubmitBar form={form} submitLabel={`${t('roster.addChosen')} ${selectionLabels.join(' + ')}`} />
+      ) : (
+        <Button label={t('roster.addChosen')} disabled onPress={form.submit} />
+      ),
     toolbar: (
       <>
         <FilterChips

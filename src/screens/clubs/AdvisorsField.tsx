@@ -16,7 +16,13 @@ export function AdvisorsField({ club, label, error, value, onChange }: Editable<
         return (
           <>
             {value.length > 0 && (
-              <ManyChoiceField label={label} choices={value.map(choiceOf)} value={value} onChange={onChange} />
+              <ManyChoiceField
+                label={label}
+                hint={t('club.advisorsHint')}
+                choices={value.map(choiceOf)}
+                value={value}
+                onChange={onChange}
+              />
             )}
             <PickerField
               label={value.length > 0 ? t('club.addAdvisor') : label}

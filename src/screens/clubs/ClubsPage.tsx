@@ -2,7 +2,7 @@ import { isClubFull, isClubQuiet, type Club } from '@rehal/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Tent from 'lucide-react-native/icons/tent';
 import { useState } from 'react';
-import { Button, dotted, FilterChips, ItemCard, ListPage, Monogram } from '../../components';
+import { Button, FilterChips, ItemCard, ListPage, Monogram } from '../../components';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { FAMILIES, useNavigator } from '../../navigation/types';
@@ -33,7 +33,7 @@ export function ClubsPage() {
     (clubs.data ?? []).filter((club) =>
       kind === 'quiet' ? isClubQuiet(club, today) : club.archived === (kind === 'archived'),
     );
-  const lastMet = ({ last_met_on }: Club) =>
+  const formatLastMeeting = ({ last_met_on }: Club) =>
     last_met_on ? t('list.lastMet', { day: show.day(last_met_on) }) : t('list.neverMet');
 
   function statusOf(club: Club): { label: string; tone: Tone } | null {
@@ -76,7 +76,7 @@ export function ClubsPage() {
         <ItemCard
           leading={<Monogram name={club.name} size={44} />}
           title={club.name}
-          facts={`${scheduleOf(club)}\n${dotted(sizeOf(club), isStaff && lastMet(club))}`}
+          facts={[scheduleOf(club), sizeOf(club), isStaff && formatLastMeeting(club)].filter(Boolean).join('\n')}
           status={statusOf(club)}
           onPress={() => open(club)}
         />

@@ -55,7 +55,6 @@ function JoinRequestCard({ request }: { request: ClubRequest }) {
 
 export function JoinRequests({ requests }: { requests: ClubRequest[] }) {
   const { t } = useWords('clubs');
-  if (requests.length === 0) return null;
   return (
     <Group label={t('requests.title')}>
       {requests.map((request) => (

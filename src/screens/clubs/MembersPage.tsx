@@ -3,7 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { Button, dotted, FilterChips, ItemCard, ListPage, Monogram, RoundButton } from '../../components';
+import { Button, dotted, FilterChips, Group, ItemCard, ListPage, Monogram, RoundButton } from '../../components';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClubRoster, usePendingClubRequests } from '../../services/clubs/members';
 import { useClub, useClubRights } from '../../services/clubs/profiles';
@@ -33,6 +33,7 @@ export function MembersPage() {
   const former = roster.filter((member) => !isStillInClub(member));
   const showsFormer = wantsFormer && former.length > 0;
   const filter = useMemberFilter(showsFormer ? former : current);
+  const showsRequests = mayChange && !filter.isSearching && requests.length > 0;
   const groups = [
     { value: false, label: `${t('roster.title')} ${current.length}` },
     { value: true, label: `${t('roster.former')} ${former.length}` },
@@ -67,7 +68,8 @@ export function MembersPage() {
         }
         above={
           <>
-            {mayChange && !filter.isSearching && <JoinRequests requests={requests} />}
+            {showsRequests && <JoinRequests requests={requests} />}
+            {showsRequests && former.length === 0 && <Group label={t('roster.title')} />}
             {former.length > 0 && (
               <FilterChips label={t('show')} choices={groups} value={showsFormer} onChange={setWantsFormer} />
             )}
