@@ -35,6 +35,7 @@ export function CancelMeetingSheet({
       subtitle={meeting ? show.fullDay(meeting.date) : club.name}
       form={form}
       submitLabel={t('log.cancel')}
+      submitKind="danger"
       onClose={onClose}
     >
       {!meeting && <DayField label={t('common:date')} {...form.field('date')} />}

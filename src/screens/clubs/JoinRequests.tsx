@@ -20,6 +20,7 @@ function DeclineSheet({ request, onClose }: { request: ClubRequest; onClose: () 
       subtitle={request.student_name}
       form={form}
       submitLabel={t('requests.decline')}
+      submitKind="danger"
       onClose={onClose}
     >
       <TextField label={t('requests.reason')} hint={t('requests.reasonHint')} {...form.field('reason')} />

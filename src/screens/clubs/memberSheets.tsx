@@ -68,7 +68,14 @@ export function EndMembershipSheet({
   });
   const who = members.length === 1 ? members[0]?.name : t('members', { count: members.length });
   return (
-    <FormSheet title={t('roster.end')} subtitle={who} form={form} submitLabel={t('roster.end')} onClose={onClose}>
+    <FormSheet
+      title={t('roster.end')}
+      subtitle={who}
+      form={form}
+      submitLabel={t('roster.end')}
+      submitKind="danger"
+      onClose={onClose}
+    >
       <DayField label={t('roster.to')} hint={t('roster.endHint')} max={today} {...form.field('to')} />
     </FormSheet>
   );
