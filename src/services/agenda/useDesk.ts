@@ -36,7 +36,7 @@ function serverFor({ firebase, media }: Services, userId: string): AgendaServer 
   };
 }
 
-function startDesk(services: Services, userId: string) {
+function createDraftManager(services: Services, userId: string) {
   const state = sharedValue<ShelfState>({ drafts: {}, unsaved: [] });
   const opening = sharedValue<Loadable<Desk>>({ data: undefined, error: null, refetch: open });
   function open() {
@@ -57,18 +57,20 @@ function startDesk(services: Services, userId: string) {
   return { state, opening };
 }
 
-// One desk per user for as long as the app runs, so that a send goes on behind any screen.
-const desks = new Map<string, ReturnType<typeof startDesk>>();
+// Cached per `services` object and user id, outside React, so that a submit continues after its screen unmounts.
+const managerCache = new WeakMap<Services, Map<string, ReturnType<typeof createDraftManager>>>();
 
-function deskOf(services: Services, userId: string) {
-  const desk = desks.get(userId) ?? startDesk(services, userId);
-  desks.set(userId, desk);
-  return desk;
+function getDraftManager(services: Services, userId: string) {
+  const managersByUserId = managerCache.get(services) ?? new Map<string, ReturnType<typeof createDraftManager>>();
+  const manager = managersByUserId.get(userId) ?? createDraftManager(services, userId);
+  managersByUserId.set(userId, manager);
+  managerCache.set(services, managersByUserId);
+  return manager;
 }
 
 /** The signed-in teacher's drafts, and what can be done to them. */
 export function useDesk(): Loadable<OpenDesk> {
-  const { opening, state } = deskOf(useServices(), useSession().account.id);
+  const { opening, state } = getDraftManager(useServices(), useSession().account.id);
   const read = useShared(opening);
   const screen = useContext(NavigationContext);
   // Each typed letter changes the drafts. Home and the list, lower in the stack, catch up when they are shown.
