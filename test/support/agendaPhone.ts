@@ -50,7 +50,7 @@ export async function agendaPhone(server = memoryAgendaServer()) {
         discard: (paths) => step('device', '', () => paths.forEach((path) => files.delete(nameOf(path)))),
       },
       server: {
-        upload: (_uri, path) => request('upload', path, () => server.uploads.push(path)),
+        upload: (_uri, path) => request('upload', path, () => server.upload(path)),
         write: (entry) => request('write', entry.id, () => server.write(entry)),
         readEntry: (id) => request('read', id, () => server.entries.get(id) ?? null),
         readLesson: (id) => request('read', id, () => server.lesson),

@@ -1,4 +1,4 @@
-import { agendaSlotOf, Problem, type AgendaEntry, type Lesson } from '@rehal/domain';
+import { agendaSlotOf, parseMediaPath, Problem, type AgendaEntry, type Lesson } from '@rehal/domain';
 import { isEqual } from 'es-toolkit';
 
 export const FIQH_LESSON: Lesson = {
@@ -28,6 +28,10 @@ export function memoryAgendaServer() {
     entries: new Map<string, AgendaEntry>(),
     /** Every upload that arrived, repeats included. */
     uploads: [] as string[],
+    upload(path: string) {
+      if (parseMediaPath(path)?.uploader !== server.lesson.teacher_id) throw new Problem('not-authorized');
+      server.uploads.push(path);
+    },
     write(sent: AgendaEntry) {
       const stored = server.entries.get(sent.id);
       const isNew = sent.base_revision === 0 && isEqual(sent, { ...sent, ...agendaSlotOf(server.lesson, sent.date) });

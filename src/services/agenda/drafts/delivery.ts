@@ -43,14 +43,22 @@ export async function deliver(
       () => false,
     );
 
+  /** The media endpoint returns `not-authorized` when the entry's lesson was deleted or reassigned. */
+  async function mapUploadError(error: unknown): Promise<unknown> {
+    if (!(error instanceof Problem) || error.reason !== 'not-authorized') return error;
+    const { session_id, teacher_id } = current().entry;
+    const lesson = await server.readLesson(session_id);
+    return lesson?.teacher_id === teacher_id ? error : new Problem('agenda-lesson-gone');
+  }
+
   async function uploadPhoto(path: string) {
     try {
       const uri = await files.locate(path);
       if (!uri) throw new Problem('agenda-photo-missing', { number: current().entry.photo_urls.indexOf(path) + 1 });
       await server.upload(uri, path);
-    } catch (problem) {
-      const isStillWanted = current().local_photo_paths.includes(path);
-      if (isStillWanted) throw problem;
+    } catch (error) {
+      const isStillAttached = current().local_photo_paths.includes(path);
+      if (isStillAttached) throw await mapUploadError(error);
     }
     await note({ local_photo_paths: current().local_photo_paths.filter((other) => other !== path) });
   }

@@ -94,6 +94,14 @@ test('a draft follows a lesson that was renamed, and says so when the lesson wen
   expect(phone.server.entries.get(ID)).toMatchObject({ class_name: 'X-A', taught_at: '2027-01-11T07:15' });
 });
 
+test('a photo upload for a reassigned lesson fails with agenda-lesson-gone', async () => {
+  const phone = await agendaPhone();
+  await write(phone, { topic: 'Zakat', photo_urls: [phone.takePhoto(MONDAY)] });
+  phone.server.lesson = { ...FIQH_LESSON, teacher_id: 'halimah' };
+  await submit(phone);
+  expect(phone.draftOn(MONDAY)?.error?.reason).toBe('agenda-lesson-gone');
+});
+
 test('a draft begun under the wrong lesson moves with its photos', async () => {
   const phone = await agendaPhone();
   await write(phone, { topic: 'Zakat', photo_urls: [phone.takePhoto(MONDAY)] });
