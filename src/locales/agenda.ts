@@ -75,6 +75,8 @@ const id = {
   home: {
     failed_one: '{{count}} agenda gagal terkirim.',
     failed_other: '{{count}} agenda gagal terkirim.',
+    draft_one: '{{count}} draf agenda belum dikirim.',
+    draft_other: '{{count}} draf agenda belum dikirim.',
     old_one: '{{count}} draf agenda belum dikirim lebih dari {{days}} hari.',
     old_other: '{{count}} draf agenda belum dikirim lebih dari {{days}} hari.',
   },
@@ -102,7 +104,7 @@ const id = {
 
 const en: typeof id = {
   title: 'Teaching agenda',
-  subtitle: 'The journal of each of your lessons',
+  subtitle: 'The journal of your lessons',
   write: 'Write an entry',
   edit: 'Edit entry',
   review: 'Review',
@@ -177,6 +179,8 @@ const en: typeof id = {
   home: {
     failed_one: '{{count}} agenda entry could not be sent.',
     failed_other: '{{count}} agenda entries could not be sent.',
+    draft_one: '{{count}} agenda draft is not submitted yet.',
+    draft_other: '{{count}} agenda drafts are not submitted yet.',
     old_one: '{{count}} agenda draft has waited more than {{days}} days.',
     old_other: '{{count}} agenda drafts have waited more than {{days}} days.',
   },

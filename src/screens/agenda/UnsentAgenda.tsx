@@ -1,23 +1,23 @@
 import { Notice } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
-import { OLD_DRAFT_DAYS } from '../../services/agenda/drafts/draft';
+import { isUnsent, OLD_DRAFT_DAYS } from '../../services/agenda/drafts/draft';
 import { useDesk } from '../../services/agenda/useDesk';
 import { useIsOldDraft } from './status';
 
-/** On a teacher's Home, while an entry has failed or a draft has been left for long. */
+/** Shows the most urgent reminder on a teacher's Home: failed submits, then old drafts, then any draft. */
 export function UnsentAgenda() {
   const { t } = useWords('agenda');
   const navigation = useNavigator();
-  const drafts = Object.values(useDesk().data?.drafts ?? {});
-  const failed = drafts.filter(({ status }) => status === 'failed').length;
-  const old = drafts.filter(useIsOldDraft()).length;
-  if (failed + old === 0) return null;
-  return (
-    <Notice
-      tone={failed > 0 ? 'bad' : 'waiting'}
-      text={failed > 0 ? t('home.failed', { count: failed }) : t('home.old', { count: old, days: OLD_DRAFT_DAYS })}
-      action={{ label: t('review'), onPress: () => navigation.navigate('Agenda') }}
-    />
-  );
+  const isOldDraft = useIsOldDraft();
+  const drafts = Object.values(useDesk().data?.drafts ?? {}).filter(isUnsent);
+  const failedCount = drafts.filter(({ status }) => status === 'failed').length;
+  const oldCount = drafts.filter(isOldDraft).length;
+  const draftCount = drafts.filter(({ status }) => status === 'draft').length;
+  const action = { label: t('review'), onPress: () => navigation.navigate('Agenda') };
+
+  if (failedCount > 0) return <Notice tone="bad" text={t('home.failed', { count: failedCount })} action={action} />;
+  if (oldCount > 0) return <Notice text={t('home.old', { count: oldCount, days: OLD_DRAFT_DAYS })} action={action} />;
+  if (draftCount > 0) return <Notice tone="neutral" text={t('home.draft', { count: draftCount })} action={action} />;
+  return null;
 }
