@@ -6,7 +6,7 @@ import { markOfDay, summarizeAttendance } from './months';
 import type { RosterMarks } from './records';
 import { blankRegister, registerLines, withDayMarks } from './registers';
 import { absenteesOn, lessonsWithSheets, lessonToRecord } from './schoolDay';
-import { excusedEarlier, nextSheet, rosterOfSheet } from './sheets';
+import { excusedEarlier, hasChangedMarks, nextSheet, rosterOfSheet } from './sheets';
 
 const MONDAY = '2027-01-11';
 
@@ -106,4 +106,14 @@ test.each([
 ])('at %s Home offers the lesson %s', (now, id) => {
   const lessons = lessonsWithSheets([12, 11, 10].map(lessonAt), [], [sheetAt(11, { ani: 'present' })], MONDAY);
   expect(lessonToRecord(lessons, now)?.id).toBe(id);
+});
+
+test.each<[marks: RosterMarks, savedMarks: RosterMarks | null, expected: boolean]>([
+  [{ ani: 'absent' }, null, true],
+  [{ ani: 'present' }, null, false],
+  [{ ani: 'present' }, { ani: 'absent' }, true],
+  [{ ani: 'absent' }, { ani: 'absent', budi: 'sick' }, false],
+])('hasChangedMarks for %j against the saved marks %j returns %s', (marks, savedMarks, expected) => {
+  const sheet = savedMarks && sheetAt(10, savedMarks);
+  expect(hasChangedMarks(marks, sheet)).toBe(expected);
 });

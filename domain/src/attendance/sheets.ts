@@ -29,6 +29,10 @@ export const unlistedOnSheet = (students: readonly Student[], sheet: AttendanceS
     .filter((id) => !students.some((student) => student.id === id))
     .sort();
 
+/** Whether any of `marks` differs from `sheet`. A student with no saved mark defaults to present. */
+export const hasChangedMarks = (marks: RosterMarks, sheet: AttendanceSheet | null): boolean =>
+  Object.entries(marks).some(([studentId, mark]) => mark !== (sheet?.marks[studentId] ?? 'present'));
+
 /** Why a day's attendance cannot be saved. A teacher has until 23:59 of that day; staff have any day that has come. */
 export function sheetLock(date: Day, today: Day, isStaff: boolean) {
   if (date > today) return 'future-date';

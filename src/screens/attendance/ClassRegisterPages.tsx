@@ -26,7 +26,7 @@ import {
   useClassSemesterReport,
   useRegisterClasses,
 } from '../../services/attendance/registers';
-import { themed } from '../../theme';
+import { themed, useIsDesktop } from '../../theme';
 import { derive, type Loadable } from '../../utils/loadable';
 import { DownloadButtons, type ReportFormat } from './DownloadButtons';
 import { RegisterGrid } from './RegisterGrid';
@@ -66,6 +66,8 @@ function RegisterPage({ classes, room, choose, stepper, read, showsDays, downloa
   const { t } = useWords('attendance');
   const { head_name } = useSchool();
   const { contentContainerStyle } = usePageScrolling(showsDays);
+  const isDesktop = useIsDesktop();
+  const showsScrollHint = showsDays && !isDesktop && Boolean(read.data?.length);
   const choices = classes.data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   const empty = room
     ? { icon: Users, title: t('roster.empty'), hint: t('register.emptyHint') }
@@ -81,6 +83,11 @@ function RegisterPage({ classes, room, choose, stepper, read, showsDays, downloa
             <FilterChips label={t('common:class')} choices={choices} value={room?.id} onChange={choose} />
           )}
           {stepper}
+          {showsScrollHint && (
+            <Text kind="small" ink="muted" center>
+              {t('register.scrollHint')}
+            </Text>
+          )}
         </>
       }
       footer={room && <DownloadButtons download={(format) => download(room, format)} />}

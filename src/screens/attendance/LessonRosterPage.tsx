@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import {
   Blank,
   Button,
+  confirmDiscard,
   dotted,
   Failure,
   Line,
@@ -17,11 +18,11 @@ import {
 } from '../../components';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useLessonRoster, type LessonRoster } from '../../services/attendance/roster';
 import { PreviousTopic } from '../agenda/PreviousTopic';
+import { useRosterLeaveGuard } from './useRosterLeaveGuard';
 
 /** Offered until the lesson is first saved. */
 function CarryOver({ roster: { lines, setMark } }: { roster: LessonRoster }) {
@@ -65,7 +66,7 @@ function NextStep({ roster, date }: { roster: LessonRoster; date: Day }) {
 
 function RosterFooter({ roster, date, isLocked }: { roster: LessonRoster; date: Day; isLocked: boolean }) {
   const { t, show } = useWords('attendance');
-  const { lines, sheet, isSaved, problem, submit, sending } = roster;
+  const { lines, sheet, isSaved, problem, submitMarks, isSending } = roster;
   return (
     <>
       <RosterTally tally={tallyMarks(lines.data?.map(({ mark }) => mark) ?? [])} />
@@ -81,7 +82,7 @@ function RosterFooter({ roster, date, isLocked }: { roster: LessonRoster; date: 
       {!isSaved && !isLocked && (
         <>
           <ProblemNotice problem={problem} />
-          <Button label={t('roster.submit')} onPress={submit} busy={sending} needsNetwork={!problem} />
+          <Button label={t('roster.submit')} onPress={submitMarks} busy={isSending} needsNetwork={!problem} />
         </>
       )}
     </>
@@ -97,8 +98,12 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
   const isStaff = account.roles.includes('staff');
   const lock =
     lesson && (isStaff || lesson.teacher_id === account.id ? sheetLock(date, today, isStaff) : 'not-authorized');
-  // Marks that missed the day's end stay on the phone, for the teacher to pass on to staff.
-  useLeaveGuard(hasUnsent && !lock, { onDiscard: roster.discard });
+  useRosterLeaveGuard(roster, Boolean(lock));
+
+  async function discardMarks() {
+    if (await confirmDiscard()) roster.discardUnsent();
+  }
+  const discardAction = hasUnsent ? { label: t('common:discard.confirm'), onPress: discardMarks } : undefined;
 
   const heading = {
     title: lesson ? dotted(lesson.subject, lesson.class_name) : t('lessons.title'),
@@ -117,14 +122,14 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
       {...heading}
       dense
       read={lines}
-      toolbar={lock && <Notice icon={Lock} text={show.problem({ reason: lock })} />}
+      toolbar={lock && <Notice icon={Lock} text={show.problem({ reason: lock })} action={discardAction} />}
       above={!sheet && !lock && lines.data?.some(({ earlier }) => earlier) && <CarryOver roster={roster} />}
       empty={{ icon: Users, title: t('roster.empty'), hint: t('roster.emptyHint') }}
       footer={Boolean(lines.data?.length) && <RosterFooter roster={roster} date={date} isLocked={Boolean(lock)} />}
       row={({ id, name, mark, earlier, isUnsent }) => {
-        // On a saved or locked roster, a mark would otherwise pass for a stored one.
-        const looksSaved = sheet ? sheet.marks[id] !== mark : lock && isUnsent;
-        const note = looksSaved
+        // On a saved or locked roster, an unsent mark is otherwise indistinguishable from a saved one.
+        const needsUnsentNote = sheet ? sheet.marks[id] !== mark : lock && isUnsent;
+        const note = needsUnsentNote
           ? t('roster.unsent')
           : earlier && t('roster.earlier', { mark: t(`common:marks.${earlier}`) });
         return <RosterLine id={id} name={name} note={note} mark={mark} onMark={setMark} locked={Boolean(lock)} />;

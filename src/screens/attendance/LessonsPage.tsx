@@ -4,13 +4,13 @@ import { useWords } from '../../hooks/useWords';
 import { useTeachingDay } from '../../services/attendance/lessons';
 import { derive } from '../../utils/loadable';
 import { DayJump, DayStepper, usePastDay } from './DayStepper';
-import { LessonHours, useLessonStanding, whyNoLessons } from './lessonParts';
+import { LessonHours, useLessonSummary, whyNoLessons } from './lessonParts';
 
 export function LessonsPage() {
   const { t } = useWords('attendance');
   const chosen = usePastDay();
   const teaching = useTeachingDay(chosen.day);
-  const standingOf = useLessonStanding(chosen.day);
+  const summarizeLesson = useLessonSummary(chosen.day);
   return (
     <ListPage
       title={t('lessons.title')}
@@ -20,7 +20,7 @@ export function LessonsPage() {
       read={derive(teaching, ({ lessons }) => lessons)}
       empty={{ icon: CalendarOff, title: whyNoLessons(teaching.data?.holiday), hint: t('lessons.noneHint') }}
       row={(lesson) => {
-        const { status, counts, openRoster } = standingOf(lesson);
+        const { status, counts, openRoster } = summarizeLesson(lesson);
         return (
           <ItemCard
             leading={<LessonHours {...lesson} />}

@@ -30,22 +30,24 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
   const dates = useRef<ScrollView>(null);
   const dayCount = showsDays ? (lines[0]?.marks.length ?? 0) : 0;
   const width = showsDays ? 3 : 5;
+  // The narrower name column lets all four totals fit a 320 dp screen without scrolling.
+  const nameColumnStyle = [styles.names, { width: showsDays ? 140 : 100 }];
   const headers = [
     ...Array.from({ length: dayCount }, (_, index) => index + 1),
     ...MARKS.map((mark) => MARK_LETTERS[mark]),
   ];
-  const markWords = MARKS.map((mark) => [mark, t(`marks.${mark}`)] as const);
+  const markLabels = MARKS.map((mark) => [mark, t(`marks.${mark}`)] as const);
 
-  function dayCells({ marks }: RegisterLine) {
+  function renderDayCells({ marks }: RegisterLine) {
     const runs: ReactNode[] = [];
     let plain = '';
-    marks.slice(0, dayCount).forEach((mark, place) => {
+    marks.slice(0, dayCount).forEach((mark, dayIndex) => {
       const cell = cellOf(mark ? MARK_LETTERS[mark] : '', width);
       if (!mark || mark === 'present') plain += cell;
       else {
         runs.push(
           plain,
-          <NativeText key={place} style={styles[mark]}>
+          <NativeText key={dayIndex} style={styles[mark]}>
             {cell}
           </NativeText>,
         );
@@ -59,7 +61,7 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
     <ScrollView {...usePageScrolling(showsDays)} stickyHeaderIndices={[0]}>
       <View style={styles.backdrop}>
         <View aria-hidden style={[styles.band, styles.head]}>
-          <View style={styles.names}>
+          <View style={nameColumnStyle}>
             <NativeText maxFontSizeMultiplier={LARGEST_TEXT} style={[styles.header, styles.nameHeader]}>
               {t('name')}
             </NativeText>
@@ -92,7 +94,7 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
         </View>
       </View>
       <View style={[styles.band, styles.body]}>
-        <View style={styles.names}>
+        <View style={nameColumnStyle}>
           {lines.map(({ id, name }) => (
             <NativeText
               key={id}
@@ -117,12 +119,12 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
               <NativeText
                 key={line.id}
                 role="img"
-                aria-label={dotted(line.name, ...markWords.map(([mark, word]) => `${word} ${line.tally[mark]}`))}
+                aria-label={dotted(line.name, ...markLabels.map(([mark, label]) => `${label} ${line.tally[mark]}`))}
                 numberOfLines={1}
                 maxFontSizeMultiplier={LARGEST_TEXT}
                 style={[styles.row, styles.letters]}
               >
-                {dayCells(line)}
+                {renderDayCells(line)}
                 <NativeText style={styles.totals}>
                   {MARKS.map((mark) => cellOf(String(line.tally[mark]), width)).join('')}
                 </NativeText>
@@ -141,7 +143,7 @@ const useStyles = themed(({ page, card, soft, hairline, text, accent, tones }) =
   band: { flexDirection: 'row' },
   head: { backgroundColor: soft, borderTopLeftRadius: CORNER.control, borderTopRightRadius: CORNER.control },
   body: { backgroundColor: card, marginBottom: SPACE.lg },
-  names: { flexGrow: 1, flexShrink: 0, width: 140 },
+  names: { flexGrow: 1, flexShrink: 0 },
   cells: { flexGrow: 0, flexShrink: 1 },
   header: { paddingVertical: 10, fontSize: 12, fontWeight: '700', color: accent },
   nameHeader: { paddingHorizontal: SPACE.md },

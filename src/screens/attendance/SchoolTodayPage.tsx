@@ -14,7 +14,7 @@ import { derive, together, type Loadable } from '../../utils/loadable';
 import { useCheckInCards, type DayCard } from './checkInCards';
 import { CountTabs } from './CountTabs';
 import { DayJump, DayStepper, usePastDay } from './DayStepper';
-import { useDayVerdict, useLessonStanding, whyNoLessons } from './lessonParts';
+import { useDayVerdict, useLessonSummary, whyNoLessons } from './lessonParts';
 
 const PARTS = ['unrecorded', 'noAgenda', 'absent', 'teachers'] as const;
 type PartName = (typeof PARTS)[number];
@@ -39,7 +39,7 @@ export function SchoolTodayPage() {
   const writtenUp = useLessonsWrittenUp(open === 'noAgenda' ? day : null);
   const checkInCount = useCheckInCount(day);
   const checkIns = useCheckInCards(open === 'teachers' ? day : null);
-  const standingOf = useLessonStanding(day);
+  const summarizeLesson = useLessonSummary(day);
   const verdictOf = useDayVerdict();
 
   const cardOf = (lesson: Lesson) => ({
@@ -69,7 +69,7 @@ export function SchoolTodayPage() {
             .filter(({ sheet }) => showsRecorded || !sheet)
             .map((lesson) => {
               const card = cardOf(lesson);
-              const { status, counts, openRoster } = standingOf(lesson);
+              const { status, counts, openRoster } = summarizeLesson(lesson);
               return { ...card, facts: dotted(card.facts, counts), status, onPress: openRoster };
             }),
         ),

@@ -1,5 +1,6 @@
 import { byStartTime, monthOf, type Lesson, type SchoolEvent } from '@rehal/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useWindowDimensions } from 'react-native';
 import { dotted, Group, Loaded, MARK_TONES, Pill, RowItem, Rows } from '../../components';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
@@ -8,7 +9,7 @@ import { useLearningDay, useTeachingDay } from '../../services/attendance/lesson
 import { useAttendanceMonth } from '../../services/attendance/months';
 import { useClubTimesToday } from '../../services/clubs/today';
 import type { Loadable } from '../../utils/loadable';
-import { LessonHours, useLessonStanding, whyNoLessons, type StatusPill } from './lessonParts';
+import { LessonHours, useLessonSummary, whyNoLessons, type StatusPill } from './lessonParts';
 
 interface RowDetails {
   facts: string;
@@ -20,12 +21,29 @@ type ScheduleRow = Pick<Lesson, 'id' | 'subject' | 'start' | 'end'> & RowDetails
 
 interface Props<Item> {
   read: Loadable<{ lessons: Item[]; holiday: SchoolEvent | undefined }>;
-  detailsOf: (lesson: Item) => RowDetails;
+  getDetails: (lesson: Item) => RowDetails;
   /** Whose clubs are merged in; null for those that the user advises. */
   studentId: string | null;
 }
 
-function DaySchedule<Item extends Lesson>({ read, detailsOf, studentId }: Props<Item>) {
+const MIN_WIDTH_FOR_PILL = 360;
+
+function ScheduleItem({ facts, status, onPress, subject, start, end }: ScheduleRow) {
+  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen or with large text, a pill leaves too little width for the subject.
+  const showsPill = width / fontScale >= MIN_WIDTH_FOR_PILL;
+  return (
+    <RowItem
+      leading={<LessonHours subject={subject} start={start} end={end} />}
+      title={subject}
+      facts={showsPill ? facts : dotted(facts, status?.label)}
+      trailing={showsPill && status && <Pill {...status} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function DaySchedule<Item extends Lesson>({ read, getDetails, studentId }: Props<Item>) {
   const { t } = useWords('attendance');
   const navigation = useNavigator();
   const clubs = (useClubTimesToday(studentId).data ?? []).map(({ id, name, start, end, place }): ScheduleRow => ({
@@ -42,17 +60,10 @@ function DaySchedule<Item extends Lesson>({ read, detailsOf, studentId }: Props<
         {({ lessons, holiday }) => (
           <Rows>
             {lessons.length === 0 && <RowItem icon={CalendarOff} tone="plain" title={whyNoLessons(holiday)} />}
-            {[...lessons.map((lesson): ScheduleRow => ({ ...lesson, ...detailsOf(lesson) })), ...clubs]
+            {[...lessons.map((lesson): ScheduleRow => ({ ...lesson, ...getDetails(lesson) })), ...clubs]
               .sort(byStartTime)
-              .map(({ id, facts, status, onPress, ...hours }) => (
-                <RowItem
-                  key={id}
-                  leading={<LessonHours {...hours} />}
-                  title={hours.subject}
-                  facts={facts}
-                  trailing={status && <Pill {...status} />}
-                  onPress={onPress}
-                />
+              .map((row) => (
+                <ScheduleItem key={row.id} {...row} />
               ))}
           </Rows>
         )}
@@ -63,13 +74,13 @@ function DaySchedule<Item extends Lesson>({ read, detailsOf, studentId }: Props<
 
 export function TeacherSchedule() {
   const today = useToday();
-  const standingOf = useLessonStanding(today);
+  const summarizeLesson = useLessonSummary(today);
   return (
     <DaySchedule
       studentId={null}
       read={useTeachingDay(today)}
-      detailsOf={(lesson) => {
-        const { status, openRoster } = standingOf(lesson);
+      getDetails={(lesson) => {
+        const { status, openRoster } = summarizeLesson(lesson);
         return { facts: lesson.class_name, status, onPress: openRoster };
       }}
     />
@@ -84,7 +95,7 @@ export function ClassSchedule({ studentId }: { studentId: string }) {
     <DaySchedule
       studentId={studentId}
       read={useLearningDay(studentId)}
-      detailsOf={({ id, teacher_name }) => {
+      getDetails={({ id, teacher_name }) => {
         const mark = marked?.find(({ session_id }) => session_id === id)?.mark;
         return { facts: teacher_name, status: mark && { label: t(`marks.${mark}`), tone: MARK_TONES[mark] } };
       }}

@@ -12,7 +12,7 @@ import { useLearningDay, useRecordingProgress, useTeachingDay } from '../../serv
 import { useAttendanceMonth } from '../../services/attendance/months';
 import { useRegisterClassesAhead } from '../../services/attendance/registers';
 import { useRosterAhead } from '../../services/attendance/roster';
-import { useDayVerdict, useLessonStanding, whyNoLessons } from './lessonParts';
+import { useDayVerdict, useLessonSummary, whyNoLessons } from './lessonParts';
 
 function OwnCheckInLine() {
   const { t, show } = useWords('attendance');
@@ -48,7 +48,7 @@ function LessonToRecordLine() {
   const navigation = useNavigator();
   const today = useToday();
   const teaching = useTeachingDay(today);
-  const standingOf = useLessonStanding(today);
+  const summarizeLesson = useLessonSummary(today);
   const lesson = lessonToRecord(teaching.data?.lessons ?? [], useTimeOfDay());
   useRosterAhead(lesson?.class_id, today);
 
@@ -62,7 +62,7 @@ function LessonToRecordLine() {
           ? {
               title: dotted(lesson.subject, lesson.class_name),
               facts: show.hours(lesson),
-              onPress: standingOf(lesson).openRoster,
+              onPress: summarizeLesson(lesson).openRoster,
             }
           : {
               title: lessons.length > 0 ? t('home.allRecorded') : whyNoLessons(holiday),

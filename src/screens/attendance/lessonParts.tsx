@@ -1,10 +1,12 @@
 import {
+  hasChangedMarks,
   MARKS,
   markOfDay,
   missedAmong,
   type Day,
   type LessonWithSheet,
   type MarkedLesson,
+  type MarkTally,
   type SchoolEvent,
   type TimeOfDay,
 } from '@rehal/domain';
@@ -14,7 +16,8 @@ import { useTimeOfDay, useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { i18n } from '../../locales';
 import { useNavigator } from '../../navigation/types';
-import { useLessonHandover } from '../../services/attendance/roster';
+import { useSeedRoster } from '../../services/attendance/roster';
+import { useUnsentMarksLookup } from '../../services/attendance/unsentMarks';
 import { SPACE, useSubjectInk, type Tone } from '../../theme';
 
 export interface StatusPill {
@@ -38,31 +41,33 @@ export function LessonHours({ subject, start, end }: { subject: string; start: T
   );
 }
 
-/** For a listed lesson: whether it is recorded, its counts, and the way to its roster. */
-export function useLessonStanding(date: Day) {
+/** Returns a function that gives a listed lesson's status pill, mark counts and `openRoster` handler. */
+export function useLessonSummary(date: Day) {
   const { t } = useWords('attendance');
   const navigation = useNavigator();
-  const handOver = useLessonHandover();
+  const seedRoster = useSeedRoster();
+  const getUnsentMarks = useUnsentMarksLookup(date);
   const isToday = date === useToday();
   const now = useTimeOfDay();
 
-  return ({ sheet, ...lesson }: LessonWithSheet) => {
-    const unrecorded: StatusPill =
-      isToday && now < lesson.start
-        ? { label: t('lessons.upcoming'), tone: 'plain' }
-        : { label: t('lessons.open'), tone: 'waiting' };
-    const status: StatusPill = sheet ? { label: t('lessons.recorded'), tone: 'good' } : unrecorded;
-    return {
-      status,
-      counts: dotted(
-        ...MARKS.map((mark) => sheet && sheet.tally[mark] > 0 && `${t(`common:marks.${mark}`)} ${sheet.tally[mark]}`),
-      ),
-      openRoster() {
-        handOver(lesson);
-        navigation.navigate('LessonRoster', { session: lesson.id, date });
-      },
-    };
-  };
+  function getStatus({ id, start, sheet }: LessonWithSheet): StatusPill {
+    if (hasChangedMarks(getUnsentMarks(id), sheet)) return { label: t('roster.unsent'), tone: 'bad' };
+    if (sheet) return { label: t('lessons.recorded'), tone: 'good' };
+    if (isToday && now < start) return { label: t('lessons.upcoming'), tone: 'plain' };
+    return { label: t('lessons.open'), tone: 'waiting' };
+  }
+
+  const formatTally = (tally: MarkTally) =>
+    dotted(...MARKS.filter((mark) => tally[mark] > 0).map((mark) => `${t(`common:marks.${mark}`)} ${tally[mark]}`));
+
+  return (lesson: LessonWithSheet) => ({
+    status: getStatus(lesson),
+    counts: lesson.sheet ? formatTally(lesson.sheet.tally) : '',
+    openRoster() {
+      seedRoster(lesson, date);
+      navigation.navigate('LessonRoster', { session: lesson.id, date });
+    },
+  });
 }
 
 /** For a student's day: one status, and the lessons missed. */

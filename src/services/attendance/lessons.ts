@@ -1,14 +1,4 @@
-import {
-  holidayOn,
-  lessonsOn,
-  lessonsWithSheets,
-  monthOf,
-  classOn,
-  termOn,
-  weekdayOf,
-  type AttendanceSheet,
-  type Day,
-} from '@rehal/domain';
+import { holidayOn, lessonsOn, lessonsWithSheets, monthOf, classOn, termOn, weekdayOf, type Day } from '@rehal/domain';
 import { useSchool, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive, ready, together, type Loadable } from '../../utils/loadable';
@@ -17,17 +7,20 @@ import { useCount, useList } from '../reads';
 import { useFamilyStudents, useTeacherLessons } from '../school/directory';
 import { classLessonsOnWeekday, schoolLessonsOnWeekday, sheetsOfDay, sheetsOfTeacherDay } from './queries';
 
-/** A teacher with no signal since yesterday can still mark today's rosters. A sheet's revision guards what was not seen. */
-export const orNoneSoFar = (sheets: Loadable<AttendanceSheet[]>, isToday: boolean): Loadable<AttendanceSheet[]> =>
-  isToday && sheets.error && !sheets.data ? { ...sheets, data: [] } : sheets;
+const defaultToEmpty = <Item>(list: Loadable<Item[]>): Loadable<Item[]> => ({ ...list, data: list.data ?? [] });
 
-/** The signed-in teacher's lessons on a day, each with its sheet. */
+/** The signed-in teacher's lessons on `date`, each with its sheet. */
 export function useTeachingDay(date: Day) {
   const teacher_id = useSession().account.id;
+  const isToday = date === useToday();
+  const monthEvents = useMonthEvents(monthOf(date));
+  const daySheets = useList(sheetsOfTeacherDay, { teacher_id, date });
+  // Today's sheets are uncached every morning, so today's lessons render from the cached timetable without waiting.
+  // The server still rejects a holiday or a stale revision.
   const reads = together({
     lessons: useTeacherLessons(teacher_id),
-    events: useMonthEvents(monthOf(date)),
-    sheets: orNoneSoFar(useList(sheetsOfTeacherDay, { teacher_id, date }), date === useToday()),
+    events: isToday ? defaultToEmpty(monthEvents) : monthEvents,
+    sheets: isToday ? defaultToEmpty(daySheets) : daySheets,
   });
   return derive(reads, ({ lessons, events, sheets }) => ({
     lessons: lessonsWithSheets(lessons, events, sheets, date),

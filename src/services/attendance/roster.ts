@@ -5,51 +5,38 @@ import {
   unlistedOnSheet,
   type AttendanceSheet,
   type Day,
-  type Lesson,
+  type LessonWithSheet,
   type Mark,
   type Problem,
-  type RosterMarks,
 } from '@rehal/domain';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useToday } from '../../context/school';
-import { useSession } from '../../context/session';
-import { deviceSlot } from '../../utils/deviceSlot';
 import { derive, ready, together } from '../../utils/loadable';
 import { useCommand } from '../commands';
 import { useCache, useList, useRecord } from '../reads';
 import { problemOf } from '../requests';
 import { studentsById, studentsEverInClass } from '../school/queries';
-import { orNoneSoFar } from './lessons';
 import { sheetsOfClassDay, sheetsOfDay, sheetsOfTeacherDay } from './queries';
+import { useUnsentMarks } from './unsentMarks';
+import { useSeedList } from './useSeedList';
 
-interface Unsent {
-  /** Only those that the user set. They lie over the saved sheet, so a refresh cannot undo them. */
-  marks: RosterMarks;
-  /** The sheet's revision at the first of them. Null once the user has been told that it is stale. */
-  revision: number | null;
+function useRecordAttendance() {
+  const today = useToday();
+  const seedList = useSeedList();
+  return useCommand(
+    'recordAttendance',
+    ['attendance_sheets', 'attendance_months', 'attendance_registers'],
+    (cache, sheet) => {
+      const { class_id, teacher_id, date } = sheet;
+      const upsertSheet = (sheets: AttendanceSheet[]) => [...sheets.filter(({ id }) => id !== sheet.id), sheet];
+      // Home renders today's lessons before this list has loaded, and `changeList` skips an uncached list.
+      if (date === today) seedList(sheetsOfTeacherDay, { teacher_id, date }, []);
+      cache.changeList(sheetsOfClassDay, { class_id, date }, upsertSheet);
+      cache.changeList(sheetsOfTeacherDay, { teacher_id, date }, upsertSheet);
+      cache.changeList(sheetsOfDay, { date }, upsertSheet);
+    },
+  );
 }
-
-/** Also kept on the device, in case the app is closed before the signal returns. */
-function useUnsent(sheetId: string) {
-  const { account } = useSession();
-  const kept = useMemo(() => deviceSlot<Unsent>(`roster/${account.id}/${sheetId}`), [account.id, sheetId]);
-  const [unsent, setUnsent] = useState<Unsent | null>();
-  useEffect(() => void kept.read().then((stored) => stored && setUnsent((newer) => newer ?? stored)), [kept]);
-  useEffect(() => {
-    // On a full phone they last as long as the screen does.
-    if (unsent !== undefined) (unsent ? kept.write(unsent) : kept.clear()).catch(() => undefined);
-  }, [kept, unsent]);
-  return { unsent, setUnsent, discard: kept.clear };
-}
-
-const useRecordAttendance = () =>
-  useCommand('recordAttendance', ['attendance_sheets', 'attendance_months', 'attendance_registers'], (cache, sheet) => {
-    const { class_id, teacher_id, date } = sheet;
-    const withIt = (sheets: AttendanceSheet[]) => [...sheets.filter(({ id }) => id !== sheet.id), sheet];
-    cache.changeList(sheetsOfClassDay, { class_id, date }, withIt);
-    cache.changeList(sheetsOfTeacherDay, { teacher_id, date }, withIt);
-    cache.changeList(sheetsOfDay, { date }, withIt);
-  });
 
 /** Reads a class's roster before it is asked for, so that it opens without waiting. */
 export function useRosterAhead(class_id: string | undefined, date: Day) {
@@ -61,10 +48,14 @@ export function useRosterAhead(class_id: string | undefined, date: Day) {
   }, [cache, class_id, date]);
 }
 
-/** Gives a function that hands a listed lesson to its roster, which then need not read it again. */
-export function useLessonHandover() {
+/** Returns a function that caches a listed lesson and its sheet, so that the roster opens without waiting for either. */
+export function useSeedRoster() {
   const cache = useCache();
-  return (lesson: Lesson) => cache.putRecord('sessions', lesson.id, lesson);
+  const seedList = useSeedList();
+  return ({ sheet, ...lesson }: LessonWithSheet, date: Day) => {
+    cache.putRecord('sessions', lesson.id, lesson);
+    seedList(sheetsOfClassDay, { class_id: lesson.class_id, date }, sheet ? [sheet] : []);
+  };
 }
 
 /** One lesson's roster, with the saved marks and the user's unsent ones. Everyone starts present. */
@@ -75,7 +66,7 @@ export function useLessonRoster(session_id: string, date: Day) {
   const students = useList(studentsEverInClass, class_id ? { class_ids: class_id } : null);
   const sheets = useList(sheetsOfClassDay, class_id ? { class_id, date } : null);
   const record = useRecordAttendance();
-  const { unsent, setUnsent, discard } = useUnsent(attendanceSheetId(session_id, date));
+  const { unsent, setUnsent, discardUnsent } = useUnsentMarks(attendanceSheetId(session_id, date));
   const [problem, setProblem] = useState<Problem | null>(null);
 
   const sheet = sheets.data?.find((each) => each.session_id === session_id) ?? null;
@@ -86,7 +77,7 @@ export function useLessonRoster(session_id: string, date: Day) {
     lesson,
     students,
     unlisted: unlistedIds.length > 0 ? unlisted : ready([]),
-    sheets: orNoneSoFar(sheets, date === useToday()),
+    sheets,
   });
   const lines = derive(reads, (found) => {
     const excused = excusedEarlier(found.sheets, found.lesson);
@@ -98,10 +89,12 @@ export function useLessonRoster(session_id: string, date: Day) {
       },
     );
   });
-  const shown = lines.data ?? [];
-  const hasUnsent = shown.some(({ isUnsent }) => isUnsent);
-  // The server has them all, even if its reply was lost.
-  if (unsent && lines.data && sheets.data && !hasUnsent && !record.busy) setUnsent(null);
+  const rows = lines.data ?? [];
+  const hasUnsent = rows.some(({ isUnsent }) => isUnsent);
+  // Cached data can be older than the sheet that the unsent marks were made on, and must not clear them.
+  const isSheetOutdated = shownRevision < (unsent?.revision ?? 0);
+  // The saved sheet contains every unsent mark, even if the submit's response was lost.
+  if (unsent && lines.data && !isSheetOutdated && !hasUnsent && !record.busy) setUnsent(null);
 
   // Through a ref, so that a new revision does not redraw every row.
   const revisionOnScreen = useRef(shownRevision);
@@ -119,22 +112,22 @@ export function useLessonRoster(session_id: string, date: Day) {
     [setUnsent],
   );
 
-  async function submit() {
-    const startFrom = (revision: number | null) => setUnsent((latest) => latest && { ...latest, revision });
-    const marks = Object.fromEntries(shown.map(({ id, mark }) => [id, mark]));
+  async function submitMarks() {
+    const setBaseRevision = (revision: number | null) => setUnsent((latest) => latest && { ...latest, revision });
+    const marks = Object.fromEntries(rows.map(({ id, mark }) => [id, mark]));
     setProblem(null);
     try {
       const saved = await record.run({ session_id, date, revision: unsent?.revision ?? shownRevision, marks });
-      startFrom(saved.revision);
+      setBaseRevision(saved.revision);
     } catch (error) {
       const failure = problemOf(error);
-      if (failure.reason === 'stale') startFrom(null);
+      if (failure.reason === 'stale') setBaseRevision(null);
       if (failure.reason.startsWith('attendance-')) cache.refresh('students', 'sessions', 'events');
       setProblem(failure);
     }
   }
 
-  const isSaved = sheet !== null && shown.every(({ id, mark }) => sheet.marks[id] === mark);
+  const isSaved = sheet !== null && rows.every(({ id, mark }) => sheet.marks[id] === mark);
   return {
     lesson: lesson.data,
     sheet,
@@ -142,9 +135,9 @@ export function useLessonRoster(session_id: string, date: Day) {
     hasUnsent,
     isSaved,
     setMark,
-    discard,
-    submit,
-    sending: record.busy,
+    discardUnsent,
+    submitMarks,
+    isSending: record.busy,
     problem,
   };
 }
