@@ -7,7 +7,11 @@ import { CAST, lessonId } from '../../dev/school/cast';
 import type { School } from '../../dev/school/connect';
 import { boardPicture } from '../../dev/school/pictures';
 import { pdfText } from '../support/files';
-import { button, chooseFile, downloadFrom, expect, field, signIn, test, text } from './fixtures';
+import { createTestAt } from './fixedClock';
+import { button, chooseFile, downloadFrom, expect, field, signIn, text } from './fixtures';
+
+// A Monday in the past, because the rules deny an entry dated after the emulator's own clock.
+const test = createTestAt('2025-01-13T09:00+07:00');
 
 const MATERIAL = 'Nisab emas 85 gram, haul satu tahun.';
 
@@ -60,12 +64,19 @@ test('check 4: after the camera the form holds its text and photo, and is a draf
   });
 
   await test.step('after 14 days, Home and the list warn of it', async () => {
-    await page.clock.setFixedTime(Date.now() + 15 * 24 * 3_600_000);
+    await page.clock.setFixedTime('2025-01-28T09:00+07:00');
     await page.goto('/');
     await expect(text(page, '1 draf agenda belum dikirim lebih dari 14 hari.')).toBeVisible();
     await button(page, 'Periksa').click();
     await expect(text(page, 'Sudah lebih dari 14 hari')).toBeVisible();
   });
+});
+
+test('Home shows a reminder for an unsubmitted draft', async ({ open, school }) => {
+  const page = await open('teacher', formPath(school));
+  await field(page, 'Topik').fill('Zakat emas');
+  await button(page, 'Kembali').click();
+  await expect(text(page, '1 draf agenda belum dikirim.')).toBeVisible();
 });
 
 test('check 5: submitted with no network an entry fails, and Retry stores it once with its photos', async ({

@@ -1,4 +1,4 @@
-import { AGENDA_LIMITS, AGENDA_TEXTS, plusDays, weekdayOf, type AgendaEntry, type Day } from '@rehal/domain';
+import { AGENDA_LIMITS, AGENDA_TEXTS, weekdayOf, type AgendaEntry, type Day } from '@rehal/domain';
 import { need } from '@rehal/functions/core/database';
 import { omit } from 'es-toolkit';
 import { doc, setDoc } from 'firebase/firestore/lite';
@@ -10,37 +10,40 @@ import { mayReplace } from '../support/agendaServer';
 import { testSchool } from '../support/school';
 import { clientOf, isPermitted } from './client';
 
-async function schoolWithLessonToday() {
-  // The rules read the emulator's own clock.
-  const school = await testSchool({ clock: new Date().toISOString() });
-  const entryOn = async (date: Day) =>
+// The rules compare an entry's date with the emulator's clock, which cannot be set. These are on either side of it.
+const PAST_TIME = '2025-01-13T01:00:00Z';
+const FUTURE_DATE = '2125-01-15';
+
+async function setUpLesson(clock = PAST_TIME) {
+  const school = await testSchool({ clock });
+  const buildEntry = async (date: Day) =>
     submittedAgenda(await need(school.db.ref('sessions', lessonId(1, weekdayOf(date), 1))), date);
-  const entry = await entryOn(school.today());
-  async function writerFor(who: CastName) {
+  const entry = await buildEntry(school.today());
+  async function createWriter(who: CastName) {
     const client = clientOf(school, await school.as(who).token());
     return (sent: object, id = (sent as AgendaEntry).id) =>
       isPermitted(setDoc(doc(client, 'agenda_entries', id), sent));
   }
   const photo = (name: string, record = entry.id) => `agenda_entries/${record}/${CAST.teacher.id}/${name}`;
   const ref = school.db.ref('agenda_entries', entry.id);
-  return { school, entry, entryOn, ref, photo, writerFor, write: await writerFor('teacher') };
+  return { school, entry, buildEntry, ref, photo, createWriter, write: await createWriter('teacher') };
 }
 
 test("only the lesson's teacher creates its entry, in their own name", async () => {
-  const { school, entry, writerFor, write } = await schoolWithLessonToday();
+  const { school, entry, createWriter, write } = await setUpLesson();
   for (const [name, token] of (await callersOf(school)).filter(([caller]) => caller !== 'teacher')) {
     const asTheirOwn = { ...entry, teacher_id: token.uid };
     expect(await isPermitted(setDoc(doc(clientOf(school, token), 'agenda_entries', entry.id), asTheirOwn)), name).toBe(
       false,
     );
   }
-  expect(await (await writerFor('otherTeacher'))(entry)).toBe(false);
-  expect(await (await writerFor('staff'))(entry)).toBe(false);
+  expect(await (await createWriter('otherTeacher'))(entry)).toBe(false);
+  expect(await (await createWriter('staff'))(entry)).toBe(false);
   expect(await write(entry)).toBe(true);
 });
 
 test('the owner writes no more once deactivated, demoted or given a temporary password', async () => {
-  const { school, entry, write } = await schoolWithLessonToday();
+  const { school, entry, write } = await setUpLesson();
   const ref = school.db.ref('users', CAST.teacher.id);
   const account = await need(ref);
   for (const change of [{ active: false }, { roles: [] }, { must_change_password: true }]) {
@@ -52,32 +55,39 @@ test('the owner writes no more once deactivated, demoted or given a temporary pa
 });
 
 test('an entry keeps its owner and its lesson, even after the lesson goes to another teacher', async () => {
-  const { school, entry, writerFor, write } = await schoolWithLessonToday();
+  const { school, entry, createWriter, write } = await setUpLesson();
   const edit = { ...entry, topic: 'Haji', base_revision: 1, revision: 2 };
   await write(entry);
   await school.db.ref('sessions', entry.session_id).update({ teacher_id: CAST.otherTeacher.id });
-  expect(await (await writerFor('otherTeacher'))({ ...edit, teacher_id: CAST.otherTeacher.id })).toBe(false);
+  expect(await (await createWriter('otherTeacher'))({ ...edit, teacher_id: CAST.otherTeacher.id })).toBe(false);
   expect(await write({ ...edit, teacher_id: CAST.otherTeacher.id })).toBe(false);
   expect(await write({ ...edit, subject: 'Kimia' })).toBe(false);
   expect(await write(edit)).toBe(true);
 });
 
-test('an entry is for a day on which its lesson has taken place', async () => {
-  const { school, entry, entryOn, write } = await schoolWithLessonToday();
+test("an entry for the emulator's current date in the school's time zone is allowed", async () => {
+  const { entry, write } = await setUpLesson(new Date().toISOString());
+  expect(await write(entry)).toBe(true);
+});
+
+test('an entry for a future date is denied', async () => {
+  const { buildEntry, write } = await setUpLesson();
+  expect(await write(await buildEntry(FUTURE_DATE))).toBe(false);
+});
+
+test("an entry's date must be on its lesson's timetable", async () => {
+  const { school, entry, write } = await setUpLesson();
   const lessonRef = school.db.ref('sessions', entry.session_id);
   const lesson = await need(lessonRef);
-  const daysAgo = (count: number) => submittedAgenda(lesson, plusDays(entry.date, -count));
-  expect(await write(await entryOn(plusDays(entry.date, 2))), 'still to come').toBe(false);
-  expect(await write(daysAgo(1)), 'another weekday').toBe(false);
-
-  await lessonRef.update({ from: daysAgo(7).date, to: daysAgo(7).date });
-  expect(await write(daysAgo(14)), 'before it began').toBe(false);
-  expect(await write(daysAgo(0)), 'after it ended').toBe(false);
-  expect(await write(daysAgo(7))).toBe(true);
+  await lessonRef.update({ from: '2025-01-06', to: '2025-01-12' });
+  expect(await write(submittedAgenda(lesson, '2025-01-07')), 'wrong weekday').toBe(false);
+  expect(await write(submittedAgenda(lesson, '2024-12-30')), 'before lesson.from').toBe(false);
+  expect(await write(submittedAgenda(lesson, '2025-01-13')), 'after lesson.to').toBe(false);
+  expect(await write(submittedAgenda(lesson, '2025-01-06'))).toBe(true);
 });
 
 test('an entry has exactly the listed fields, each of its type and size', async () => {
-  const { entry, photo, write } = await schoolWithLessonToday();
+  const { entry, photo, write } = await setUpLesson();
   const photos = (count: number) => Array.from({ length: count }, (_, index) => photo(`${index}.jpg`));
   const fullest = {
     ...entry,
@@ -110,7 +120,7 @@ test('an entry has exactly the listed fields, each of its type and size', async 
 });
 
 test('a retry after a lost reply succeeds, and a stale write is refused', async () => {
-  const { entry, ref, write } = await schoolWithLessonToday();
+  const { entry, ref, write } = await setUpLesson();
   const stored = { ...entry, base_revision: 1, revision: 3 };
   const edit = { ...stored, topic: 'Haji' };
   const cases: [string, AgendaEntry, boolean][] = [
@@ -129,7 +139,7 @@ test('a retry after a lost reply succeeds, and a stale write is refused', async 
 });
 
 test('a late retry does not undo a correction by staff', async () => {
-  const { school, entry, write } = await schoolWithLessonToday();
+  const { school, entry, write } = await setUpLesson();
   await write(entry);
   await school.as('staff').run('correctAgendaEntry', { ...entry, topic: 'Zakat fitrah' });
   expect(await write(entry)).toBe(false);
