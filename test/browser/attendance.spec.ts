@@ -194,16 +194,16 @@ test('discarding the unsent marks of a locked roster shows the saved marks', asy
   await expect(getMarkRadio(page, AISYAH, 'Sakit')).toBeChecked();
 });
 
-test('a roster closed while offline keeps its marks for a later submit', async ({ open, school }) => {
+test('a roster closed after a failed submit keeps its marks for a retry', async ({ open, school }) => {
   const page = await open('teacher');
   await button(page, 'Isi presensi Fikih · X-1').click();
   await getMarkRadio(page, AISYAH, 'Alpa').click();
-  await page.context().setOffline(true);
-  await expect(button(page, 'Kirim presensi')).toBeDisabled();
+  await page.route(/\/command$/, (route) => route.abort(), { times: 1 });
+  await button(page, 'Kirim presensi').click();
+  await expect(text(page, 'Tidak ada koneksi internet')).toBeVisible();
   await button(page, 'Kembali').click();
   await button(page, 'Kirim nanti').click();
 
-  await page.context().setOffline(false);
   await button(page, /X-1 Belum terkirim/).click();
   await button(page, 'Kirim presensi').click();
   await button(page, 'Selesai').click();

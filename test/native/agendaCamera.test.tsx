@@ -9,6 +9,7 @@ import { App } from '../../App';
 import { CAST, TEST_PASSWORD } from '../../dev/school/cast';
 import { localMediaStore } from '../../dev/standIns/localMediaStore';
 import { memoryNotifier } from '../../dev/standIns/memoryNotifier';
+import { openToast } from '../../src/components/overlays';
 import type { AttendanceRoutes } from '../../src/screens/attendance/routes';
 import { savedTour } from '../support/stack';
 import { firebase } from './emulated';
@@ -86,6 +87,8 @@ async function killAppWithCameraOpen() {
 beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
+  // The toast is module state, so it would carry over from the previous test.
+  openToast.set(null);
   mockImageEncoder();
   launchApp();
   await signInAsTeacher();
