@@ -1,6 +1,9 @@
 import { list } from '@rehal/functions/core/database';
 import { CAST } from '../../dev/school/cast';
-import { button, expect, field, test, text } from './fixtures';
+import { createTestAt } from './fixedClock';
+import { button, expect, field, text } from './fixtures';
+
+const test = createTestAt('2027-01-11T08:00:00+07:00');
 
 test('101 points are refused by naming the limit, and a saved entry reaches the parent', async ({ open, school }) => {
   const teacher = await open('teacher', '/catatan-siswa');
