@@ -6,6 +6,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { ErrorBoundary } from 'react-error-boundary';
+import { Platform } from 'react-native';
 import { I18nextProvider } from 'react-i18next';
 import { localMediaStore } from '../../dev/standIns/localMediaStore';
 import { ClockField, DayField, Text } from '../../src/components';
@@ -93,11 +94,12 @@ test('a downloaded file goes to the share sheet', async () => {
 test.each([
   ['2027-01-12', DayField, '2027-01-11'],
   ['23:30', ClockField, '07:00'],
-])("the system's picker gives %s as its wall clock shows it", (expected, Field, value) => {
+])('the system picker returns %s in local time', (expected, Field, value) => {
   const onChange = jest.fn();
   draw(<Field label="Kapan" value={value} onChange={onChange} />);
   fireEvent.press(screen.getByLabelText('Kapan'));
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2027, 0, 12, 23, 30));
+  if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Selesai'));
   expect(onChange).toHaveBeenCalledWith(expected);
 });
 

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { Button } from '../Button';
+import { Sheet } from '../Sheet';
 import { Glyph } from '../symbols';
 import { Text } from '../Text';
 import { Touch } from '../Touch';
@@ -21,50 +22,74 @@ export interface MomentProps {
   max?: string;
 }
 
-// The picker shows the device's wall clock. Reading and writing it the same way keeps zones out of this.
-const noonOf = (day: string) => new Date(`${day}T12:00:00`);
-const wallClockOf = (date: Date) => new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString();
+// The picker works in the device's local time. Parsing and formatting in local time avoids any zone conversion.
+const parseLocalDay = (day: string) => new Date(`${day}T12:00:00`);
+const parseLocalTime = (time: string) => new Date(`2000-01-01T${time}:00`);
+const formatLocalIso = (date: Date) => new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString();
 
 export function MomentInput({ mode, label, value, onChange, isRefused, min, max }: MomentProps) {
   const styles = useFieldStyles();
   const { t, show, language } = useWords('common');
-  const [shown, setShown] = useState<Date | null>(null);
+  // Null while the picker is closed.
+  const [pickerDate, setPickerDate] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const words = value ? (isDate ? show.day(value) : show.time(value)) : t('choose');
+  const parseValue = isDate ? parseLocalDay : parseLocalTime;
+  const formatValue = isDate ? show.day : show.time;
+  const valueText = value ? formatValue(value) : t('choose');
 
-  function open() {
+  function openPicker() {
     Keyboard.dismiss();
-    setShown(!value ? new Date() : isDate ? noonOf(value) : new Date(`2000-01-01T${value}:00`));
+    setPickerDate(value ? parseValue(value) : new Date());
   }
-  function pick(date: Date, staysOpen: boolean) {
-    setShown(staysOpen ? date : null);
-    onChange(isDate ? wallClockOf(date).slice(0, 10) : wallClockOf(date).slice(11, 16));
+  const closePicker = () => setPickerDate(null);
+  function confirmDate(date: Date) {
+    closePicker();
+    onChange(isDate ? formatLocalIso(date).slice(0, 10) : formatLocalIso(date).slice(11, 16));
   }
-  // Android shows a dialog that closes itself; iOS shows a wheel in place.
-  const isInline = Platform.OS === 'ios';
+  const pickerProps = {
+    mode,
+    minimumDate: min ? parseLocalDay(min) : undefined,
+    maximumDate: max ? parseLocalDay(max) : undefined,
+  };
 
   return (
     <>
-      <Touch aria-label={label} aria-valuetext={words} onPress={open} style={[styles.box, isRefused && styles.refused]}>
+      <Touch
+        aria-label={label}
+        aria-valuetext={valueText}
+        onPress={openPicker}
+        style={[styles.box, isRefused && styles.refused]}
+      >
         <Text grow ink={value ? 'text' : 'muted'}>
-          {words}
+          {valueText}
         </Text>
         <Glyph icon={isDate ? CalendarDays : Clock} />
       </Touch>
-      {shown && (
+      {pickerDate && Platform.OS === 'android' && (
         <DateTimePicker
-          mode={mode}
-          value={shown}
-          display={isInline ? 'spinner' : 'default'}
-          locale={language}
+          {...pickerProps}
+          value={pickerDate}
           is24Hour
-          minimumDate={min ? noonOf(min) : undefined}
-          maximumDate={max ? noonOf(max) : undefined}
-          onValueChange={(_event, date) => pick(date, isInline)}
-          onDismiss={() => setShown(null)}
+          onValueChange={(_event, date) => confirmDate(date)}
+          onDismiss={closePicker}
         />
       )}
-      {shown && isInline && <Button kind="soft" label={t('done')} onPress={() => pick(shown, false)} />}
+      {/* The iOS spinner is an inline view that is wider than a half-width field. */}
+      {pickerDate && Platform.OS === 'ios' && (
+        <Sheet
+          title={label}
+          onClose={closePicker}
+          footer={<Button label={t('done')} onPress={() => confirmDate(pickerDate)} />}
+        >
+          <DateTimePicker
+            {...pickerProps}
+            value={pickerDate}
+            display="spinner"
+            locale={language}
+            onValueChange={(_event, date) => setPickerDate(date)}
+          />
+        </Sheet>
+      )}
     </>
   );
 }
