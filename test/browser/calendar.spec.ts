@@ -1,7 +1,11 @@
 import { fullDayText, plusDays } from '@rehal/domain';
 import { list } from '@rehal/functions/core/database';
 import { classId } from '../../dev/school/cast';
-import { button, expect, field, test, text } from './fixtures';
+import { createTestAt } from './fixedClock';
+import { button, expect, field, text } from './fixtures';
+
+// The last day of a month and of a week, so that the edit moves the event into the next month.
+const test = createTestAt('2027-01-31T12:00:00+07:00');
 
 test("staff add, edit and delete an event, and a student's reminder opens it", async ({ open, school }) => {
   const [staff, student] = await Promise.all([open('staff', '/kalender'), open('student', '/profil')]);
