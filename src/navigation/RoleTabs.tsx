@@ -5,8 +5,8 @@ import { HomePage } from '../screens/home/HomePage';
 import { InboxPage } from '../screens/notifications/InboxPage';
 import { useAlerts } from '../screens/notifications/useAlerts';
 import { useIsDesktop } from '../theme';
+import { getScreenComponent } from './getScreenComponent';
 import { ROLE_MENUS } from './menus';
-import { routeNamed } from './routes';
 import { TabStrip } from './TabStrip';
 import type { TabRoutes } from './types';
 import { useReturnFromDetour } from './useReturnFromDetour';
@@ -16,15 +16,13 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function RoleTabs() {
   const { role } = useSession();
   const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
-  const calendar = routeNamed('Calendar');
-  const main = routeNamed(ROLE_MENUS[role].main);
   useAlerts();
   useReturnFromDetour();
   return (
     <Tabs.Navigator tabBar={(props) => <TabStrip {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
       <Tabs.Screen name="HomeTab" component={HomePage} />
-      {calendar && <Tabs.Screen name="CalendarTab" getComponent={calendar.screen} />}
-      {main && <Tabs.Screen name="MainTab" navigationKey={role} getComponent={main.screen} />}
+      <Tabs.Screen name="CalendarTab" getComponent={() => getScreenComponent('Calendar')} />
+      <Tabs.Screen name="MainTab" navigationKey={role} getComponent={() => getScreenComponent(ROLE_MENUS[role].main)} />
       <Tabs.Screen name="InboxTab" getComponent={() => InboxPage} />
       <Tabs.Screen name="ProfileTab" getComponent={() => ProfilePage} />
     </Tabs.Navigator>

@@ -11,12 +11,13 @@ import { FirstPasswordPage } from '../screens/accounts/PasswordForms';
 import { CrashPage } from '../screens/home/CrashPage';
 import { usePalette } from '../theme';
 import type { Loadable } from '../utils/loadable';
+import { getScreenComponent } from './getScreenComponent';
 import { RoleTabs } from './RoleTabs';
-import { ROUTE_TABLE, type TopicRoutes } from './routes';
+import { ROUTE_TABLE, type RouteName } from './routes';
 import type { RouteEntry, Routes } from './types';
 
 const Screens = createNativeStackNavigator<Routes>();
-const entries = Object.entries(ROUTE_TABLE) as [keyof TopicRoutes, RouteEntry][];
+const entries = Object.entries(ROUTE_TABLE) as [RouteName, RouteEntry][];
 
 const linking: LinkingOptions<Routes> = {
   prefixes: ['rehal://'],
@@ -46,11 +47,11 @@ function RoleGate({ roles, children }: Pick<RouteEntry, 'roles'> & { children: R
 const stack = (
   <Screens.Navigator screenOptions={{ headerShown: false }}>
     <Screens.Screen name="Tabs" component={RoleTabs} />
-    {entries.map(([name, { screen, roles }]) => (
+    {entries.map(([name, { roles }]) => (
       <Screens.Screen
         key={name}
         name={name}
-        getComponent={screen}
+        getComponent={() => getScreenComponent(name)}
         layout={({ children }) => <RoleGate roles={roles}>{children}</RoleGate>}
       />
     ))}

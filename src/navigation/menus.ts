@@ -1,15 +1,17 @@
 import type { Role } from '@rehal/domain';
+import type { RouteName, TopicRoutes } from './routes';
 
-type RouteName = string;
+/** The routes that open without params. */
+export type MenuRouteName = { [Name in RouteName]: undefined extends TopicRoutes[Name] ? Name : never }[RouteName];
 
 interface RoleMenu {
   /** The middle tab. */
-  main: RouteName;
-  tiles: RouteName[];
-  groups?: { label: 'learning' | 'finance' | 'office' | 'setup'; rows: RouteName[] }[];
+  main: MenuRouteName;
+  tiles: MenuRouteName[];
+  groups?: { label: 'learning' | 'finance' | 'office' | 'setup'; rows: MenuRouteName[] }[];
 }
 
-const CHILD_MODULES: RouteName[] = [
+const CHILD_MODULES: MenuRouteName[] = [
   'ChildAttendance',
   'ChildMemorization',
   'ChildGrades',

@@ -12,7 +12,7 @@ import * as grades from '../screens/grades/routes';
 import * as memorization from '../screens/memorization/routes';
 import * as records from '../screens/records/routes';
 import * as school from '../screens/school/routes';
-import type { InboxTargets, RouteEntry, RouteTable } from './types';
+import type { InboxTargets, RouteTable } from './types';
 
 export type TopicRoutes = accounts.AccountsRoutes &
   agenda.AgendaRoutes &
@@ -28,6 +28,8 @@ export type TopicRoutes = accounts.AccountsRoutes &
   memorization.MemorizationRoutes &
   records.RecordsRoutes &
   school.SchoolRoutes;
+
+export type RouteName = keyof TopicRoutes;
 
 export const ROUTE_TABLE: RouteTable<TopicRoutes> = {
   ...accounts.routes,
@@ -57,5 +59,3 @@ export const INBOX_TARGETS: InboxTargets = {
   ...memorization.inboxTargets,
   ...records.inboxTargets,
 };
-
-export const routeNamed = (name: string) => (ROUTE_TABLE as Partial<Record<string, RouteEntry>>)[name];

@@ -1,7 +1,6 @@
 import { useNavigation, useRoute, type NavigatorScreenParams, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { InboxItem, Role } from '@rehal/domain';
-import type { ComponentType } from 'react';
 import type { Icon } from '../components';
 import type { TopicRoutes } from './routes';
 
@@ -18,8 +17,6 @@ export interface RouteEntry {
   /** Its link, such as `tagihan/:id`. Params are text, since a link carries nothing else. */
   path: string;
   roles: Role[];
-  /** A function, so that the screen's code loads when it is first opened. */
-  screen: () => ComponentType;
   /** For a route that a menu names. */
   tile?: { icon: Icon; label: () => string };
 }

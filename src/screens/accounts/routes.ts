@@ -1,9 +1,6 @@
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { i18n } from '../../locales';
 import { STAFF, type RouteTable } from '../../navigation/types';
-import { EditAccountPage, NewAccountPage } from './AccountForm';
-import { AccountPage } from './AccountPage';
-import { AccountsPage } from './AccountsPage';
 
 export type AccountsRoutes = {
   Accounts: undefined;
@@ -16,10 +13,9 @@ export const routes: RouteTable<AccountsRoutes> = {
   Accounts: {
     path: 'akun',
     roles: STAFF,
-    screen: () => AccountsPage,
     tile: { icon: UserCog, label: () => i18n.t('accounts:list.title') },
   },
-  AccountFile: { path: 'akun/:id', roles: STAFF, screen: () => AccountPage },
-  NewAccount: { path: 'akun-baru', roles: STAFF, screen: () => NewAccountPage },
-  EditAccount: { path: 'akun/:id/ubah', roles: STAFF, screen: () => EditAccountPage },
+  AccountFile: { path: 'akun/:id', roles: STAFF },
+  NewAccount: { path: 'akun-baru', roles: STAFF },
+  EditAccount: { path: 'akun/:id/ubah', roles: STAFF },
 };

@@ -1,10 +1,6 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import { i18n } from '../../locales';
 import { EMPLOYEES, STAFF, TEACHERS, type RouteTable } from '../../navigation/types';
-import { AgendaCorrectionPage } from './AgendaCorrectionPage';
-import { AllAgendaPage } from './AllAgendaPage';
-import { LessonAgendaPage } from './LessonAgendaPage';
-import { OwnAgendaPage } from './OwnAgendaPage';
 
 export type AgendaRoutes = {
   Agenda: undefined;
@@ -16,8 +12,8 @@ export type AgendaRoutes = {
 const tile = { icon: NotebookText, label: () => i18n.t('agenda:title') };
 
 export const routes: RouteTable<AgendaRoutes> = {
-  Agenda: { path: 'agenda', roles: TEACHERS, screen: () => OwnAgendaPage, tile },
-  AllAgenda: { path: 'agenda-guru', roles: STAFF, screen: () => AllAgendaPage, tile },
-  AgendaForLesson: { path: 'agenda/:session/:date', roles: EMPLOYEES, screen: () => LessonAgendaPage },
-  AgendaCorrection: { path: 'agenda-guru/:id', roles: STAFF, screen: () => AgendaCorrectionPage },
+  Agenda: { path: 'agenda', roles: TEACHERS, tile },
+  AllAgenda: { path: 'agenda-guru', roles: STAFF, tile },
+  AgendaForLesson: { path: 'agenda/:session/:date', roles: EMPLOYEES },
+  AgendaCorrection: { path: 'agenda-guru/:id', roles: STAFF },
 };

@@ -1,9 +1,6 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { i18n } from '../../locales';
 import { ANYONE, STAFF, type InboxTargets, type RouteTable } from '../../navigation/types';
-import { AnnouncementEditorPage } from './AnnouncementEditorPage';
-import { AnnouncementPage } from './AnnouncementPage';
-import { AnnouncementsPage } from './AnnouncementsPage';
 
 export type AnnouncementsRoutes = {
   Announcements: undefined;
@@ -15,11 +12,10 @@ export const routes: RouteTable<AnnouncementsRoutes> = {
   Announcements: {
     path: 'pengumuman',
     roles: ANYONE,
-    screen: () => AnnouncementsPage,
     tile: { icon: Megaphone, label: () => i18n.t('announcements:title') },
   },
-  OneAnnouncement: { path: 'pengumuman/:id', roles: ANYONE, screen: () => AnnouncementPage },
-  AnnouncementEditor: { path: 'tulis-pengumuman/:id?', roles: STAFF, screen: () => AnnouncementEditorPage },
+  OneAnnouncement: { path: 'pengumuman/:id', roles: ANYONE },
+  AnnouncementEditor: { path: 'tulis-pengumuman/:id?', roles: STAFF },
 };
 
 export const inboxTargets: InboxTargets = {

@@ -1,12 +1,11 @@
 import { ANYONE, type InboxTargets, type RouteTable } from '../../navigation/types';
-import { CalendarPage } from './CalendarPage';
 
 export type CalendarRoutes = {
   Calendar: { day?: string } | undefined;
 };
 
 export const routes: RouteTable<CalendarRoutes> = {
-  Calendar: { path: 'kegiatan', roles: ANYONE, screen: () => CalendarPage },
+  Calendar: { path: 'kegiatan', roles: ANYONE },
 };
 
 export const inboxTargets: InboxTargets = {

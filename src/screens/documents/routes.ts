@@ -1,11 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { i18n } from '../../locales';
 import { FAMILIES, STAFF, type InboxTargets, type RouteTable } from '../../navigation/types';
-import { ChildDocumentsPage } from './ChildDocumentsPage';
-import { LetterWordingPage } from './LetterWordingPage';
-import { NewLetterPage } from './NewLetterPage';
-import { OwnerDocumentsPage, SchoolDocumentsPage } from './OfficeDocuments';
-import { DocumentOwnersPage, LetterRecipientsPage } from './studentChoice';
 
 export type DocumentsRoutes = {
   ChildDocuments: undefined;
@@ -20,13 +15,13 @@ export type DocumentsRoutes = {
 const tile = { icon: FileText, label: () => i18n.t('documents:title') };
 
 export const routes: RouteTable<DocumentsRoutes> = {
-  ChildDocuments: { path: 'dokumen', roles: FAMILIES, screen: () => ChildDocumentsPage, tile },
-  Documents: { path: 'arsip-dokumen', roles: STAFF, screen: () => SchoolDocumentsPage, tile },
-  DocumentOwners: { path: 'arsip-dokumen/siswa', roles: STAFF, screen: () => DocumentOwnersPage },
-  OwnerDocuments: { path: 'arsip-dokumen/siswa/:studentId', roles: STAFF, screen: () => OwnerDocumentsPage },
-  LetterRecipients: { path: 'surat-baru', roles: STAFF, screen: () => LetterRecipientsPage },
-  NewLetter: { path: 'surat-baru/:studentId', roles: STAFF, screen: () => NewLetterPage },
-  LetterWording: { path: 'templat-surat/:kind', roles: STAFF, screen: () => LetterWordingPage },
+  ChildDocuments: { path: 'dokumen', roles: FAMILIES, tile },
+  Documents: { path: 'arsip-dokumen', roles: STAFF, tile },
+  DocumentOwners: { path: 'arsip-dokumen/siswa', roles: STAFF },
+  OwnerDocuments: { path: 'arsip-dokumen/siswa/:studentId', roles: STAFF },
+  LetterRecipients: { path: 'surat-baru', roles: STAFF },
+  NewLetter: { path: 'surat-baru/:studentId', roles: STAFF },
+  LetterWording: { path: 'templat-surat/:kind', roles: STAFF },
 };
 
 export const inboxTargets: InboxTargets = { document: () => ['ChildDocuments', undefined] };

@@ -2,8 +2,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { i18n } from '../../locales';
 import { STAFF, type RouteTable } from '../../navigation/types';
-import { ImportStudentsPage } from './ImportStudentsPage';
-import { SignInSlipsPage } from './SignInSlipsPage';
 
 export type EnrolmentRoutes = { ImportStudents: undefined; SignInSlips: undefined };
 
@@ -11,13 +9,11 @@ export const routes: RouteTable<EnrolmentRoutes> = {
   ImportStudents: {
     path: 'impor-siswa',
     roles: STAFF,
-    screen: () => ImportStudentsPage,
     tile: { icon: FileUp, label: () => i18n.t('enrolment:title') },
   },
   SignInSlips: {
     path: 'slip-masuk',
     roles: STAFF,
-    screen: () => SignInSlipsPage,
     tile: { icon: Ticket, label: () => i18n.t('enrolment:slips.title') },
   },
 };

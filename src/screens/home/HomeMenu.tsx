@@ -1,20 +1,21 @@
+import { CommonActions } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Glyph, Group, Line, RowItem, Rows, Text, Touch } from '../../components';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
-import { ROLE_MENUS } from '../../navigation/menus';
-import { routeNamed } from '../../navigation/routes';
+import { ROLE_MENUS, type MenuRouteName } from '../../navigation/menus';
+import { ROUTE_TABLE } from '../../navigation/routes';
 import { useNavigator } from '../../navigation/types';
 import { CORNER, NIGHT, SPACE, themed } from '../../theme';
 
 function useMenuEntries() {
   const navigation = useNavigator();
-  return (names: string[]) =>
-    names.flatMap((name) => {
-      const tile = routeNamed(name)?.tile;
-      return tile
-        ? [{ name, icon: tile.icon, title: tile.label(), onPress: () => navigation.navigate(name as never) }]
-        : [];
+  return (names: MenuRouteName[]) =>
+    names.map((name) => {
+      const { tile } = ROUTE_TABLE[name];
+      if (!tile) throw new Error(`Route "${name}" is in ROLE_MENUS but has no tile in ROUTE_TABLE.`);
+      const onPress = () => navigation.dispatch(CommonActions.navigate(name));
+      return { name, icon: tile.icon, title: tile.label(), onPress };
     });
 }
 

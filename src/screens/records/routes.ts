@@ -1,9 +1,6 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 import { i18n } from '../../locales';
 import { EMPLOYEES, FAMILIES, type InboxTargets, type RouteTable } from '../../navigation/types';
-import { FindRecordPage } from './FindRecordPage';
-import { PortraitPage } from './PortraitPage';
-import { ChildRecordPage, StudentRecordPage } from './RecordPage';
 
 export type RecordsRoutes = {
   StudentRecords: undefined;
@@ -15,10 +12,10 @@ export type RecordsRoutes = {
 const tile = { icon: IdCard, label: () => i18n.t('records:title') };
 
 export const routes: RouteTable<RecordsRoutes> = {
-  StudentRecords: { path: 'catatan-siswa', roles: EMPLOYEES, screen: () => FindRecordPage, tile },
-  StudentRecord: { path: 'catatan-siswa/:id', roles: EMPLOYEES, screen: () => StudentRecordPage },
-  StudentPortrait: { path: 'catatan-siswa/:id/foto', roles: EMPLOYEES, screen: () => PortraitPage },
-  ChildRecord: { path: 'catatan-anak', roles: FAMILIES, screen: () => ChildRecordPage, tile },
+  StudentRecords: { path: 'catatan-siswa', roles: EMPLOYEES, tile },
+  StudentRecord: { path: 'catatan-siswa/:id', roles: EMPLOYEES },
+  StudentPortrait: { path: 'catatan-siswa/:id/foto', roles: EMPLOYEES },
+  ChildRecord: { path: 'catatan-anak', roles: FAMILIES, tile },
 };
 
 export const inboxTargets: InboxTargets = { discipline_entry: () => ['ChildRecord', undefined] };

@@ -6,15 +6,6 @@ import School from 'lucide-react-native/icons/school';
 import Users from 'lucide-react-native/icons/users';
 import { i18n } from '../../locales';
 import { STAFF, type RouteTable } from '../../navigation/types';
-import { ClassesPage } from './ClassesPage';
-import { NewTermPage } from './NewTermPage';
-import { NewYearPage } from './NewYearPage';
-import { SchoolSettingsPage } from './SchoolSettingsPage';
-import { StudentFilePage } from './StudentFilePage';
-import { EditStudentPage, NewStudentPage } from './StudentForm';
-import { StudentsPage } from './StudentsPage';
-import { SubjectsPage } from './SubjectsPage';
-import { TimetableEditorPage } from './TimetableEditorPage';
 
 export type SchoolRoutes = {
   Students: undefined;
@@ -33,41 +24,35 @@ export const routes: RouteTable<SchoolRoutes> = {
   Students: {
     path: 'data-siswa',
     roles: STAFF,
-    screen: () => StudentsPage,
     tile: { icon: Users, label: () => i18n.t('school:students.title') },
   },
-  StudentFile: { path: 'data-siswa/:id', roles: STAFF, screen: () => StudentFilePage },
-  NewStudent: { path: 'siswa-baru', roles: STAFF, screen: () => NewStudentPage },
-  EditStudent: { path: 'data-siswa/:id/ubah', roles: STAFF, screen: () => EditStudentPage },
+  StudentFile: { path: 'data-siswa/:id', roles: STAFF },
+  NewStudent: { path: 'siswa-baru', roles: STAFF },
+  EditStudent: { path: 'data-siswa/:id/ubah', roles: STAFF },
   Classes: {
     path: 'kelas',
     roles: STAFF,
-    screen: () => ClassesPage,
     tile: { icon: DoorOpen, label: () => i18n.t('class') },
   },
   TimetableEditor: {
     path: 'susun-jadwal',
     roles: STAFF,
-    screen: () => TimetableEditorPage,
     tile: { icon: CalendarClock, label: () => i18n.t('school:timetable.title') },
   },
   Subjects: {
     path: 'mata-pelajaran',
     roles: STAFF,
-    screen: () => SubjectsPage,
     tile: { icon: BookOpen, label: () => i18n.t('subject') },
   },
   SchoolSettings: {
     path: 'madrasah',
     roles: STAFF,
-    screen: () => SchoolSettingsPage,
     tile: { icon: School, label: () => i18n.t('school:settings.title') },
   },
   NewTerm: {
     path: 'semester-baru',
     roles: STAFF,
-    screen: () => NewTermPage,
     tile: { icon: CalendarSync, label: () => i18n.t('school:term.title') },
   },
-  NewYear: { path: 'tahun-ajaran-baru', roles: STAFF, screen: () => NewYearPage },
+  NewYear: { path: 'tahun-ajaran-baru', roles: STAFF },
 };
