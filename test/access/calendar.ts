@@ -1,6 +1,6 @@
 import type { CommandInput } from '@rehal/domain';
 import { classId } from '../../dev/school/cast';
-import { classesOfEvents, eventsOfMonth } from '../../src/services/calendar/queries';
+import { classesOfEvents, eventsOfMonth, holidaysOfMonth } from '../../src/services/calendar/queries';
 import type { TestSchool } from '../support/school';
 import { EVERYONE, queryRow, STAFF, type AccessTable } from './table';
 
@@ -21,6 +21,7 @@ async function storedEvent(school: TestSchool) {
 export const calendar: AccessTable = {
   collections: { events: { arrange: storedEvent, allowed: EVERYONE } },
   queries: [
+    queryRow(holidaysOfMonth, { months: '2027-01', type: 'holiday' }, EVERYONE),
     queryRow(eventsOfMonth, { months: '2027-01' }, EVERYONE),
     queryRow(classesOfEvents, { id: event.class_ids }, EVERYONE),
   ],

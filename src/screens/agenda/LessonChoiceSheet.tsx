@@ -8,7 +8,7 @@ import { useWords } from '../../hooks/useWords';
 import { listAgenda } from '../../services/agenda/drafts/listing';
 import { useOwnAgendaOfDay } from '../../services/agenda/entries';
 import { useDesk } from '../../services/agenda/useDesk';
-import { useMonthEvents } from '../../services/calendar/events';
+import { useMonthHolidays } from '../../services/calendar/events';
 import { useTeacherLessons } from '../../services/school/directory';
 import { derive } from '../../utils/loadable';
 import { useStatusPill } from './status';
@@ -23,7 +23,7 @@ function LessonsOfDay({ date, onlyUnwritten, onChoose }: Choosing & { date: Day 
   const { t, show } = useWords('agenda');
   const pillOf = useStatusPill();
   // Offline, the timetable alone is enough to begin a draft.
-  const events = useMonthEvents(monthOf(date)).data ?? [];
+  const events = useMonthHolidays(monthOf(date)).data ?? [];
   const written = listAgenda(Object.values(useDesk().data?.drafts ?? {}), useOwnAgendaOfDay(date).data ?? []);
   const slots = derive(useTeacherLessons(useSession().account.id), (all) =>
     lessonsOn(all, events, date).map((lesson) => agendaSlotOf(lesson, date)),

@@ -2,7 +2,7 @@ import { holidayOn, lessonsOn, lessonsWithSheets, monthOf, classOn, termOn, week
 import { useSchool, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive, ready, together, type Loadable } from '../../utils/loadable';
-import { useMonthEvents } from '../calendar/events';
+import { useMonthHolidays } from '../calendar/events';
 import { useCount, useList } from '../reads';
 import { useFamilyStudents, useTeacherLessons } from '../school/directory';
 import { classLessonsOnWeekday, schoolLessonsOnWeekday, sheetsOfDay, sheetsOfTeacherDay } from './queries';
@@ -13,7 +13,7 @@ const defaultToEmpty = <Item>(list: Loadable<Item[]>): Loadable<Item[]> => ({ ..
 export function useTeachingDay(date: Day) {
   const teacher_id = useSession().account.id;
   const isToday = date === useToday();
-  const monthEvents = useMonthEvents(monthOf(date));
+  const monthEvents = useMonthHolidays(monthOf(date));
   const daySheets = useList(sheetsOfTeacherDay, { teacher_id, date });
   // Today's sheets are uncached every morning, so today's lessons render from the cached timetable without waiting.
   // The server still rejects a holiday or a stale revision.
@@ -38,7 +38,7 @@ export function useLearningDay(studentId: string) {
   const reads = together({
     students,
     lessons: class_id ? timetable : ready([]),
-    events: useMonthEvents(monthOf(today)),
+    events: useMonthHolidays(monthOf(today)),
   });
   return derive(reads, ({ lessons, events }) => ({
     lessons: lessonsOn(lessons, events, today),
@@ -50,7 +50,7 @@ function useWholeTimetable(date: Day) {
   const { academic_year } = termOn(useSchool(), date);
   return {
     lessons: useList(schoolLessonsOnWeekday, { academic_year, weekday: weekdayOf(date) }),
-    events: useMonthEvents(monthOf(date)),
+    events: useMonthHolidays(monthOf(date)),
   };
 }
 

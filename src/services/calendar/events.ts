@@ -3,9 +3,12 @@ import { useSession } from '../../context/session';
 import { derive } from '../../utils/loadable';
 import { useCommand } from '../commands';
 import { useList } from '../reads';
-import { classesOfEvents, eventsOfMonth } from './queries';
+import { classesOfEvents, eventsOfMonth, holidaysOfMonth } from './queries';
 
 export const useMonthEvents = (month: Month) => useList(eventsOfMonth, { months: month });
+
+/** Schedules need only the holidays, so their reads do not grow with a busy calendar. */
+export const useMonthHolidays = (month: Month) => useList(holidaysOfMonth, { months: month, type: 'holiday' });
 
 const earliestFirst = (a: SchoolEvent, b: SchoolEvent) => (a.start + a.title < b.start + b.title ? -1 : 1);
 

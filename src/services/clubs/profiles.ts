@@ -2,7 +2,7 @@ import { byName, holidayOn, monthOf, nextClubDay, plusDays, type Club } from '@r
 import { useTimeOfDay, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive } from '../../utils/loadable';
-import { useMonthEvents } from '../calendar/events';
+import { useMonthHolidays } from '../calendar/events';
 import { useCommand } from '../commands';
 import { useList, useRecord } from '../reads';
 import { everyClub } from './queries';
@@ -23,7 +23,7 @@ export function useClubRights(club: Club | undefined) {
 
 export function useNextClubDay(club: Club) {
   const today = useToday();
-  const thisMonth = useMonthEvents(monthOf(today)).data ?? [];
-  const soon = useMonthEvents(monthOf(plusDays(today, 27))).data ?? [];
+  const thisMonth = useMonthHolidays(monthOf(today)).data ?? [];
+  const soon = useMonthHolidays(monthOf(plusDays(today, 27))).data ?? [];
   return nextClubDay(club, today, useTimeOfDay(), (day) => Boolean(holidayOn([...thisMonth, ...soon], day, null)));
 }

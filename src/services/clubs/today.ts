@@ -2,7 +2,7 @@ import { holidayOn, monthOf, weekdayOf, type Club } from '@rehal/domain';
 import { useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive, ready, together, type Loadable } from '../../utils/loadable';
-import { useMonthEvents } from '../calendar/events';
+import { useMonthHolidays } from '../calendar/events';
 import { useList } from '../reads';
 import { advisedClubsOnWeekday, clubsByIdOnWeekday, currentMemberships } from './queries';
 
@@ -13,7 +13,7 @@ export function useClubTimesToday(studentId: string | null): Loadable<ClubTimeTo
   const { account } = useSession();
   const today = useToday();
   const weekday = weekdayOf(today);
-  const events = useMonthEvents(monthOf(today));
+  const events = useMonthHolidays(monthOf(today));
   const memberships = useList(currentMemberships, studentId ? { student_id: studentId, current: true } : null);
   const id = memberships.data?.map(({ club_id }) => club_id);
   const joined = useList(clubsByIdOnWeekday, id ? { id, weekday } : null);
