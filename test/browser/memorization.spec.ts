@@ -156,7 +156,7 @@ test('staff make a class a circle in one step, move a student, and export the mo
   await expect(text(page, '0 dari 30 disimak')).toBeVisible();
 
   await button(page, 'Menu halaqah').click();
-  const [totals] = await workbookOf(await downloadFrom(page, button(page, 'Unduh XLSX')));
+  const [totals] = await workbookOf(await downloadFrom(page, button(page, 'Unduh Excel')));
   expect(totals?.data.flat()).toContain('Aisyah Putri Hakim');
   await button(page, 'Anggota halaqah').click();
   await page.getByRole('checkbox', { name: 'Aisyah Putri Hakim' }).click();
