@@ -38,6 +38,8 @@ const id = {
     kemenag: 'Mushaf Kemenag',
   },
   subjects: {
+    title: 'Mata pelajaran',
+    search: 'Cari mata pelajaran',
     subtitle: 'Dipakai di jadwal, nilai, dan tugas',
     add: 'Tambah mata pelajaran',
     edit: 'Ubah mata pelajaran',
@@ -50,6 +52,7 @@ const id = {
     usual: 'Ketuk untuk menambahkan',
   },
   classes: {
+    title: 'Kelas',
     add: 'Tambah kelas',
     edit: 'Ubah kelas',
     search: 'Cari kelas atau wali kelas',
@@ -218,6 +221,8 @@ const en: typeof id = {
     kemenag: 'Kemenag mushaf',
   },
   subjects: {
+    title: 'Subjects',
+    search: 'Search subjects',
     subtitle: 'Used in the timetable, grades and assignments',
     add: 'Add a subject',
     edit: 'Edit subject',
@@ -230,6 +235,7 @@ const en: typeof id = {
     usual: 'Tap to add',
   },
   classes: {
+    title: 'Classes',
     add: 'Add a class',
     edit: 'Edit class',
     search: 'Search by class or teacher',

@@ -69,7 +69,7 @@ export function ClassesPage() {
   return (
     <>
       <ListPage
-        title={t('common:class')}
+        title={t('classes.title')}
         subtitle={t('year.named', { year: academic_year })}
         toolbar={<SearchPill label={t('classes.search')} value={typed} onChange={setTyped} />}
         read={shown}

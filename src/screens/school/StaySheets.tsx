@@ -56,6 +56,7 @@ export function LeavingSheet({ student, onClose }: Props) {
       title={t('students.leave')}
       subtitle={student.name}
       submitLabel={t('students.leaveConfirm')}
+      submitKind="danger"
       form={form}
       onClose={onClose}
     >

@@ -1,9 +1,21 @@
-import { byName } from '@rehal/domain';
+import { byName, matchesSearch } from '@rehal/domain';
 import { schoolCommands } from '@rehal/domain/school/commands';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Blank, Button, FormSheet, Group, Line, Page, RowItem, Rows, TextField } from '../../components';
+import {
+  Blank,
+  Button,
+  FormSheet,
+  Group,
+  Line,
+  Page,
+  RowItem,
+  Rows,
+  SearchPill,
+  Text,
+  TextField,
+} from '../../components';
 import { useSchool } from '../../context/school';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
@@ -83,29 +95,35 @@ export function SubjectsPage() {
   const { t } = useWords('school');
   const { subjects } = useSchool();
   const [edited, setEdited] = useState<string | null>();
-  const offered = USUAL_SUBJECTS.filter((name) => !subjects.includes(name));
+  const [searchText, setSearchText] = useState('');
+  const matches = subjects
+    .filter((name) => matchesSearch(searchText, name))
+    .sort((a, b) => byName({ name: a }, { name: b }));
+  const suggestions = USUAL_SUBJECTS.filter((name) => !subjects.includes(name) && matchesSearch(searchText, name));
   return (
     <Page
-      title={t('common:subject')}
+      title={t('subjects.title')}
       subtitle={t('subjects.subtitle')}
+      toolbar={<SearchPill label={t('subjects.search')} value={searchText} onChange={setSearchText} />}
       footer={<Button icon={Plus} label={t('subjects.add')} needsNetwork onPress={() => setEdited(null)} />}
     >
-      {subjects.length === 0 ? (
-        <Blank icon={BookOpen} title={t('subjects.none')} hint={t('subjects.noneHint')} />
-      ) : (
+      {subjects.length === 0 && <Blank icon={BookOpen} title={t('subjects.none')} hint={t('subjects.noneHint')} />}
+      {subjects.length > 0 && matches.length === 0 && (
+        <Text ink="muted" center>
+          {t('classes.noMatch')}
+        </Text>
+      )}
+      {matches.length > 0 && (
         <Rows>
-          {subjects
-            .map((name) => ({ name }))
-            .sort(byName)
-            .map(({ name }) => (
-              <RowItem key={name} icon={BookOpen} title={name} onPress={() => setEdited(name)} />
-            ))}
+          {matches.map((name) => (
+            <RowItem key={name} icon={BookOpen} title={name} onPress={() => setEdited(name)} />
+          ))}
         </Rows>
       )}
-      {offered.length > 0 && (
+      {suggestions.length > 0 && (
         <Group label={t('subjects.usual')}>
           <Line wrap>
-            {offered.map((name) => (
+            {suggestions.map((name) => (
               <UsualSubject key={name} name={name} />
             ))}
           </Line>

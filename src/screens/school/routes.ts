@@ -32,7 +32,7 @@ export const routes: RouteTable<SchoolRoutes> = {
   Classes: {
     path: 'kelas',
     roles: STAFF,
-    tile: { icon: DoorOpen, label: () => i18n.t('class') },
+    tile: { icon: DoorOpen, label: () => i18n.t('school:classes.title') },
   },
   TimetableEditor: {
     path: 'susun-jadwal',
@@ -42,7 +42,7 @@ export const routes: RouteTable<SchoolRoutes> = {
   Subjects: {
     path: 'mata-pelajaran',
     roles: STAFF,
-    tile: { icon: BookOpen, label: () => i18n.t('subject') },
+    tile: { icon: BookOpen, label: () => i18n.t('school:subjects.title') },
   },
   SchoolSettings: {
     path: 'madrasah',
