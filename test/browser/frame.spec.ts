@@ -1,6 +1,8 @@
 import { list } from '@rehal/functions/core/database';
-import { CAST } from '../../dev/school/cast';
+import { CAST, TEST_PASSWORD } from '../../dev/school/cast';
+import { passwordOf } from '../server/accountsSupport';
 import { button, expect, field, signIn, test, text } from './fixtures';
+import { clickButtons, fillFields } from './forms';
 
 test('check 1: an unknown identifier is told to contact the administration', async ({ open, school }) => {
   const page = await open();
@@ -53,4 +55,32 @@ test('a temporary password must be replaced, and a deactivated user is signed ou
   await page.goto('/');
   await expect(text(page, 'Akun ini sudah dinonaktifkan')).toBeVisible();
   expect(await page.evaluate(() => Object.keys(localStorage).filter((key) => /cache|session/.test(key)))).toEqual([]);
+});
+
+test('a role switch on Profile changes the menus, also after a restart', async ({ open }) => {
+  const page = await open('teacherParent', '/profil');
+  await page.getByRole('radio', { name: 'Orang tua' }).click();
+  await expect(page.getByRole('tab', { name: 'Tagihan' })).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Dokumen')).toBeVisible();
+  await expect(button(page, 'Agenda mengajar')).toBeHidden();
+});
+
+test('a password change on Profile requires the current password', async ({ open, school }) => {
+  const page = await open('student', '/profil');
+  await clickButtons(page, 'Ganti kata sandi');
+  await fillFields(page, {
+    'Kata sandi saat ini': 'bukan sandi',
+    'Kata sandi baru': 'rahasia baru',
+    'Ulangi kata sandi baru': 'rahasia baru',
+  });
+  await clickButtons(page, 'Simpan');
+  await expect(text(page, 'Kata sandi salah')).toBeVisible();
+  expect(await passwordOf(school, CAST.student.id)).toBe(TEST_PASSWORD);
+
+  await fillFields(page, { 'Kata sandi saat ini': TEST_PASSWORD });
+  await clickButtons(page, 'Simpan');
+  await expect(text(page, 'Kata sandi sudah diganti')).toBeVisible();
+  expect(await passwordOf(school, CAST.student.id)).toBe('rahasia baru');
 });
