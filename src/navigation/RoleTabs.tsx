@@ -1,11 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useSession } from '../context/session';
 import { ProfilePage } from '../screens/accounts/ProfilePage';
 import { HomePage } from '../screens/home/HomePage';
 import { InboxPage } from '../screens/notifications/InboxPage';
 import { useAlerts } from '../screens/notifications/useAlerts';
 import { useIsDesktop } from '../theme';
-import { getScreenComponent } from './getScreenComponent';
+import { getScreenComponent, preloadScreen } from './screenLoader';
 import { ROLE_MENUS } from './menus';
 import { TabStrip } from './TabStrip';
 import type { TabRoutes } from './types';
@@ -16,6 +17,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function RoleTabs() {
   const { role } = useSession();
   const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
+  useEffect(() => preloadScreen(ROLE_MENUS[role].preload), [role]);
   useAlerts();
   useReturnFromDetour();
   return (

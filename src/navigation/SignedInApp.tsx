@@ -11,7 +11,7 @@ import { FirstPasswordPage } from '../screens/accounts/PasswordForms';
 import { CrashPage } from '../screens/home/CrashPage';
 import { usePalette } from '../theme';
 import type { Loadable } from '../utils/loadable';
-import { getScreenComponent } from './getScreenComponent';
+import { getScreenComponent } from './screenLoader';
 import { RoleTabs } from './RoleTabs';
 import { ROUTE_TABLE, type RouteName } from './routes';
 import type { RouteEntry, Routes } from './types';

@@ -7,6 +7,8 @@ export type MenuRouteName = { [Name in RouteName]: undefined extends TopicRoutes
 interface RoleMenu {
   /** The middle tab. */
   main: MenuRouteName;
+  /** The screen that this role most often opens from Home. Its code is loaded in advance. */
+  preload: RouteName;
   tiles: MenuRouteName[];
   groups?: { label: 'learning' | 'finance' | 'office' | 'setup'; rows: MenuRouteName[] }[];
 }
@@ -26,6 +28,7 @@ const CHILD_MODULES: MenuRouteName[] = [
 export const ROLE_MENUS: Record<Role, RoleMenu> = {
   teacher: {
     main: 'Lessons',
+    preload: 'LessonRoster',
     tiles: [
       'Agenda',
       'Circles',
@@ -39,6 +42,7 @@ export const ROLE_MENUS: Record<Role, RoleMenu> = {
   },
   staff: {
     main: 'ProofQueue',
+    preload: 'ProofQueue',
     tiles: ['SchoolToday', 'Billing', 'Announcements', 'Accounts'],
     groups: [
       { label: 'finance', rows: ['Arrears', 'Payments'] },
@@ -71,6 +75,6 @@ export const ROLE_MENUS: Record<Role, RoleMenu> = {
       },
     ],
   },
-  parent: { main: 'Bills', tiles: CHILD_MODULES },
-  student: { main: 'ChildAssignments', tiles: CHILD_MODULES },
+  parent: { main: 'Bills', preload: 'ChildAttendance', tiles: CHILD_MODULES },
+  student: { main: 'ChildAssignments', preload: 'ChildAssignments', tiles: CHILD_MODULES },
 };

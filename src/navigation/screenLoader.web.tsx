@@ -13,6 +13,7 @@ const screensChunk = sharedValue<Loadable<Record<RouteName, ComponentType>>>({
 });
 
 async function loadScreensChunk() {
+  if (screensChunk.get().data) return;
   try {
     const data = await import('./screenComponents');
     screensChunk.set({ ...screensChunk.get(), data });
@@ -21,7 +22,10 @@ async function loadScreensChunk() {
   }
 }
 
-void loadScreensChunk();
+/** Downloads every screen's code, and evaluates the modules of `name`. */
+export function preloadScreen(name: RouteName): void {
+  void loadScreensChunk().then(() => screensChunk.get().data?.[name]);
+}
 
 function ChunkScreen({ name }: { name: RouteName }) {
   return (
