@@ -4,6 +4,7 @@ import {
   byName,
   isBillWithdrawn,
   lastBilledMonth,
+  MOST_ALTERNATIVES,
   plusMonths,
   Problem,
   rupiahText,
@@ -14,14 +15,14 @@ import {
 import { groupBy, keyBy, sortBy, sumBy, uniqBy } from 'es-toolkit';
 import { audit } from '../core/audit';
 import type { CommandContext } from '../core/context';
-import { listAmong, readMany, type Database } from '../core/database';
+import { list, listAmong, readMany, type Database } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
 import { familyOf, notify } from '../notifications/notify';
 import { changeBill } from './ledger';
 import { billIdOf, blankBill, feeKeyOf, shortDigest } from './newRecords';
 import { issueNotice } from './notices';
-import { billsOfFee } from './queries';
+import { billsOfFee, billsOfFeeAndStudents } from './queries';
 
 type Billing = CheckedInput<'issueBills'>;
 
@@ -38,19 +39,23 @@ async function studentsToBill(db: Database, { class_ids, student_ids }: Billing)
   return students;
 }
 
-export const previewBills: Handler<'previewBills'> = async (input, { db }) => {
-  const students = await studentsToBill(db, input);
+/** The fee's bills from the month before `first_month` to the last billed month. May include other students' bills. */
+function listFeeBills(db: Database, input: Billing, students: Student[]) {
   const fee_key = feeKeyOf(input.fee);
   const period = [plusMonths(input.first_month, -1), lastBilledMonth(input)] as const;
-  const found = await listAmong(
-    students.map(({ id }) => id),
-    (student_id) => db.query(billsOfFee, { student_id, fee_key, period }),
-  );
-  const billsOf = groupBy(sortBy(found, ['period']), (bill) => bill.student_id);
+  // One school-wide query is much faster than one `in` query per 30 students.
+  if (students.length > MOST_ALTERNATIVES) return list(db.query(billsOfFee, { fee_key, period }));
+  return list(db.query(billsOfFeeAndStudents, { student_id: students.map(({ id }) => id), fee_key, period }));
+}
+
+export const previewBills: Handler<'previewBills'> = async (input, { db }) => {
+  const students = await studentsToBill(db, input);
+  const feeBills = await listFeeBills(db, input, students);
+  const billsByStudent = groupBy(sortBy(feeBills, ['period']), (bill) => bill.student_id);
   return students
     .sort((a, b) => byName({ name: a.class_name }, { name: b.class_name }) || byName(a, b))
     .map(({ id, name, class_name }) => {
-      const bills = billsOf[id] ?? [];
+      const bills = billsByStudent[id] ?? [];
       const existingBills = bills.filter((bill) => bill.period >= input.first_month && !isBillWithdrawn(bill));
       // A withdrawn run may have dropped a concession by mistake, so it cannot end one.
       const latestBill = bills.filter((bill) => !isBillWithdrawn(bill) || bill.concession !== null).at(-1);

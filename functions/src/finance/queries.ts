@@ -1,6 +1,7 @@
 import { listOf } from '@rehal/domain';
 
-export const billsOfFee = listOf('bills', { where: { student_id: 'in', fee_key: '==', period: 'between' } });
+export const billsOfFee = listOf('bills', { where: { fee_key: '==', period: 'between' } });
+export const billsOfFeeAndStudents = listOf('bills', { where: { student_id: 'in', fee_key: '==', period: 'between' } });
 export const overdueBills = listOf('bills', { where: { open: '==', due: '<' } });
 export const paymentsBetween = listOf('payment_proofs', {
   where: { review: 'in', transfer_date: 'between' },
