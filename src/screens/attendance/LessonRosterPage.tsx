@@ -1,7 +1,6 @@
 import { attendanceSheetId, isDay, sheetLock, tallyMarks, type Day } from '@rehal/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Users from 'lucide-react-native/icons/users';
 import {
   Blank,
   Button,
@@ -9,11 +8,10 @@ import {
   dotted,
   Failure,
   Line,
-  ListPage,
+  Loaded,
   Notice,
   Page,
   ProblemNotice,
-  RosterLine,
   RosterTally,
 } from '../../components';
 import { useToday } from '../../context/school';
@@ -22,6 +20,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useLessonRoster, type LessonRoster } from '../../services/attendance/roster';
 import { PreviousTopic } from '../agenda/PreviousTopic';
+import { LessonRosterRows } from './LessonRosterRows';
 import { useRosterLeaveGuard } from './useRosterLeaveGuard';
 
 /** Offered until the lesson is first saved. */
@@ -94,7 +93,7 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
   const { account } = useSession();
   const today = useToday();
   const roster = useLessonRoster(session, date);
-  const { lesson, sheet, lines, hasUnsent, setMark } = roster;
+  const { lesson, sheet, lines, hasUnsent } = roster;
   const isStaff = account.roles.includes('staff');
   const lock =
     lesson && (isStaff || lesson.teacher_id === account.id ? sheetLock(date, today, isStaff) : 'not-authorized');
@@ -118,23 +117,14 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
   }
 
   return (
-    <ListPage
+    <Page
       {...heading}
-      dense
-      read={lines}
       toolbar={lock && <Notice icon={Lock} text={show.problem({ reason: lock })} action={discardAction} />}
-      above={!sheet && !lock && lines.data?.some(({ earlier }) => earlier) && <CarryOver roster={roster} />}
-      empty={{ icon: Users, title: t('roster.empty'), hint: t('roster.emptyHint') }}
       footer={Boolean(lines.data?.length) && <RosterFooter roster={roster} date={date} isLocked={Boolean(lock)} />}
-      row={({ id, name, mark, earlier, isUnsent }) => {
-        // On a saved or locked roster, an unsent mark is otherwise indistinguishable from a saved one.
-        const needsUnsentNote = sheet ? sheet.marks[id] !== mark : lock && isUnsent;
-        const note = needsUnsentNote
-          ? t('roster.unsent')
-          : earlier && t('roster.earlier', { mark: t(`common:marks.${earlier}`) });
-        return <RosterLine id={id} name={name} note={note} mark={mark} onMark={setMark} locked={Boolean(lock)} />;
-      }}
-    />
+    >
+      {!sheet && !lock && lines.data?.some(({ earlier }) => earlier) && <CarryOver roster={roster} />}
+      <Loaded read={lines}>{() => <LessonRosterRows roster={roster} isLocked={Boolean(lock)} />}</Loaded>
+    </Page>
   );
 }
 
