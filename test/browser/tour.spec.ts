@@ -7,12 +7,14 @@ import { untilLoaded, visit } from './navigation';
 
 test.use({ keepSchool: true });
 
-/** Text or controls that stick out of a narrow page, other than inside something that scrolls sideways. */
-const stickingOut = (page: Page) =>
+/** Lists the text and controls that overflow the viewport outside a horizontal scroller. */
+const findOverflowingElements = (page: Page) =>
   page.locator('[dir=auto], input, select, [role=button]').evaluateAll((elements) =>
     elements
       .filter((element) => {
         if (element.getBoundingClientRect().right <= innerWidth + 1) return false;
+        // The register's date header is an aria-hidden scroller that follows the grid's scroll position.
+        if (element.closest('[aria-hidden=true]')) return false;
         for (let parent = element.parentElement; parent; parent = parent.parentElement) {
           if (getComputedStyle(parent).overflowX === 'auto') return false;
         }
@@ -32,7 +34,7 @@ for (const who of new Set(links.map((link) => link.who))) {
       const { name } = link;
       await visit(page, link);
       await expect.soft(page.getByText(BROKEN_SCREEN).filter({ visible: true }), name).toHaveCount(0, { timeout: 1 });
-      expect.soft(await stickingOut(page), name).toEqual([]);
+      expect.soft(await findOverflowingElements(page), name).toEqual([]);
       const { violations } = await new AxeBuilder({ page })
         .options({ resultTypes: ['violations'] })
         .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
