@@ -1,11 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppFrame } from './src/components/AppFrame';
 import { ServicesContext } from './src/context/services';
 import { SessionProvider } from './src/context/session';
-import { i18n } from './src/locales';
 import { SignedInApp } from './src/navigation/SignedInApp';
 import { SignInPage } from './src/screens/accounts/SignInPage';
 import { CrashPage } from './src/screens/home/CrashPage';
@@ -16,19 +14,17 @@ import { PaletteProvider } from './src/theme';
 export function App({ services, children }: PropsWithChildren<{ services: Services }>) {
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>
-        <PaletteProvider>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <AppFrame>
-              <ErrorBoundary FallbackComponent={CrashPage}>
-                <SessionProvider signedOut={(entrance) => <SignInPage {...entrance} />}>
-                  <SignedInApp>{children}</SignedInApp>
-                </SessionProvider>
-              </ErrorBoundary>
-            </AppFrame>
-          </SafeAreaProvider>
-        </PaletteProvider>
-      </I18nextProvider>
+      <PaletteProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppFrame>
+            <ErrorBoundary FallbackComponent={CrashPage}>
+              <SessionProvider signedOut={(entrance) => <SignInPage {...entrance} />}>
+                <SignedInApp>{children}</SignedInApp>
+              </SessionProvider>
+            </ErrorBoundary>
+          </AppFrame>
+        </SafeAreaProvider>
+      </PaletteProvider>
     </ServicesContext>
   );
 }

@@ -31,7 +31,7 @@ export function ListPage<Item extends { id: string }>({ read, row, empty, above,
         renderItem={({ item, index }) => row(item, index)}
         keyExtractor={(item) => item.id}
         initialNumToRender={dense ? 13 : 8}
-        windowSize={7}
+        windowSize={5}
         onEndReached={read.loadMore}
         ItemSeparatorComponent={dense ? null : Spacer}
         ListHeaderComponent={

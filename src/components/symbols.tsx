@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, NIGHT, usePalette, type Tone } from '../theme';
 import { Text, type Ink } from './Text';
@@ -6,7 +7,15 @@ import { Text, type Ink } from './Text';
 export type Icon = LucideIcon;
 
 /** An icon in one of the text colours. It is decoration: the words beside it carry the meaning. */
-export function Glyph({ icon: Drawing, ink = 'muted', size = 20 }: { icon: Icon; ink?: Ink; size?: number }) {
+export const Glyph = memo(function Glyph({
+  icon: IconComponent,
+  ink = 'muted',
+  size = 20,
+}: {
+  icon: Icon;
+  ink?: Ink;
+  size?: number;
+}) {
   const palette = usePalette();
   const color =
     ink === 'pale'
@@ -14,8 +23,8 @@ export function Glyph({ icon: Drawing, ink = 'muted', size = 20 }: { icon: Icon;
       : ink === 'text' || ink === 'muted' || ink === 'onSolid'
         ? palette[ink]
         : palette.tones[ink].ink;
-  return <Drawing color={color} size={size} aria-hidden style={styles.fixed} />;
-}
+  return <IconComponent color={color} size={size} aria-hidden style={styles.fixed} />;
+});
 
 export function IconWell({ icon, tone = 'accent', size = 40 }: { icon: Icon; tone?: Tone; size?: number }) {
   const { ground } = usePalette().tones[tone];
@@ -27,7 +36,7 @@ export function IconWell({ icon, tone = 'accent', size = 40 }: { icon: Icon; ton
 }
 
 /** A status as a word and a colour. */
-export function Pill({ label, tone = 'plain' }: { label: string; tone?: Tone }) {
+export const Pill = memo(function Pill({ label, tone = 'plain' }: { label: string; tone?: Tone }) {
   const { ground } = usePalette().tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: ground }]}>
@@ -36,7 +45,7 @@ export function Pill({ label, tone = 'plain' }: { label: string; tone?: Tone }) 
       </Text>
     </View>
   );
-}
+});
 
 export function Monogram({ name, size = 40 }: { name: string; size?: number }) {
   const letters = name

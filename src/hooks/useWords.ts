@@ -19,12 +19,12 @@ import {
   type TimeOfDay,
   type Zone,
 } from '@rehal/domain';
-import { useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
+import { useContext, useMemo, useSyncExternalStore } from 'react';
 import { SchoolContext } from '../context/school';
-import { explain, type Topic } from '../locales';
+import { explain, i18n, type Topic } from '../locales';
 
-function formats(language: Language, zone: Zone) {
+function createFormatters(language: Language, zone: Zone) {
   const clock = (at: Instant) => timeText(schoolTime(new Date(at), zone), language);
   return {
     day: (day: Day) => dayText(day, language),
@@ -47,11 +47,20 @@ function formats(language: Language, zone: Zone) {
   };
 }
 
+function subscribeToLanguage(onChange: () => void) {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+const getLanguage = () => i18n.language as Language;
+
 /** A topic's strings, the shared ones as `common:…`, and dates and numbers in the user's language. */
 export function useWords<Name extends Topic>(topic: Name) {
-  const { t, i18n } = useTranslation(useMemo(() => [topic, 'common'] as const, [topic]));
-  const language = i18n.language as Language;
+  const language = useSyncExternalStore(subscribeToLanguage, getLanguage);
   // Sign-in has no school yet, and shows no times.
   const zone = useContext(SchoolContext)?.zone ?? 'WIB';
-  return { t, language, show: useMemo(() => formats(language, zone), [language, zone]) };
+  return useMemo(() => {
+    const t: TFunction<readonly [Name, 'common']> = i18n.getFixedT(language, [topic, 'common'] as const);
+    return { t, language, show: createFormatters(language, zone) };
+  }, [language, topic, zone]);
 }

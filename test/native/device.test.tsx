@@ -7,10 +7,8 @@ import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform } from 'react-native';
-import { I18nextProvider } from 'react-i18next';
 import { localMediaStore } from '../../dev/standIns/localMediaStore';
 import { ClockField, DayField, Text } from '../../src/components';
-import { i18n } from '../../src/locales';
 import { CrashPage } from '../../src/screens/home/CrashPage';
 import { handOver, readBytes } from '../../src/services/files/device';
 import { discardFilesIn, localCopyOf, uploadFilesIn } from '../../src/services/files/kept';
@@ -39,8 +37,6 @@ function cameraGives(width: number, height: number) {
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(editor as never);
   return { editor, image, output };
 }
-
-const draw = (part: React.ReactNode) => render(<I18nextProvider i18n={i18n}>{part}</I18nextProvider>);
 
 beforeEach(() => void jest.clearAllMocks());
 
@@ -96,7 +92,7 @@ test.each([
   ['23:30', ClockField, '07:00'],
 ])('the system picker returns %s in local time', (expected, Field, value) => {
   const onChange = jest.fn();
-  draw(<Field label="Kapan" value={value} onChange={onChange} />);
+  render(<Field label="Kapan" value={value} onChange={onChange} />);
   fireEvent.press(screen.getByLabelText('Kapan'));
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2027, 0, 12, 23, 30));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Selesai'));
@@ -108,7 +104,7 @@ test('a crash shows a way back', () => {
   const Fragile = jest.fn<() => React.ReactNode>(() => {
     throw new Error('broken');
   });
-  draw(
+  render(
     <ErrorBoundary FallbackComponent={CrashPage}>
       <Fragile />
     </ErrorBoundary>,

@@ -4,7 +4,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { I18nextProvider } from 'react-i18next';
 import { i18n } from '../../src/locales';
 import { BankAccounts } from '../../src/screens/finance/BankAccounts';
 import { keepPicked } from '../../src/services/files/picking';
@@ -44,11 +43,7 @@ test('a 12 MB proof image is accepted when resizing brings it within the limit',
 });
 
 test('Copy puts the account number on the clipboard without separators', () => {
-  render(
-    <I18nextProvider i18n={i18n}>
-      <BankAccounts />
-    </I18nextProvider>,
-  );
+  render(<BankAccounts />);
   fireEvent.press(screen.getByText(i18n.t('finance:bill.copy')));
   expect(setStringAsync).toHaveBeenCalledWith('012301000456307');
 });
