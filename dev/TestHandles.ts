@@ -4,8 +4,9 @@ import { useContext, useEffect } from 'react';
 
 export interface Handles {
   openScreen(name: string, params?: object): void;
-  /** Removes the cached queries that no mounted screen observes. */
-  removeInactiveQueries(): void;
+  listQueryHashes(): string[];
+  /** Removes the cached queries that no mounted screen observes, except those in `keptHashes`. */
+  removeInactiveQueries(keptHashes: string[]): void;
   isFetching(): boolean;
 }
 
@@ -19,7 +20,13 @@ export function TestHandles() {
         navigation?.dispatch(
           name.endsWith('Tab') ? StackActions.popTo('Tabs', { screen: name }) : CommonActions.navigate(name, params),
         ),
-      removeInactiveQueries: () => client.removeQueries({ type: 'inactive' }),
+      listQueryHashes: () =>
+        client
+          .getQueryCache()
+          .getAll()
+          .map(({ queryHash }) => queryHash),
+      removeInactiveQueries: (keptHashes) =>
+        client.removeQueries({ type: 'inactive', predicate: ({ queryHash }) => !keptHashes.includes(queryHash) }),
       isFetching: () => client.isFetching() > 0,
     };
     Object.assign(globalThis, { rehal });

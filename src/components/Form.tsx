@@ -8,6 +8,7 @@ import { Notice, ProblemNotice } from './Notice';
 import { confirmDiscard } from './overlays';
 import { Page, type PageProps } from './Page';
 import { Sheet, type SheetProps } from './Sheet';
+import { Placeholders } from './states';
 
 const RETRYABLE_REASONS: (Reason | undefined)[] = ['offline', 'timeout', 'server-busy', 'storage-down'];
 
@@ -52,7 +53,7 @@ export function FormPage({
       {...page}
       footer={<SubmitBar form={form} submitLabel={submitLabel} submitKind={submitKind} footer={footer} />}
     >
-      {form.isReady && children}
+      {form.isReady ? children : <Placeholders count={0} />}
     </Page>
   );
 }
@@ -78,7 +79,7 @@ export function FormSheet({
       onClose={close}
       footer={<SubmitBar form={form} submitLabel={submitLabel} submitKind={submitKind} footer={footer} />}
     >
-      {form.isReady && children}
+      {form.isReady ? children : <Placeholders count={0} />}
     </Sheet>
   );
 }

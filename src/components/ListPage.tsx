@@ -16,12 +16,22 @@ interface Props<Item> extends PageProps {
   above?: ReactNode;
   /** Rows touch, as on a roster. */
   dense?: boolean;
+  /** How many rows fill the first screen. Lower it for tall rows or a tall `above`. */
+  initialRowCount?: number;
 }
 
 const Spacer = () => <View style={styles.spacer} />;
 
 /** A page that is one list. It draws only the rows in view, and fetches the next page near the end. */
-export function ListPage<Item extends { id: string }>({ read, row, empty, above, dense, ...frame }: Props<Item>) {
+export function ListPage<Item extends { id: string }>({
+  read,
+  row,
+  empty,
+  above,
+  dense,
+  initialRowCount = dense ? 13 : 8,
+  ...frame
+}: Props<Item>) {
   const { t } = useWords('common');
   return (
     <PageFrame {...frame}>
@@ -30,7 +40,7 @@ export function ListPage<Item extends { id: string }>({ read, row, empty, above,
         data={read.data}
         renderItem={({ item, index }) => row(item, index)}
         keyExtractor={(item) => item.id}
-        initialNumToRender={dense ? 13 : 8}
+        initialNumToRender={initialRowCount}
         windowSize={5}
         onEndReached={read.loadMore}
         ItemSeparatorComponent={dense ? null : Spacer}

@@ -2,6 +2,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chips';
 export * from './fields';
+export * from './Deferred';
 export * from './Form';
 export * from './HeaderLine';
 export * from './layout';

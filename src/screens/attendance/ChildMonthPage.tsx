@@ -48,6 +48,7 @@ function MonthOfChild({ studentId, month }: { studentId: string; month: Month })
         </>
       }
       above={summary && summary.rate !== null && <RateCard {...summary} rate={summary.rate} />}
+      initialRowCount={5}
       read={derive(read, ({ days }) => days)}
       empty={{ icon: CalendarCheck, title: t('child.none'), hint: t('child.noneHint') }}
       row={({ id: day, lessons }) => {

@@ -5,6 +5,7 @@ import {
   Blank,
   Button,
   confirmDiscard,
+  Deferred,
   dotted,
   Failure,
   Line,
@@ -47,7 +48,7 @@ function NextStep({ roster, date }: { roster: LessonRoster; date: Day }) {
   const isOwn = lesson?.teacher_id === account.id;
   return (
     <>
-      {isOwn && <PreviousTopic session={lesson.id} date={date} />}
+      <Deferred>{isOwn && <PreviousTopic session={lesson.id} date={date} />}</Deferred>
       <Line>
         <Button kind="soft" size="share" label={t('common:done')} onPress={navigation.goBack} />
         {isOwn && (

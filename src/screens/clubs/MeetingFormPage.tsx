@@ -8,6 +8,8 @@ import {
   Line,
   ListPage,
   Notice,
+  Page,
+  Placeholders,
   RosterLine,
   RosterTally,
   Button,
@@ -82,12 +84,19 @@ function MeetingEditor(sources: MeetingSources) {
     form.submit();
   }
 
-  if (!form.isReady) return null;
+  const title = t(sources.meeting ? 'log.edit' : 'log.add');
+  if (!form.isReady)
+    return (
+      <Page title={title}>
+        <Placeholders count={0} />
+      </Page>
+    );
   return (
     <ListPage
       key={listKey}
       dense
-      title={t(sources.meeting ? 'log.edit' : 'log.add')}
+      initialRowCount={7}
+      title={title}
       subtitle={sources.club.name}
       // The filter scrolls with the list: pinned, it would leave no room for a field above a small phone's keyboard.
       above={

@@ -2,9 +2,10 @@ import type { Role } from '@rehal/domain';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { HeaderLine, Stack, usePageScrolling } from '../../components';
+import { Deferred, HeaderLine, Stack, usePageScrolling } from '../../components';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
+import { usePrefetchOwnCircles } from '../../services/memorization/circles';
 import { ready } from '../../utils/loadable';
 import { UnsentAgenda } from '../agenda/UnsentAgenda';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
@@ -72,6 +73,7 @@ function cardsFor(role: Role, studentId: string | null): { now: ReactNode; first
 export function HomePage() {
   const { role, studentId } = useSession();
   const { refreshControl } = usePageScrolling();
+  usePrefetchOwnCircles();
   const { now, first } = cardsFor(role, studentId);
   return (
     <ScrollView refreshControl={refreshControl}>
@@ -79,8 +81,10 @@ export function HomePage() {
       <Stack gap="lg" style={[homeStyles.column, homeStyles.body]}>
         {first}
         <HomeTiles />
-        <HomeGroups />
-        <LatestAnnouncements />
+        <Deferred>
+          <HomeGroups />
+          <LatestAnnouncements />
+        </Deferred>
       </Stack>
     </ScrollView>
   );

@@ -1,12 +1,11 @@
-import { byName, clubGridLines, clubResultDay, clubStandings, clubTermId, termSpan, type Term } from '@rehal/domain';
+import { clubGridLines, clubResultDay, clubStandings, clubTermId, termSpan, type Term } from '@rehal/domain';
 import { useMemo } from 'react';
 import { useSchool, useToday } from '../../context/school';
-import { useSession } from '../../context/session';
 import { derive, together } from '../../utils/loadable';
+import { useRegisterClasses } from '../attendance/registers';
 import { useCommand, useReport } from '../commands';
 import { useList, useOptionalRecord } from '../reads';
 import { useRoster } from '../school/directory';
-import { classesOfYear } from '../school/queries';
 import { useClubRegister } from './log';
 import { useClubRoster } from './members';
 import { useClub, useClubs } from './profiles';
@@ -36,12 +35,9 @@ export const useSaveClubResults = () =>
 
 /** That year's classes: all of them for staff, and for a teacher those of which they are homeroom teacher. */
 export function useOverseenClasses({ academic_year }: Term) {
-  const { account, role } = useSession();
-  const isThisYear = useSchool().academic_year === academic_year;
-  return derive(useList(classesOfYear, { academic_year }), (all) =>
-    all
-      .filter((room) => !(isThisYear && room.archived) && (role === 'staff' || room.homeroom_teacher_id === account.id))
-      .sort((a, b) => a.grade_level - b.grade_level || byName(a, b)),
+  const isCurrentYear = useSchool().academic_year === academic_year;
+  return derive(useRegisterClasses(academic_year), (classes) =>
+    classes.filter(({ archived }) => !(isCurrentYear && archived)),
   );
 }
 

@@ -1,9 +1,9 @@
 import { byName, holdingsOf, type HifzProgress, type Holdings, type Student, type StudyCircle } from '@rehal/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useSession } from '../../context/session';
 import { derive, together, type Loadable } from '../../utils/loadable';
 import { useCommand, useReport } from '../commands';
-import { useList, useRecord } from '../reads';
+import { useCache, useList, useRecord } from '../reads';
 import { studentsById } from '../school/queries';
 import { circlesOfTeacher, everyCircle, progressOfCircle } from './queries';
 
@@ -27,6 +27,15 @@ export function useOwnCircles() {
   );
 }
 
+/** Prefetches a teacher's circles, so that a circle opens from Home in one round trip. */
+export function usePrefetchOwnCircles() {
+  const { account, role } = useSession();
+  const cache = useCache();
+  useEffect(() => {
+    if (role === 'teacher') cache.prefetchList(circlesOfTeacher, { teacher_ids: account.id, archived: false });
+  }, [cache, role, account.id]);
+}
+
 /** A teacher's own circles; for staff, all of them. */
 export function useCircles() {
   const { role, account } = useSession();
@@ -36,6 +45,15 @@ export function useCircles() {
 }
 
 export const useCircle = (id: string) => useRecord('circles', id);
+
+// The query cache keeps an unchanged record's identity, so saving one entry recomputes one student.
+const holdingsByProgress = new WeakMap<HifzProgress, Holdings>();
+
+function getHoldings(progress: HifzProgress): Holdings {
+  const holdings = holdingsByProgress.get(progress) ?? holdingsOf(progress);
+  holdingsByProgress.set(progress, holdings);
+  return holdings;
+}
 
 /** By name, without those who have left the school. */
 export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> {
@@ -51,7 +69,7 @@ export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> 
         .sort(byName)
         .flatMap((student) => {
           const progress = progresses?.find(({ id }) => id === student.id);
-          return progress ? [{ id: student.id, student, progress, holdings: holdingsOf(progress) }] : [];
+          return progress ? [{ id: student.id, student, progress, holdings: getHoldings(progress) }] : [];
         }),
     [students, progresses],
   );

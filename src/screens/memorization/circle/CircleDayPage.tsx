@@ -1,4 +1,4 @@
-import { hearingToday, type RecitalKind, type StudyCircle } from '@rehal/domain';
+import { hearingToday, type HifzProgress, type RecitalKind, type Student, type StudyCircle } from '@rehal/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
@@ -9,6 +9,7 @@ import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
 import { useOtherMaterials } from '../../../services/memorization/plans';
+import { useCache } from '../../../services/reads';
 import { RecitalSheet } from '../entry/RecitalSheet';
 import { Segments } from '../Segments';
 import { CircleMenu } from './CircleMenu';
@@ -44,7 +45,15 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   // When `round` is set, entries default to that kind and only logs of that kind count as heard.
   const [round, setRound] = useState<RecitalKind>();
   const [showsMenu, setShowsMenu] = useState(false);
-  const openStudent = useCallback((id: string) => navigation.navigate('StudentMemorization', { id }), [navigation]);
+  const cache = useCache();
+  const openStudent = useCallback(
+    (student: Student, progress: HifzProgress) => {
+      cache.previewRecord('students', student);
+      cache.previewRecord('memorization_progress', progress);
+      navigation.navigate('StudentMemorization', { id: student.id });
+    },
+    [cache, navigation],
+  );
   const members = read.data?.length ? read.data : null;
   const reciting = members?.find(({ id }) => id === recitingId);
   const isStaff = account.roles.includes('staff');
@@ -58,6 +67,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
     <>
       <ListPage
         dense
+        initialRowCount={7}
         title={circle.name}
         subtitle={show.fullDay(today)}
         actions={
@@ -87,13 +97,14 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
           hint: t('members.noneHint'),
           action: isStaff ? addMembers : null,
         }}
-        row={({ student, progress }) => (
+        row={({ student, progress, holdings }) => (
           <ReciterRow
             student={student}
             progress={progress}
+            holdings={holdings}
             today={today}
             round={round}
-            onListen={mayListen ? setRecitingId : openStudent}
+            onListen={mayListen ? setRecitingId : undefined}
             onOpen={openStudent}
           />
         )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Line, Text, Touch } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
@@ -12,7 +13,13 @@ const COUNTED = [
   ['ready', 'good'],
 ] as const;
 
-export function ConcernCounts({ circleId, members }: { circleId: string; members: CircleMember[] }) {
+export const ConcernCounts = memo(function ConcernCounts({
+  circleId,
+  members,
+}: {
+  circleId: string;
+  members: CircleMember[];
+}) {
   const { t } = useWords('memorization');
   const { tones } = usePalette();
   const navigation = useNavigator();
@@ -39,7 +46,7 @@ export function ConcernCounts({ circleId, members }: { circleId: string; members
       })}
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   count: {

@@ -1,11 +1,11 @@
 import {
   ayahText,
   hearingToday,
-  holdingsOf,
   nextPortion,
   usualRecitalKind,
   type Day,
   type HifzProgress,
+  type Holdings,
   type RecitalKind,
   type Student,
 } from '@rehal/domain';
@@ -18,26 +18,35 @@ import { useHifzWords } from '../useHifzWords';
 interface Props {
   student: Student;
   progress: HifzProgress;
+  holdings: Holdings;
   today: Day;
   round?: RecitalKind;
   /** Keep these stable, so that an entry redraws one row. */
-  onListen: (studentId: string) => void;
-  onOpen: (studentId: string) => void;
+  onListen?: (studentId: string) => void;
+  onOpen: (student: Student, progress: HifzProgress) => void;
 }
 
 /** Where a student stopped, what comes next, and whether they were heard today. */
-export const ReciterRow = memo(function ReciterRow({ student, progress, today, round, onListen, onOpen }: Props) {
+export const ReciterRow = memo(function ReciterRow({
+  student,
+  progress,
+  holdings,
+  today,
+  round,
+  onListen,
+  onOpen,
+}: Props) {
   const { t, show, division, portion, outcome } = useHifzWords();
   const styles = useStyles();
-  const holdings = holdingsOf(progress);
   const kind = round ?? usualRecitalKind(holdings);
   const last = holdings.latest(kind);
   const stopped = last?.portion.at(-1)?.to;
   const heard = hearingToday(progress, today, round);
   const mustRepeat = last?.grade === 'repeat';
+  const openProgress = () => onOpen(student, progress);
   return (
     <Line gap="none" style={[styles.row, heard && styles.settled]}>
-      <Touch onPress={() => onListen(student.id)} style={styles.main}>
+      <Touch onPress={onListen ? () => onListen(student.id) : openProgress} style={styles.main}>
         <Line wrap style={styles.heading}>
           <Text kind="strong" style={styles.name}>
             {student.name}
@@ -57,7 +66,7 @@ export const ReciterRow = memo(function ReciterRow({ student, progress, today, r
         kind="quiet"
         icon={ChartNoAxesColumn}
         label={t('day.progressOf', { name: student.name })}
-        onPress={() => onOpen(student.id)}
+        onPress={openProgress}
       />
     </Line>
   );

@@ -1,6 +1,6 @@
 import { countInStretches, hifzMapOf, holdingsOf, type HifzProgress, type Student } from '@rehal/domain';
 import { memo, useState } from 'react';
-import { Card, Group, Meter } from '../../../components';
+import { Card, Deferred, Group, Meter } from '../../../components';
 import { useSchool, useToday } from '../../../context/school';
 import { useWords } from '../../../hooks/useWords';
 import { useOtherMaterials } from '../../../services/memorization/plans';
@@ -52,10 +52,12 @@ export const HifzOverview = memo(function HifzOverview({ student, progress, mayC
       <Group label={show.term(school)}>
         <PaceCard student={student} progress={progress} holdings={holdings} />
       </Group>
-      <Group label={t('weeks.title')}>
-        <WeeksChart holdings={holdings} today={today} />
-      </Group>
-      <OtherMaterialMeters progress={progress} />
+      <Deferred>
+        <Group label={t('weeks.title')}>
+          <WeeksChart holdings={holdings} today={today} />
+        </Group>
+        <OtherMaterialMeters progress={progress} />
+      </Deferred>
       <Group label={t('log.title')} />
       {openJuz !== null && (
         <JuzSheet

@@ -1,8 +1,9 @@
 import type { RecitalLog, Student } from '@rehal/domain';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import { useDeferredValue } from 'react';
 import { ListPage, type PageProps, type Press } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
-import { useHifzTargets, useOtherMaterials } from '../../../services/memorization/plans';
+import { useOtherMaterials, usePaceOf } from '../../../services/memorization/plans';
 import { useHifzProgress, useRecitalLogs } from '../../../services/memorization/progress';
 import { derive, together, type Loadable } from '../../../utils/loadable';
 import { HifzOverview } from './HifzOverview';
@@ -21,13 +22,16 @@ export function HifzPage({ studentId, student, mayCertify = false, pressOf, ...p
   const { t } = useWords('memorization');
   const subject = together({ student, progress: useHifzProgress(studentId) });
   const logs = useRecitalLogs(studentId);
-  // The overview's cards need these, and asking now saves them a round trip.
-  useHifzTargets();
+  // Starts the overview's queries in parallel with `progress`, which saves a round trip.
+  usePaceOf(student.data ? [student.data] : []);
   useOtherMaterials();
+  // Queries start after the first commit. With `logs` uncached, the overview renders while they are in flight.
+  const showsOverview = useDeferredValue(true, logs.data !== undefined);
   return (
     <ListPage
       {...page}
-      above={subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
+      initialRowCount={1}
+      above={showsOverview && subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
       read={subject.data ? logs : derive(subject, () => [])}
       empty={{ icon: BookOpenText, title: t('log.none'), hint: t('log.noneHint') }}
       row={(log) => <LogCard log={log} onPress={pressOf?.(log)} />}
