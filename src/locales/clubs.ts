@@ -399,7 +399,7 @@ const en: typeof id = {
     all: 'All',
     ungraded: 'Ungraded',
     clubless: 'No club',
-    download: 'Download Excel',
+    download: 'Save Excel',
     downloadAll: 'All classes',
     none: 'No classes',
     noneHint: 'This overview is for homeroom teachers and staff. You have no class in this school year.',

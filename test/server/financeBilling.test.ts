@@ -166,3 +166,15 @@ test('three days before the due date a family is reminded once, of what it still
   await school.server.daily();
   expect(await everythingStored(school)).toEqual(afterOne);
 });
+
+test("a preview of more than 30 students carries last month's concession over", async () => {
+  const school = await testSchool({ classSizes: [40, 2, 2] });
+  await issue(school, { student_ids: SISTERS, concessions: [{ student_id: AISYAH, amount: 100_000 }] });
+
+  const rows = await school
+    .as('staff')
+    .run('previewBills', billing({ class_ids: [classId(1)], first_month: '2027-02' }));
+
+  expect(rows).toHaveLength(40);
+  expect(rows.filter((row) => row.concession !== null)).toMatchObject([{ id: AISYAH, concession: 100_000 }]);
+});

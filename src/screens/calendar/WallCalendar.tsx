@@ -25,6 +25,8 @@ interface Props {
 }
 
 /** A month's days, with a dot for each kind of event and holidays in red. */
+const abbreviateWeekday = (name: string) => (name === 'Ahad' ? name : name.slice(0, 3));
+
 export function WallCalendar({ month, events, chosen, onChoose }: Props) {
   const styles = useStyles();
   const { tones, onSolid } = usePalette();
@@ -66,7 +68,7 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
       <Line gap="none" aria-hidden style={styles.weekdays}>
         {DAYS_OF_WEEK.map((weekday) => (
           <Text key={weekday} kind="small" ink="muted" maxFontSizeMultiplier={1.2} center grow>
-            {show.weekday(weekday).replace(/^(...)..+/, '$1')}
+            {abbreviateWeekday(show.weekday(weekday))}
           </Text>
         ))}
       </Line>

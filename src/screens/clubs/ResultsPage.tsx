@@ -120,7 +120,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
     <>
       <ListPage
         dense
-        initialRowCount={5}
+        initialRowCount={7}
         title={t('results.title')}
         subtitle={club.name}
         toolbar={<OpenTermStepper term={term} onTerm={switchTerm} />}

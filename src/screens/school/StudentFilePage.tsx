@@ -16,7 +16,7 @@ import { useFamilyAccounts } from '../../services/accounts/manage';
 import { useStudent } from '../../services/school/directory';
 import { FamilyAccounts } from '../accounts/FamilyAccounts';
 import { LeavingSheet, MoveSheet } from './StaySheets';
-import { StudentHeading } from './StudentsPage';
+import { StudentCard } from '../students/StudentCard';
 
 function PersonalFacts({ student: { nisn, gender, birth_place, birth_date, address } }: { student: Student }) {
   const { t, show } = useWords('school');
@@ -79,7 +79,7 @@ export function StudentFilePage() {
           title={t('students.title')}
           actions={<RoundButton icon={Pencil} label={t('students.edit')} needsNetwork onPress={edit} />}
         >
-          <StudentHeading student={student} />
+          <StudentCard student={student} />
           <FamilyAccounts student={student} read={accounts} />
           <CurrentStay student={student} />
           <PersonalFacts student={student} />

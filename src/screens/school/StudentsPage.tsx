@@ -1,25 +1,11 @@
-import type { Student } from '@rehal/domain';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button, dotted, ItemCard, ListPage, Monogram, type Press } from '../../components';
+import { Button, dotted, ListPage } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useClasses } from '../../services/school/directory';
+import { StudentCard } from '../students/StudentCard';
 import { useStudentFinder } from '../students/useStudentFinder';
-
-export function StudentHeading({ student, onPress }: { student: Student; onPress?: Press }) {
-  const { t } = useWords('school');
-  const { name, class_name, nis, nisn, active } = student;
-  return (
-    <ItemCard
-      leading={<Monogram name={name} />}
-      title={name}
-      facts={dotted(class_name, nis ? `NIS ${nis}` : `NISN ${nisn}`)}
-      status={active ? null : { label: t('students.left'), tone: 'bad' }}
-      onPress={onPress}
-    />
-  );
-}
 
 export function StudentsPage() {
   const { t } = useWords('school');
@@ -50,7 +36,7 @@ export function StudentsPage() {
       toolbar={toolbar}
       read={read}
       row={(student) => (
-        <StudentHeading student={student} onPress={() => navigation.navigate('StudentFile', { id: student.id })} />
+        <StudentCard student={student} onPress={() => navigation.navigate('StudentFile', { id: student.id })} />
       )}
       empty={hasNoClass ? noClass : room ? { ...empty, hint: t('students.noneHint') } : empty}
       footer={
