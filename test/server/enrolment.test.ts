@@ -242,6 +242,16 @@ test('a resumed import adds nobody to a class that was archived meanwhile', asyn
   expect(await list(school.db.all('students').where('nis', 'in', ['1', '2']))).toMatchObject([{ name: 'Zaki' }]);
 });
 
+test("a student whom a resumed import skips is named in the clerk's inbox", async () => {
+  const school = await testSchool();
+  await confirm(school, 'delayed', csvOf(HEADINGS, 'Hana;1;;X-1', 'Zaki;2;;XI-1'));
+  await school.db.ref('classes', classId(1)).update({ archived: true });
+  await finish(school, 'delayed');
+  expect(await list(school.db.all('notifications'))).toMatchObject([
+    { user_id: school.as('staff').uid, body: expect.stringMatching(/^Hana: /) },
+  ]);
+});
+
 test("an import updates a member's name and class on club rosters", async () => {
   const school = await testSchool();
   await clubsHistory(school, school.plan, { weeks: 1, large: false });

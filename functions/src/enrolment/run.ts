@@ -4,10 +4,11 @@ import type { Auth } from 'firebase-admin/auth';
 import { refreshAccess } from '../accounts/access';
 import { claimsOf } from '../accounts/newAccount';
 import { refreshClubRosters } from '../clubs/rosterUpkeep';
-import type { ServerContext } from '../core/context';
+import type { CommandContext, ServerContext } from '../core/context';
 import { list, readMany } from '../core/database';
 import { advanceRun } from '../core/runs';
 import type { Handler } from '../core/topic';
+import { notifyOnce } from '../notifications/notify';
 import { spreadName } from '../school/copiedNames';
 import { storeEntries } from './storeEntries';
 
@@ -39,11 +40,34 @@ async function filterByOpenClass({ db }: ServerContext, entries: ImportEntry[]):
   return entries.filter(({ joins }) => !joins || openClassIds.includes(joins.id));
 }
 
-async function writePart(context: ServerContext, part: ImportPart) {
+/** Tells the caller which confirmed entries were not stored, because the school's data changed after the preview. */
+function reportSkippedEntries(context: CommandContext, partId: string, skippedEntries: ImportEntry[]) {
+  const names = skippedEntries.map(({ facts }) => facts.name).join(', ');
+  const notice = {
+    key: `import-skipped_${partId}`,
+    target: { type: 'notice', id: partId },
+    words: {
+      id: {
+        title: 'Ada siswa yang belum diimpor',
+        body: `${names}: data madrasah berubah selama impor. Impor ulang daftarnya untuk melihat sebabnya.`,
+      },
+      en: {
+        title: 'Some students were not imported',
+        body: `${names}: the school's data changed during the import. Import the list again to see why.`,
+      },
+    },
+  };
+  return notifyOnce(context, [{ to: { user_id: context.caller.id, role: 'staff', student_id: null }, notice }]);
+}
+
+async function writePart(context: CommandContext, part: ImportPart) {
   const { db, auth } = context;
   const entries = await filterByOpenClass(context, part.entries);
   await addToAuthentication(auth, entries);
-  await refreshAccess(db, await db.transaction((tx) => storeEntries(context, tx, entries)));
+  const { storedStudentIds, existingUserIds } = await db.transaction((tx) => storeEntries(context, tx, entries));
+  await refreshAccess(db, existingUserIds);
+  const skippedEntries = part.entries.filter(({ student_id }) => !storedStudentIds.includes(student_id));
+  if (skippedEntries.length > 0) await reportSkippedEntries(context, part.id, skippedEntries);
   const renamedIds = entries.filter(({ renamed }) => renamed).map(({ student_id }) => student_id);
   const movedIds = entries.filter(({ joins, login }) => joins && !login.alias).map(({ student_id }) => student_id);
   await Promise.all(renamedIds.map((id) => spreadName(db, 'students', id)));

@@ -44,14 +44,14 @@ function applyEntry(
 }
 
 /**
- * Writes students with their own and their parents' accounts. Returns the ids of existing users, whose access
- * may have changed. An identifier that someone else has taken since the import was confirmed stays theirs.
+ * Writes students with their own and their parents' accounts. `existingUserIds` are those whose access may
+ * have changed. An identifier that someone else has taken since the import was confirmed stays theirs.
  */
 export async function storeEntries(
   { db, today }: ServerContext,
   tx: Transaction,
   entries: ImportEntry[],
-): Promise<string[]> {
+): Promise<{ storedStudentIds: string[]; existingUserIds: string[] }> {
   const parentIds = uniq(entries.flatMap(({ parents }) => parents.map(({ user_id }) => user_id)));
   const [stored, storedParents] = await Promise.all([
     readMany(
@@ -122,8 +122,9 @@ export async function storeEntries(
   for (const { user_id, name, phone, alias } of parents)
     if (alias && !existingParentIds.has(user_id)) create({ id: user_id, name, identifiers: [phone] }, 'parent', alias);
 
-  return [
+  const existingUserIds = [
     ...existingParentIds,
     ...written.flatMap(({ student, before }) => (before ? [student.user_id, ...student.parent_ids] : [])),
   ];
+  return { storedStudentIds: written.map(({ student }) => student.id), existingUserIds };
 }

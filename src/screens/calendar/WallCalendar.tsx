@@ -24,9 +24,9 @@ interface Props {
   onChoose: (day: Day) => void;
 }
 
-/** A month's days, with a dot for each kind of event and holidays in red. */
 const abbreviateWeekday = (name: string) => (name === 'Ahad' ? name : name.slice(0, 3));
 
+/** A month's days, with a dot for each kind of event and holidays in red. */
 export function WallCalendar({ month, events, chosen, onChoose }: Props) {
   const styles = useStyles();
   const { tones, onSolid } = usePalette();
