@@ -38,25 +38,33 @@ function useSender<Name extends CommandName>(name: Name, replyBytes?: number) {
   };
 }
 
+/** Lets a cached result paint before the refetches take the JS thread. */
+const REFRESH_DELAY_MS = 100;
+
 /**
  * Uploads the picked files that the input names, sends the command, and refreshes `changes` behind the screen.
- * `remember` can put the result into the cache, so that the next screen shows it at once.
+ * `updateCache` can put the result into the cache, so that the next screen shows it at once.
  */
 export function useCommand<Name extends CommandName>(
   name: Name,
   changes: CollectionName[],
-  remember?: (cache: Cache, result: CommandResult<Name>, input: CommandInput<Name>) => void,
+  updateCache?: (cache: Cache, result: CommandResult<Name>, input: CommandInput<Name>) => void,
 ) {
   const send = useSender(name);
   const cache = useCache();
+  const refreshChanges = () => cache.refresh(...changes);
   return useAction(async (input: CommandInput<Name>) => {
     try {
       const result = await send(input);
-      remember?.(cache, result, input);
+      if (updateCache) {
+        updateCache(cache, result, input);
+        setTimeout(refreshChanges, REFRESH_DELAY_MS);
+      } else refreshChanges();
       return result;
-    } finally {
-      // Also after a failure: the reply may have been lost, or someone else may have changed the record.
-      cache.refresh(...changes);
+    } catch (error) {
+      // The response may have been lost, or someone else may have changed the record.
+      refreshChanges();
+      throw error;
     }
   });
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { Line, Text, Touch } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
@@ -23,11 +23,13 @@ export const ConcernCounts = memo(function ConcernCounts({
   const { t } = useWords('memorization');
   const { tones } = usePalette();
   const navigation = useNavigator();
-  const concerned = useConcerns(members);
+  // Null on the first frame, so that the rows do not wait for every member's counts.
+  const deferredMembers = useDeferredValue<CircleMember[] | null>(members, null);
+  const listConcerned = useConcerns(deferredMembers ?? []);
   return (
     <Line>
       {COUNTED.map(([concern, ownTone]) => {
-        const count = concerned(concern).data?.length;
+        const count = deferredMembers && listConcerned(concern).data?.length;
         const tone = count ? ownTone : 'plain';
         return (
           <Touch

@@ -1,6 +1,6 @@
 import type { RecitalLog, Student } from '@rehal/domain';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 import { ListPage, type PageProps, type Press } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { useOtherMaterials, usePaceOf } from '../../../services/memorization/plans';
@@ -26,7 +26,12 @@ export function HifzPage({ studentId, student, mayCertify = false, pressOf, ...p
   usePaceOf(student.data ? [student.data] : []);
   useOtherMaterials();
   // Queries start after the first commit. With `logs` uncached, the overview renders while they are in flight.
-  const showsOverview = useDeferredValue(true, logs.data !== undefined);
+  // A transition would not do: each response would restart its render.
+  const [showsOverview, setShowsOverview] = useState(logs.data !== undefined);
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => setShowsOverview(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
   return (
     <ListPage
       {...page}
