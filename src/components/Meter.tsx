@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
-import { CORNER, SPACE, usePalette, type Tone } from '../theme';
+import { CORNER, usePalette, type Tone } from '../theme';
 import { Line, Stack } from './layout';
 import { Text } from './Text';
 
