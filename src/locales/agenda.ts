@@ -1,5 +1,6 @@
 const id = {
   title: 'Agenda mengajar',
+  entryTitle: 'Agenda',
   subtitle: 'Jurnal setiap pelajaran Anda',
   write: 'Tulis agenda',
   edit: 'Ubah agenda',
@@ -104,6 +105,7 @@ const id = {
 
 const en: typeof id = {
   title: 'Teaching agenda',
+  entryTitle: 'Agenda entry',
   subtitle: 'The journal of your lessons',
   write: 'Write an entry',
   edit: 'Edit entry',
@@ -154,7 +156,7 @@ const en: typeof id = {
   sendingEntry: 'Sending the entry',
   sent: 'Entry submitted',
   sentInPart: 'The entry was submitted without your last change. Resubmit it.',
-  keepsItself: 'Saves itself as you write.',
+  keepsItself: 'Saved automatically as you write.',
   kept: 'Saved on this device.',
   old: 'For more than {{days}} days this draft has been on this device alone. Submit it now.',
   discard: {

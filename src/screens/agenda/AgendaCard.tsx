@@ -12,13 +12,14 @@ const MENDED_IN_THE_FORM: (Reason | undefined)[] = ['agenda-photo-missing', 'age
 
 interface Props {
   item: AgendaItem;
-  namesTeacher?: boolean;
+  /** For staff: adds the teacher's name and omits the status, which is always `submitted`. */
+  isStaffView?: boolean;
   isOld?: boolean;
   isUnsaved?: boolean;
   onRetry?: Press;
 }
 
-export function AgendaCard({ item: { entry, status, draft }, namesTeacher, isOld, isUnsaved, onRetry }: Props) {
+export function AgendaCard({ item: { entry, status, draft }, isStaffView, isOld, isUnsaved, onRetry }: Props) {
   const { t, show } = useWords('agenda');
   const navigation = useNavigator();
   const pillOf = useStatusPill();
@@ -32,9 +33,9 @@ export function AgendaCard({ item: { entry, status, draft }, namesTeacher, isOld
           <Text kind="strong" ink={entry.topic.trim() ? 'text' : 'muted'} numberOfLines={2} grow>
             {entry.topic.trim() || t('noTopic')}
           </Text>
-          <Pill {...pillOf(status)} />
+          {!isStaffView && <Pill {...pillOf(status)} />}
         </Line>
-        <Text kind="small">{dotted(entry.class_name, entry.subject, namesTeacher && entry.teacher_name)}</Text>
+        <Text kind="small">{dotted(entry.class_name, entry.subject, isStaffView && entry.teacher_name)}</Text>
         <Text kind="small" ink="muted">
           {dotted(show.fullDay(entry.date), show.time(entry.start), photos > 0 && t('photoCount', { count: photos }))}
         </Text>

@@ -25,7 +25,9 @@ export function AllAgendaPage() {
       <ListPage
         title={t('title')}
         subtitle={t('office.subtitle')}
-        actions={<RoundButton icon={Printer} label={t('journal.title')} onPress={() => setPrinting(true)} />}
+        actions={
+          <RoundButton icon={Printer} label={t('journal.title')} needsNetwork onPress={() => setPrinting(true)} />
+        }
         toolbar={
           <Line>
             <PickerField<string | null>
@@ -40,7 +42,7 @@ export function AllAgendaPage() {
         }
         read={entries}
         empty={{ icon: NotebookText, title: t('empty.all'), hint: t('office.emptyHint') }}
-        row={(entry) => <AgendaCard item={submittedItem(entry)} namesTeacher />}
+        row={(entry) => <AgendaCard item={submittedItem(entry)} isStaffView />}
       />
       {isPrinting && <JournalSheet teacherId={teacherId} teachers={teachers} onClose={() => setPrinting(false)} />}
     </>

@@ -86,7 +86,7 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
 
   return (
     <Page
-      title={t('title')}
+      title={t('entryTitle')}
       actions={draft && <Pill {...pillOf(draft.status)} />}
       footer={
         rival ? (
@@ -107,7 +107,7 @@ export function DraftForm({ desk, entry, draft, stored, onEditing }: Props) {
         <RowItem
           icon={CalendarDays}
           title={dotted(entry.class_name, entry.subject)}
-          facts={dotted(show.fullDay(entry.date), show.hours(entry))}
+          facts={dotted(show.fullDay(entry.date), show.time(entry.start))}
           onPress={wasSubmitted || isSending ? undefined : () => setMoving(true)}
         />
       </Rows>

@@ -8,19 +8,30 @@ import { useWords } from '../../hooks/useWords';
 import { EntryContent } from './EntryContent';
 import { useStatusPill } from './status';
 
-export function EntryPage({ entry, onEdit }: { entry: AgendaEntry; onEdit?: Press }) {
+interface Props {
+  entry: AgendaEntry;
+  onEdit?: Press;
+  /** A teacher edits a local draft, while a staff correction is saved directly to the server. */
+  editNeedsNetwork: boolean;
+}
+
+export function EntryPage({ entry, onEdit, editNeedsNetwork }: Props) {
   const { t, show } = useWords('agenda');
   const pillOf = useStatusPill();
   return (
     <Page
-      title={t('title')}
+      title={t('entryTitle')}
       actions={<Pill {...pillOf('submitted')} />}
-      footer={onEdit && <Button kind="soft" icon={Pencil} label={t('edit')} onPress={onEdit} />}
+      footer={
+        onEdit && (
+          <Button kind="soft" icon={Pencil} label={t('edit')} needsNetwork={editNeedsNetwork} onPress={onEdit} />
+        )
+      }
     >
       <EntryContent entry={entry} />
       <Rows>
         <RowItem icon={NotebookText} label={t('lesson')} title={dotted(entry.class_name, entry.subject)} />
-        <RowItem icon={CalendarDays} label={t('when')} title={dotted(show.fullDay(entry.date), show.hours(entry))} />
+        <RowItem icon={CalendarDays} label={t('when')} title={show.fullDay(entry.date)} facts={show.hours(entry)} />
         <RowItem icon={UserRound} label={t('teacher')} title={entry.teacher_name} />
       </Rows>
     </Page>

@@ -32,7 +32,7 @@ function LessonAgenda({ desk, session, date }: { desk: OpenDesk; session: string
 
   if (stored && !draft && !(isOwn && isEditing)) {
     const correct = account.roles.includes('staff') ? () => navigation.navigate('AgendaCorrection', { id }) : undefined;
-    return <EntryPage entry={stored} onEdit={isOwn ? () => setEditing(true) : correct} />;
+    return <EntryPage entry={stored} onEdit={isOwn ? () => setEditing(true) : correct} editNeedsNetwork={!isOwn} />;
   }
 
   // The form does not wait to learn whether an entry exists: on a weak signal that could take long.
@@ -43,7 +43,7 @@ function LessonAgenda({ desk, session, date }: { desk: OpenDesk; session: string
 
   const state = tookPlace ? 'unwritten' : 'notHeld';
   return (
-    <Page title={t('title')}>
+    <Page title={t('entryTitle')}>
       <Loaded read={together({ lesson, read })}>
         {() => <Blank icon={NotebookText} title={t(`${state}.title`)} hint={t(`${state}.hint`)} />}
       </Loaded>
@@ -55,7 +55,7 @@ export function LessonAgendaPage() {
   const { t } = useWords('agenda');
   const { session, date } = useParams<'AgendaForLesson'>();
   return (
-    <WhenLoaded title={t('title')} read={useDesk()}>
+    <WhenLoaded title={t('entryTitle')} read={useDesk()}>
       {(desk) => <LessonAgenda desk={desk} session={session} date={date} />}
     </WhenLoaded>
   );

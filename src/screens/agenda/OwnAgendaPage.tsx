@@ -45,7 +45,9 @@ export function OwnAgendaPage() {
       <ListPage
         title={t('title')}
         subtitle={t('subtitle')}
-        actions={<RoundButton icon={Printer} label={t('journal.title')} onPress={() => setSheet('journal')} />}
+        actions={
+          <RoundButton icon={Printer} label={t('journal.title')} needsNetwork onPress={() => setSheet('journal')} />
+        }
         toolbar={
           <FilterChips
             label={t('statusFilter')}
