@@ -58,7 +58,7 @@ function AnnouncementEditor({ stored }: { stored: SchoolAnnouncement | null }) {
       <TextField kind="paragraphs" lines={7} label={t('body')} {...form.field('body')} />
       <ManyChoiceField
         label={t('audience')}
-        choices={EVERY_ROLE.map((role) => ({ value: role, label: t(`common:roles.${role}`) }))}
+        choices={EVERY_ROLE.map((role) => ({ value: role, label: t(`roles.${role}`) }))}
         {...form.field('audience_roles')}
       />
       <Loaded read={classes} small>

@@ -1,9 +1,11 @@
+import type { SchoolAnnouncement } from '@rehal/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { askUser, Button, Card, Group, Line, Loaded, Page, RowItem, Rows, Text, toast } from '../../components';
+import { useOnline } from '../../context/connection';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
@@ -15,6 +17,7 @@ import { useAudienceText } from './useAudienceText';
 function StaffActions({ id }: { id: string }) {
   const { t } = useWords('announcements');
   const navigation = useNavigator();
+  const isOnline = useOnline();
   const withdraw = useWithdrawAnnouncement();
   async function remove() {
     const question = { title: t('remove.title'), body: t('remove.body'), confirm: t('common:remove'), danger: true };
@@ -24,32 +27,45 @@ function StaffActions({ id }: { id: string }) {
     navigation.goBack();
   }
   return (
-    <Line>
-      <Button
-        kind="danger"
-        size="share"
-        icon={Trash}
-        label={t('common:remove')}
-        busy={withdraw.busy}
-        needsNetwork
-        onPress={remove}
-      />
-      <Button
-        size="share"
-        icon={Pencil}
-        label={t('common:edit')}
-        needsNetwork
-        onPress={() => navigation.navigate('AnnouncementEditor', { id })}
-      />
-    </Line>
+    <>
+      <Line>
+        <Button
+          kind="danger"
+          size="share"
+          icon={Trash}
+          label={t('common:remove')}
+          busy={withdraw.busy}
+          needsNetwork
+          onPress={remove}
+        />
+        <Button
+          size="share"
+          icon={Pencil}
+          label={t('common:edit')}
+          needsNetwork
+          onPress={() => navigation.navigate('AnnouncementEditor', { id })}
+        />
+      </Line>
+      {!isOnline && (
+        <Text kind="small" ink="muted" center>
+          {t('common:offline.write')}
+        </Text>
+      )}
+    </>
   );
+}
+
+function AudienceRow({ announcement }: { announcement: SchoolAnnouncement }) {
+  const { t } = useWords('announcements');
+  const formatAudience = useAudienceText();
+  const { roles, classes } = formatAudience(announcement);
+  return <RowItem icon={Users} label={t('audience')} title={roles} facts={classes} />;
 }
 
 export function AnnouncementPage() {
   const { id } = useParams<'OneAnnouncement'>();
   const { t, show } = useWords('announcements');
   const { role } = useSession();
-  const audienceText = useAudienceText();
   const read = useRecord('announcements', id);
   return (
     <Page title={t('one')} footer={role === 'staff' && read.data && <StaffActions id={id} />}>
@@ -69,7 +85,7 @@ export function AnnouncementPage() {
             )}
             <Rows>
               <RowItem icon={CalendarDays} label={t('common:date')} title={show.instant(announcement.published_at)} />
-              <RowItem icon={Users} label={t('audience')} title={audienceText(announcement)} />
+              <AudienceRow announcement={announcement} />
               <RowItem icon={User} label={t('author')} title={announcement.author_name} />
             </Rows>
           </>

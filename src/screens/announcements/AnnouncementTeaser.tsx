@@ -7,10 +7,11 @@ import { useAudienceText } from './useAudienceText';
 
 export function AnnouncementTeaser({ announcement }: { announcement: SchoolAnnouncement }) {
   const { t, show } = useWords('announcements');
-  const audienceText = useAudienceText();
+  const formatAudience = useAudienceText();
   const navigation = useNavigator();
   const cache = useCache();
   const { id, title, body, pinned, published_at, attachment_url } = announcement;
+  const audience = formatAudience(announcement);
   function open() {
     cache.previewRecord('announcements', announcement);
     navigation.navigate('OneAnnouncement', { id });
@@ -25,12 +26,11 @@ export function AnnouncementTeaser({ announcement }: { announcement: SchoolAnnou
           {pinned && <Pill label={t('pinned')} tone="waiting" />}
         </Line>
         <Text numberOfLines={2}>{body.replace(/\s+/g, ' ')}</Text>
-        <Text kind="small" ink="muted" numberOfLines={2}>
-          {dotted(
-            show.instant(published_at),
-            attachment_url && t('common:files.attachment'),
-            audienceText(announcement),
-          )}
+        <Text kind="small" ink="muted">
+          {dotted(show.instant(published_at), attachment_url && t('common:files.attachment'))}
+        </Text>
+        <Text kind="small" ink="muted" numberOfLines={1}>
+          {dotted(audience.roles, audience.classes)}
         </Text>
       </Stack>
     </Card>

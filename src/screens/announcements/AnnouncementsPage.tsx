@@ -17,7 +17,7 @@ export function AnnouncementsPage() {
       subtitle={t('subtitle')}
       read={useNoticeBoard()}
       row={(announcement) => <AnnouncementTeaser announcement={announcement} />}
-      empty={{ icon: Megaphone, title: t('empty'), hint: t('emptyHint') }}
+      empty={{ icon: Megaphone, title: t('empty'), hint: t(role === 'staff' ? 'emptyHintForStaff' : 'emptyHint') }}
       footer={
         role === 'staff' && (
           <Button
