@@ -16,7 +16,7 @@ const id = {
   toGrade: '{{count}} perlu dinilai',
   roster: '{{done}} dari {{total}} terkumpul',
   empty: 'Belum ada tugas',
-  emptyHint: 'Tugas yang dibuat akan tampil di sini bersama jawaban siswa.',
+  emptyHint: 'Ketuk Buat tugas. Tugas tampil di sini bersama jawaban siswa.',
   emptyForChild: 'Tugas dari guru akan tampil di sini.',
   standing: {
     open: 'Belum dikirim',
@@ -65,7 +65,7 @@ const id = {
   home: {
     label: 'Tugas terdekat',
     none: 'Tidak ada tugas yang menunggu',
-    more: '{{count}} tugas lain',
+    more: '{{count}}\u00a0tugas\u00a0lain',
   },
   errors: {
     'work-empty': 'Jawaban masih kosong. Tulis jawaban atau tambahkan berkas.',
@@ -99,7 +99,7 @@ const en: typeof id = {
   toGrade: '{{count}} to grade',
   roster: '{{done}} of {{total}} submitted',
   empty: 'No assignments yet',
-  emptyHint: "Assignments will appear here with the students' answers.",
+  emptyHint: "Tap Create assignment. It will appear here with the students' answers.",
   emptyForChild: 'Work set by teachers will appear here.',
   standing: { open: 'Not sent', missed: 'Overdue', submitted: 'Submitted', late: 'Late', graded: 'Score {{score}}' },
   answer: 'Answer',
@@ -139,7 +139,7 @@ const en: typeof id = {
     title: 'Delete this answer?',
     body: 'Its score and comment are deleted too. The student is told and can submit again.',
   },
-  home: { label: 'Work due', none: 'No work is waiting', more: '{{count}} more' },
+  home: { label: 'Work due', none: 'No work is waiting', more: '{{count}}\u00a0more' },
   errors: {
     'work-empty': 'The answer is empty. Write one or add a file.',
     'work-graded': 'This work has been graded, so its answer cannot change. Contact the teacher.',

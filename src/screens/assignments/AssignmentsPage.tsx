@@ -2,43 +2,44 @@ import type { ClassAssignment } from '@rehal/domain';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button, dotted, FilterChips, ItemCard, Line, ListPage, Pill } from '../../components';
+import { Button, FilterChips, Line, ListPage, Pill } from '../../components';
 import { useSchool } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useWorkSet } from '../../services/assignments/teaching';
 import { useTaughtClasses } from '../../services/grades/courses';
 import { useCache } from '../../services/reads';
-import { useDeadlineText } from './useDeadlineText';
+import { AssignmentCard } from './AssignmentCard';
 
 function WorkSetCard({ assignment }: { assignment: ClassAssignment }) {
   const { t } = useWords('assignments');
-  const deadlineText = useDeadlineText();
   const navigation = useNavigator();
   const cache = useCache();
-  const { id, title, class_id, class_name, subject, submitted_count, graded_count } = assignment;
+  const { id, class_id, submitted_count, graded_count } = assignment;
   function open() {
     cache.previewRecord('assignments', assignment);
     navigation.navigate('WorkRoster', { id, classId: class_id });
   }
   return (
-    <ItemCard title={title} facts={dotted(class_name, subject, deadlineText(assignment))} onPress={open}>
+    <AssignmentCard assignment={assignment} showsClass onPress={open}>
       <Line gap="xs" wrap>
         <Pill label={t('handedIn', { count: submitted_count })} tone={submitted_count > 0 ? 'neutral' : 'plain'} />
         {submitted_count > graded_count && (
           <Pill label={t('toGrade', { count: submitted_count - graded_count })} tone="waiting" />
         )}
       </Line>
-    </ItemCard>
+    </AssignmentCard>
   );
 }
 
 export function AssignmentsPage() {
   const { t } = useWords('assignments');
+  const grades = useWords('grades');
   const navigation = useNavigator();
   const classes = useTaughtClasses(useSchool());
   const [classId, setClassId] = useState<string | null>(null);
   const choices = (classes.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const hasNoClasses = classes.data?.length === 0;
   return (
     <ListPage
       title={t('title')}
@@ -55,14 +56,20 @@ export function AssignmentsPage() {
       }
       read={useWorkSet(classes, classId)}
       row={(assignment) => <WorkSetCard assignment={assignment} />}
-      empty={{ icon: ClipboardList, title: t('empty'), hint: t('emptyHint') }}
+      empty={
+        hasNoClasses
+          ? { icon: ClipboardList, title: grades.t('noCourses'), hint: grades.t('noCoursesHint') }
+          : { icon: ClipboardList, title: t('empty'), hint: t('emptyHint') }
+      }
       footer={
-        <Button
-          icon={Plus}
-          label={t('create')}
-          needsNetwork
-          onPress={() => navigation.navigate('AssignmentEditor', classId ? { classId } : undefined)}
-        />
+        !hasNoClasses && (
+          <Button
+            icon={Plus}
+            label={t('create')}
+            needsNetwork
+            onPress={() => navigation.navigate('AssignmentEditor', classId ? { classId } : undefined)}
+          />
+        )
       }
     />
   );

@@ -1,15 +1,14 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { dotted, ItemCard, ListPage } from '../../components';
+import { ListPage } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useChildWork } from '../../services/assignments/studying';
 import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
-import { useDeadlineText } from './useDeadlineText';
+import { AssignmentCard } from './AssignmentCard';
 import { useOpenChildWork } from './useOpenChildWork';
 import { StandingPills } from './workParts';
 
 function WorkOf({ studentId }: { studentId: string }) {
   const { t } = useWords('assignments');
-  const deadlineText = useDeadlineText();
   const { student, work } = useChildWork(studentId);
   const open = useOpenChildWork(studentId);
   return (
@@ -20,11 +19,10 @@ function WorkOf({ studentId }: { studentId: string }) {
       read={work}
       empty={{ icon: ClipboardList, title: t('empty'), hint: t('emptyForChild') }}
       row={({ assignment, submission, standing }) => (
-        <ItemCard
-          title={assignment.title}
-          facts={dotted(assignment.subject, deadlineText(assignment))}
+        <AssignmentCard
+          assignment={assignment}
           onPress={() => open({ assignment, submission })}
-          trailing={<StandingPills standing={standing} submission={submission} />}
+          status={<StandingPills standing={standing} submission={submission} />}
         />
       )}
     />
