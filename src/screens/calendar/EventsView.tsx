@@ -50,7 +50,7 @@ export function EventsView({ toolbar, startOn }: { toolbar: ReactNode; startOn: 
           </>
         }
         read={derive(events, (all) => all.filter((event) => !day || eventCovers(event, day)))}
-        empty={{ icon: CalendarDays, title: t('empty'), hint: t('emptyHint') }}
+        empty={{ icon: CalendarDays, title: t('empty'), hint: t(isStaff ? 'emptyHintForStaff' : 'emptyHint') }}
         row={(event) => (
           <ItemCard
             title={event.title}
