@@ -1,5 +1,6 @@
 const id = {
   title: 'Catatan siswa',
+  listTitle: 'Catatan siswa',
   findHint: 'Profil, pelanggaran, dan prestasi',
   left: 'Sudah keluar',
   gender: 'Jenis kelamin',
@@ -25,6 +26,8 @@ const id = {
   removeBody: 'Poinnya ditarik dari jumlah, dan pesannya dihapus dari kotak pesan keluarga.',
   photo: 'Foto siswa',
   photoHint: 'Foto wajah dari depan. Hanya guru, tata usaha, dan keluarganya yang dapat melihatnya.',
+  noPhoto: 'Belum ada foto',
+  noPhotoHint: 'Ambil foto dengan kamera, atau pilih dari galeri.',
   changePhoto: 'Ubah foto',
   errors: {
     'points-out-of-range': 'Poin harus bilangan bulat 1–100. Perbaiki angkanya.',
@@ -34,14 +37,15 @@ const id = {
 
 const en: typeof id = {
   title: 'Student record',
+  listTitle: 'Student records',
   findHint: 'Profile, violations and achievements',
   left: 'Has left',
   gender: 'Gender',
   genders: { L: 'Male', P: 'Female' },
-  born: 'Place and date of birth',
+  born: 'Born',
   address: 'Address',
   homeroom: 'Homeroom teacher',
-  entries: 'Entries',
+  entries: 'Points history',
   categories: { violation: 'Violation', achievement: 'Achievement' },
   totals: { violation: 'Violation points', achievement: 'Achievement points' },
   points_one: '{{count}} point',
@@ -59,6 +63,8 @@ const en: typeof id = {
   removeBody: "Its points come off the total, and its message leaves the family's inbox.",
   photo: "Student's photo",
   photoHint: 'A photo of the face, from the front. Only teachers, staff and the family can see it.',
+  noPhoto: 'No photo yet',
+  noPhotoHint: 'Take one with the camera, or choose one from the gallery.',
   changePhoto: 'Change the photo',
   errors: {
     'points-out-of-range': 'Points must be a whole number, 1–100. Correct the number.',

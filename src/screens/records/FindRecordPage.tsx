@@ -7,7 +7,7 @@ export function FindRecordPage() {
   const navigation = useNavigator();
   return (
     <StudentPickerPage
-      title={t('title')}
+      title={t('listTitle')}
       subtitle={t('findHint')}
       onSelect={(id) => navigation.navigate('StudentRecord', { id })}
     />

@@ -1,6 +1,7 @@
 import type { Student } from '@rehal/domain';
 import { recordsCommands } from '@rehal/domain/records/commands';
-import { FormPage } from '../../components';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { Blank, FormPage } from '../../components';
 import { useSession } from '../../context/session';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
@@ -22,6 +23,7 @@ function PortraitEditor({ student: { id, name, photo_url } }: { student: Student
   });
   return (
     <FormPage title={t('changePhoto')} subtitle={name} form={form}>
+      {!form.values.photo_url && <Blank icon={UserRound} title={t('noPhoto')} hint={t('noPhotoHint')} />}
       <OneFileField
         label={t('photo')}
         hint={t('photoHint')}

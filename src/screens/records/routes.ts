@@ -9,13 +9,14 @@ export type RecordsRoutes = {
   ChildRecord: undefined;
 };
 
-const tile = { icon: IdCard, label: () => i18n.t('records:title') };
+const listTile = { icon: IdCard, label: () => i18n.t('records:listTitle') };
+const childTile = { icon: IdCard, label: () => i18n.t('records:title') };
 
 export const routes: RouteTable<RecordsRoutes> = {
-  StudentRecords: { path: 'catatan-siswa', roles: EMPLOYEES, tile },
+  StudentRecords: { path: 'catatan-siswa', roles: EMPLOYEES, tile: listTile },
   StudentRecord: { path: 'catatan-siswa/:id', roles: EMPLOYEES },
   StudentPortrait: { path: 'catatan-siswa/:id/foto', roles: EMPLOYEES },
-  ChildRecord: { path: 'catatan-anak', roles: FAMILIES, tile },
+  ChildRecord: { path: 'catatan-anak', roles: FAMILIES, tile: childTile },
 };
 
 export const inboxTargets: InboxTargets = { discipline_entry: () => ['ChildRecord', undefined] };
