@@ -72,6 +72,7 @@ export function ArrearsPage() {
         <Button
           icon={Download}
           label={t('spreadsheet')}
+          disabled={classes.data?.length === 0}
           busy={spreadsheet.busy}
           needsNetwork
           onPress={() => spreadsheet.run({})}

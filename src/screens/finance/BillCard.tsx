@@ -4,6 +4,7 @@ import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useCache } from '../../services/reads';
+import { preventLineBreaks } from './preventLineBreaks';
 
 const BILL_TONES = {
   unpaid: 'plain',
@@ -44,7 +45,7 @@ export function BillCard({ bill }: { bill: Bill }) {
       title={bill.title}
       facts={dotted(
         isPartPaid ? t('remains', { amount: show.rupiah(owedOn(bill)) }) : show.rupiah(bill.amount),
-        bill.open && t('dueOn', { day: show.day(bill.due) }),
+        bill.open && t('dueOn', { day: preventLineBreaks(show.day(bill.due)) }),
       )}
       status={useBillStatus()(bill)}
       onPress={() => openBill(bill)}

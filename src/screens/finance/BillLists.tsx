@@ -10,7 +10,13 @@ import { useStudent } from '../../services/school/directory';
 import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
 import { BillCard } from './BillCard';
 
-function BillList({ studentId, toolbar, ...page }: PageProps & { studentId: string }) {
+interface Props extends PageProps {
+  studentId: string;
+  /** The empty state's hint when the student has no open bills. */
+  noOpenBillsHint: string;
+}
+
+function BillList({ studentId, noOpenBillsHint, toolbar, ...page }: Props) {
   const { t } = useWords('finance');
   const [open, setOpen] = useState(true);
   const choices = [
@@ -31,17 +37,25 @@ function BillList({ studentId, toolbar, ...page }: PageProps & { studentId: stri
       empty={{
         icon: Wallet,
         title: t(open ? 'list.noOpen' : 'list.noClosed'),
-        hint: t(open ? 'list.noOpenHint' : 'list.noClosedHint'),
+        hint: open ? noOpenBillsHint : t('list.noClosedHint'),
       }}
     />
   );
 }
 
 export function FamilyBillsPage() {
-  const title = useWords('finance').t('bills');
+  const { t } = useWords('finance');
+  const title = t('bills');
   return (
     <ForChosenChild title={title}>
-      {(studentId) => <BillList studentId={studentId} title={title} toolbar={<ChildPicker />} />}
+      {(studentId) => (
+        <BillList
+          studentId={studentId}
+          title={title}
+          noOpenBillsHint={t('list.noOpenHint')}
+          toolbar={<ChildPicker />}
+        />
+      )}
     </ForChosenChild>
   );
 }
@@ -51,27 +65,26 @@ export function StudentBillsPage() {
   const { studentId } = useParams<'StudentBills'>();
   const navigation = useNavigator();
   const student = useStudent(studentId).data;
+  const hasNoOpenBills = useBillsOf(studentId, true).data?.length === 0;
+  const issueAction = {
+    icon: Plus,
+    label: t('billing.issue'),
+    onPress: () => navigation.navigate('IssueBills', { studentId }),
+  };
+  const paymentAction = {
+    icon: Banknote,
+    label: t('payment.take'),
+    onPress: () => navigation.navigate('TakePayment', { studentId }),
+  };
+  const mainAction = hasNoOpenBills ? issueAction : paymentAction;
   return (
     <BillList
       studentId={studentId}
       title={student?.name ?? t('bills')}
-      subtitle={dotted(student?.class_name, student?.nis)}
-      actions={
-        <RoundButton
-          icon={Plus}
-          label={t('billing.issue')}
-          needsNetwork
-          onPress={() => navigation.navigate('IssueBills', { studentId })}
-        />
-      }
-      footer={
-        <Button
-          icon={Banknote}
-          label={t('payment.take')}
-          needsNetwork
-          onPress={() => navigation.navigate('TakePayment', { studentId })}
-        />
-      }
+      subtitle={dotted(student?.class_name, student?.nis && `NIS ${student.nis}`)}
+      noOpenBillsHint={t('payment.nothingOwed')}
+      actions={!hasNoOpenBills && <RoundButton {...issueAction} needsNetwork />}
+      footer={<Button {...mainAction} needsNetwork />}
     />
   );
 }

@@ -78,7 +78,7 @@ export function BillPage() {
   const action = useMainAction(read.data, isOffice);
   return (
     <Page
-      title={read.data?.title ?? t('bills')}
+      title={read.data?.title ?? t('bill.title')}
       subtitle={dotted(read.data?.student_name, read.data?.class_name)}
       footer={action && <Button {...action} needsNetwork />}
     >

@@ -9,11 +9,13 @@ const SHOWN_AT_FIRST = 3;
 interface Props extends Labelled {
   bills: Bill[];
   ticked: Bill[];
+  /** For a page whose header already names the only student. */
+  hidesStudentName?: boolean;
   onChange: (ticked: Bill[]) => void;
 }
 
 /** A year of bills for three children is long, so the later ones wait behind a button. */
-export function BillTicks({ bills, ticked, onChange, ...frame }: Props) {
+export function BillTicks({ bills, ticked, hidesStudentName, onChange, ...frame }: Props) {
   const { t, show } = useWords('finance');
   const statusOf = useBillStatus();
   const [showsAll, setShowsAll] = useState(false);
@@ -28,7 +30,10 @@ export function BillTicks({ bills, ticked, onChange, ...frame }: Props) {
           <TickRow
             key={bill.id}
             title={bill.title}
-            facts={dotted(bill.student_name, statusOf(bill).tone !== 'plain' && statusOf(bill).label)}
+            facts={dotted(
+              !hidesStudentName && bill.student_name,
+              statusOf(bill).tone !== 'plain' && statusOf(bill).label,
+            )}
             trailing={<Text kind="label">{show.rupiah(owedOn(bill))}</Text>}
             value={ticked.includes(bill)}
             disabled={!isBillPayable(bill) && !ticked.includes(bill)}

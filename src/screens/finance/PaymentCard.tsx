@@ -3,6 +3,7 @@ import { dotted, ItemCard } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useCache } from '../../services/reads';
+import { preventLineBreaks } from './preventLineBreaks';
 
 export const studentNamesOf = ({ allocations }: PaymentProof): string =>
   [...new Set(allocations.map((line) => line.student_name))].join(', ');
@@ -29,7 +30,7 @@ export function PaymentCard({ payment }: { payment: PaymentProof }) {
         show.rupiah(amount),
         allocations.length > 1 ? t('billCount', { count: allocations.length }) : allocations[0]?.title,
         sender_bank ?? t(`method.${method}`),
-        show.shortDay(transfer_date),
+        preventLineBreaks(show.shortDay(transfer_date)),
       )}
       status={flag && { label: t(flag.key), tone: flag.tone }}
       onPress={() => {

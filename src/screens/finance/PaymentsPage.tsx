@@ -23,6 +23,7 @@ export function PaymentsPage() {
   const totals = usePaymentTotals(range);
   const spreadsheet = usePaymentsSpreadsheet();
   const showsListError = payments.error !== null && payments.data === undefined;
+  const hasNoPayments = payments.data?.length === 0;
   return (
     <ListPage
       title={t('payments.title')}
@@ -42,7 +43,8 @@ export function PaymentsPage() {
       }
       above={
         range &&
-        !showsListError && (
+        !showsListError &&
+        !hasNoPayments && (
           <Loaded read={totals} small>
             {(sums) => (
               <Card>
@@ -71,7 +73,7 @@ export function PaymentsPage() {
         <Button
           icon={Download}
           label={t('spreadsheet')}
-          disabled={!range}
+          disabled={!range || hasNoPayments}
           busy={spreadsheet.busy}
           needsNetwork
           onPress={() => spreadsheet.run({ from, to })}

@@ -62,6 +62,7 @@ function OfficePaymentForm({ bills, initialBill, onTouched }: FormProps) {
         label={t('proof.covers')}
         bills={bills}
         ticked={selectedBills}
+        hidesStudentName
         onChange={selectBills}
         error={selectedBills.length === 0 ? show.problem({ reason: 'no-bill-chosen' }) : undefined}
       />
