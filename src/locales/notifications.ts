@@ -4,7 +4,7 @@ const id = {
   readAll: 'Tandai semua dibaca',
   unread: 'Baru',
   empty: 'Belum ada pesan',
-  emptyHint: 'Kabar tentang kehadiran, tagihan, dan pengumuman akan muncul di sini.',
+  emptyHint: 'Pengumuman dan pemberitahuan dari madrasah akan muncul di sini.',
   errors: {},
 };
 
@@ -14,7 +14,7 @@ const en: typeof id = {
   readAll: 'Mark all as read',
   unread: 'New',
   empty: 'No messages yet',
-  emptyHint: 'News of attendance, bills and announcements will appear here.',
+  emptyHint: 'Announcements and notices from the madrasah will appear here.',
   errors: {},
 };
 

@@ -6,6 +6,7 @@ import { Button, dotted, ItemCard, Line, Text } from '../../components';
 import { useSchool } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useOpenFile } from '../../services/files/stored';
+import { preventLineBreaks } from '../finance/preventLineBreaks';
 
 interface Props {
   document: IssuedDocument;
@@ -19,11 +20,12 @@ export function DocumentCard({ document, namesStudent, onVoid }: Props) {
   const download = useOpenFile();
   const { void_reason: reason } = document;
   const owner = namesStudent ? `${dotted(document.student_name, document.class_name)}\n` : '';
+  const issueDate = show.day(schoolDate(new Date(document.created_at), zone));
   return (
     <ItemCard
       icon={document.type === 'receipt' ? ReceiptText : FileText}
       title={document.title}
-      facts={owner + dotted(document.number, show.day(schoolDate(new Date(document.created_at), zone)))}
+      facts={owner + dotted(document.number, preventLineBreaks(issueDate))}
     >
       {reason !== null && (
         <Text kind="label" ink="bad">

@@ -58,7 +58,7 @@ function OfficeList({ namesStudent, onWrite, ...page }: ListProps) {
       <ListPage
         {...page}
         title={t('title')}
-        empty={{ icon: FileText, title: t('empty'), hint: t('emptyHint') }}
+        empty={{ icon: FileText, title: t('empty'), hint: t('officeEmptyHint') }}
         footer={<Button icon={FilePlus} label={t('letter.write')} needsNetwork onPress={onWrite} />}
         row={(document) => (
           <DocumentCard document={document} namesStudent={namesStudent} onVoid={() => setVoiding(document)} />

@@ -16,7 +16,7 @@ export function InboxPage() {
   return (
     <ListPage
       title={t('title')}
-      subtitle={unread > 0 ? t('common:tabs.unread', { count: unread }) : t('allRead')}
+      subtitle={unread > 0 ? t('common:tabs.unread', { count: unread }) : newest && t('allRead')}
       actions={
         newest &&
         unread > 0 && (
