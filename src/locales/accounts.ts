@@ -56,6 +56,7 @@ const id = {
     studentNote: 'Nama, NIS, dan NISN diubah di Data siswa.',
   },
   account: {
+    title: 'Akun',
     inactive: 'Nonaktif',
     noEmail: 'Belum diisi',
     ownPassword: 'Sudah dibuat sendiri',
@@ -158,7 +159,7 @@ const en: typeof id = {
   list: {
     title: 'Accounts',
     subtitle: 'Roles, passwords and linked children',
-    search: 'Search by name, number or e-mail',
+    search: 'Search by name or sign-in ID',
     add: 'Add an account',
     none: 'No accounts',
     noneHint: 'Accounts with this role will appear here.',
@@ -178,6 +179,7 @@ const en: typeof id = {
     studentNote: 'The name, NIS and NISN are edited under Students.',
   },
   account: {
+    title: 'Account',
     inactive: 'Inactive',
     noEmail: 'Not filled in',
     ownPassword: 'Chosen by its owner',

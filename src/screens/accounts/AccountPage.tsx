@@ -34,10 +34,10 @@ export function AccountPage() {
   const children = useChildrenOf(id);
 
   return (
-    <WhenLoaded title={t('list.title')} read={useAccount(id)}>
+    <WhenLoaded title={t('account.title')} read={useAccount(id)}>
       {(account) => (
         <Page
-          title={t('list.title')}
+          title={t('account.title')}
           actions={
             <RoundButton
               icon={Pencil}

@@ -31,7 +31,7 @@ export function FamilyAccounts({ student, read }: { student: Student; read: Load
             .sort((a, b) => Number(isParent(a)) - Number(isParent(b)) || byName(a, b))
             .map((account) => (
               <AccountCard key={account.id} account={account}>
-                <Line wrap>
+                <Line>
                   {account.active && account.id !== ownId && <IssuePasswordButton account={account} compact />}
                   <Button
                     kind="quiet"

@@ -47,7 +47,7 @@ export function IssuePasswordButton({ account, compact }: { account: Account; co
     <>
       <Button
         kind={compact ? 'soft' : 'solid'}
-        size={compact ? 'compact' : 'full'}
+        size={compact ? 'share' : 'full'}
         icon={KeyRound}
         label={t('issue.title')}
         busy={issue.busy}

@@ -73,10 +73,10 @@ export function StudentFilePage() {
   const accounts = useFamilyAccounts(id);
   const edit = () => navigation.navigate('EditStudent', { id });
   return (
-    <WhenLoaded title={t('students.title')} read={useStudent(id)}>
+    <WhenLoaded title={t('students.detailTitle')} read={useStudent(id)}>
       {(student) => (
         <Page
-          title={t('students.title')}
+          title={t('students.detailTitle')}
           actions={<RoundButton icon={Pencil} label={t('students.edit')} needsNetwork onPress={edit} />}
         >
           <StudentCard student={student} />

@@ -22,7 +22,7 @@ export function StudentsPage() {
     <ListPage
       title={t('students.title')}
       subtitle={
-        room && read.data ? dotted(room.name, t('students.count', { count: read.data.length })) : t('students.subtitle')
+        room ? dotted(room.name, read.data && t('students.count', { count: read.data.length })) : t('students.subtitle')
       }
       actions={
         <Button

@@ -2,7 +2,8 @@ import { weekdayOf, type Lesson } from '@rehal/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Blank, Button, dotted, FilterChips, Group, Loaded, Page, RowItem, Rows, Text } from '../../components';
+import { Blank, Button, Card, dotted, FilterChips, Group, Loaded, Page, RowItem, Rows, Text } from '../../components';
+import { useOnline } from '../../context/connection';
 import { useSchool, useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
@@ -20,13 +21,15 @@ function DayLessons({
 }) {
   const { t, show } = useWords('school');
   const today = useToday();
+  const isOnline = useOnline();
   const lessons = week.filter((lesson) => lesson.weekday === weekday);
+  const addLink = { label: t('common:add'), onPress: () => onEdit({ weekday }) };
   return (
-    <Group label={show.weekday(weekday)} link={{ label: t('common:add'), onPress: () => onEdit({ weekday }) }}>
+    <Group label={show.weekday(weekday)} link={isOnline ? addLink : undefined}>
       {lessons.length === 0 ? (
-        <Text kind="small" ink="muted" center>
-          {t('timetable.freeDay')}
-        </Text>
+        <Card>
+          <Text ink="muted">{t('timetable.freeDay')}</Text>
+        </Card>
       ) : (
         <Rows>
           {lessons.map((lesson) => (
@@ -99,7 +102,11 @@ export function TimetableEditorPage() {
     >
       <Loaded<unknown> read={room ? lessons : classes}>
         {() =>
-          school_days.map((weekday) => <DayLessons key={weekday} weekday={weekday} week={week} onEdit={setEdited} />)
+          week.length === 0 ? (
+            <Blank icon={CalendarClock} title={t('timetable.emptyWeek')} hint={t('timetable.emptyWeekHint')} />
+          ) : (
+            school_days.map((weekday) => <DayLessons key={weekday} weekday={weekday} week={week} onEdit={setEdited} />)
+          )
         }
       </Loaded>
       {edited && room && <LessonSheet {...edited} room={room} week={week} onClose={() => setEdited(undefined)} />}
