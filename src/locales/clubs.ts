@@ -7,7 +7,7 @@ const id = {
   membersOf: '{{members}} dari {{capacity}} anggota',
   findMember: 'Cari anggota',
   noMatch: 'Tidak ada yang cocok',
-  turnout: 'Hadir\u00a0{{present}}\u00a0dari\u00a0{{total}}',
+  turnout: 'Hadir\u00a0{{present}}/{{total}}',
   restored: {
     unsaved: 'Ini isian Anda sebelumnya yang belum selesai.',
     saved: 'Isian ini sudah tersimpan. Untuk mencatat yang lain, mulai formulir baru.',
@@ -15,10 +15,11 @@ const id = {
   },
   list: {
     hint: 'Kegiatan di luar jam pelajaran',
-    filters: { running: 'Aktif', quiet: 'Lama tidak bertemu', archived: 'Diarsipkan' },
+    filters: { running: 'Aktif', quiet: 'Vakum', archived: 'Arsip' },
     status: { advised: 'Binaan Anda', member: 'Anggota', full: 'Penuh', open: 'Terbuka', quiet: 'Vakum' },
     lastMet: 'Terakhir bertemu {{day}}',
     neverMet: 'Belum ada pertemuan',
+    createHint: 'Buat ekstrakurikuler pertama, lengkap dengan pembina dan jadwalnya.',
     empty: { running: 'Belum ada ekstrakurikuler', quiet: 'Semua rutin bertemu', archived: 'Arsip masih kosong' },
     emptyHint: {
       running: 'Ekstrakurikuler yang dibuat tata usaha akan tampil di sini.',
@@ -27,11 +28,14 @@ const id = {
     },
   },
   club: {
+    title: 'Ekstrakurikuler',
     create: 'Buat ekstrakurikuler',
     edit: 'Ubah ekstrakurikuler',
     description: 'Deskripsi',
     picture: 'Gambar',
     advisors: 'Pembina',
+    advisorNames_one: 'Pembina: {{names}}',
+    advisorNames_other: 'Pembina: {{names}}',
     advisorsHint: 'Ketuk nama untuk menghapusnya. Pembina pertama menandatangani laporan.',
     addAdvisor: 'Tambah pembina',
     coach: 'Pelatih dari luar',
@@ -97,7 +101,7 @@ const id = {
     from: 'Mulai menjadi anggota',
     to: 'Hari terakhir',
     end: 'Akhiri keanggotaan',
-    endMany: 'Akhiri sekaligus',
+    endMany: 'Akhiri keanggotaan',
     endHint: 'Riwayatnya tetap tersimpan. Pertemuan setelah tanggal ini tidak dihitung.',
     ended: 'Keanggotaan diakhiri',
     everyone: 'Pilih semua yang tampil',
@@ -124,6 +128,7 @@ const id = {
     showPhotos_one: 'Lihat {{count}} foto',
     showPhotos_other: 'Lihat {{count}} foto',
     cancel: 'Batalkan pertemuan',
+    cancelShort: 'Batalkan',
     cancelComing: 'Batalkan pertemuan mendatang',
     cancelHint: 'Anggota dan orang tuanya akan diberi tahu. Pertemuan ini tidak dihitung dalam kehadiran.',
     cancelled: 'Dibatalkan',
@@ -132,6 +137,7 @@ const id = {
   },
   award: {
     title: 'Prestasi',
+    detailTitle: 'Prestasi',
     add: 'Catat prestasi',
     edit: 'Ubah prestasi',
     event: 'Nama lomba',
@@ -226,7 +232,7 @@ const en: typeof id = {
   membersOf: '{{members}} of {{capacity}} places taken',
   findMember: 'Find a member',
   noMatch: 'Nobody matches',
-  turnout: 'Attended {{present}}\u00a0of\u00a0{{total}}',
+  turnout: 'Present\u00a0{{present}}/{{total}}',
   restored: {
     unsaved: 'This is the form that you left unfinished.',
     saved: 'This form is already saved. To record something else, start a new one.',
@@ -234,10 +240,11 @@ const en: typeof id = {
   },
   list: {
     hint: 'Activities outside lessons',
-    filters: { running: 'Running', quiet: 'Not met lately', archived: 'Archived' },
+    filters: { running: 'Active', quiet: 'Quiet', archived: 'Archived' },
     status: { advised: 'You advise', member: 'Member', full: 'Full', open: 'Open', quiet: 'Quiet' },
     lastMet: 'Last met {{day}}',
     neverMet: 'Has not met yet',
+    createHint: 'Create the first club, with its advisor and schedule.',
     empty: { running: 'No clubs yet', quiet: 'Every club has met lately', archived: 'Nothing is archived' },
     emptyHint: {
       running: 'Clubs that the administration creates will appear here.',
@@ -246,11 +253,14 @@ const en: typeof id = {
     },
   },
   club: {
+    title: 'Club',
     create: 'Create a club',
     edit: 'Edit the club',
     description: 'Description',
     picture: 'Picture',
     advisors: 'Advisors',
+    advisorNames_one: 'Advisor: {{names}}',
+    advisorNames_other: 'Advisors: {{names}}',
     advisorsHint: 'Tap a name to remove it. The first advisor signs the report.',
     addAdvisor: 'Add an advisor',
     coach: 'Outside coach',
@@ -315,7 +325,7 @@ const en: typeof id = {
     from: 'Member from',
     to: 'Last day',
     end: 'End membership',
-    endMany: 'End several at once',
+    endMany: 'End memberships',
     endHint: 'The history is kept. Meetings after this day do not count.',
     ended: 'Membership ended',
     everyone: 'Choose everyone shown',
@@ -342,7 +352,8 @@ const en: typeof id = {
     showPhotos_one: 'Show {{count}} photo',
     showPhotos_other: 'Show {{count}} photos',
     cancel: 'Cancel meeting',
-    cancelComing: 'Cancel a coming meeting',
+    cancelShort: 'Cancel meeting',
+    cancelComing: 'Cancel a future meeting',
     cancelHint: 'Members and their parents will be told. The meeting does not count towards attendance.',
     cancelled: 'Cancelled',
     restore: 'Undo the cancellation',
@@ -350,6 +361,7 @@ const en: typeof id = {
   },
   award: {
     title: 'Achievements',
+    detailTitle: 'Achievement',
     add: 'Record an achievement',
     edit: 'Edit the achievement',
     event: 'Event',
@@ -372,7 +384,7 @@ const en: typeof id = {
   results: {
     title: 'Semester results',
     setAll: 'Set all',
-    replaceAsk: 'Replace the predicates already given?',
+    replaceAsk: 'Replace the grades already given?',
     replaceBody: 'Every member shown will get {{predicate}}.',
     replace: 'Replace all',
     sentence: 'Report card sentence',
@@ -407,7 +419,7 @@ const en: typeof id = {
   },
   child: {
     browse: 'Browse all clubs',
-    none: 'In no club this semester',
+    none: 'Not in a club this semester',
     noneHint: 'A student can ask to join from the list of clubs.',
   },
   errors: {
@@ -428,7 +440,7 @@ const en: typeof id = {
     'club-term-closed': 'Only this semester and the last can be changed. Pick a more recent date.',
     'club-meeting-stored':
       'This form was already saved as the meeting of another date. Go back to the list of activities.',
-    'club-nothing-graded': 'No member is graded yet. Choose the predicates first.',
+    'club-nothing-graded': 'No member is graded yet. Choose the grades first.',
     'club-results-changed': 'These results were just changed elsewhere. Check them before you publish.',
   },
 };

@@ -7,6 +7,7 @@ import {
   Button,
   DayField,
   dotted,
+  Failure,
   FilterChips,
   ListPage,
   Loaded,
@@ -51,6 +52,13 @@ export function AddMembersPage() {
   });
   useLeaveGuard(form.isDirty, { isSaved: form.isSaved });
 
+  if (club.error && !club.data)
+    return (
+      <Page title={t('roster.add')}>
+        <Failure problem={club.error} retry={club.refetch} />
+      </Page>
+    );
+
   const { student_ids, class_ids } = form.values;
   const selectionLabels = [
     class_ids.length > 0 && t('roster.classes', { count: class_ids.length }),
@@ -64,7 +72,7 @@ export function AddMembersPage() {
       selectionLabels.length > 0 ? (
         <SubmitBar form={form} submitLabel={`${t('roster.addChosen')} ${selectionLabels.join(' + ')}`} />
       ) : (
-        <Button label={t('roster.addChosen')} disabled onPress={form.submit} />
+        <Button label={t('roster.addChosen')} disabled needsNetwork onPress={form.submit} />
       ),
     toolbar: (
       <>

@@ -10,6 +10,7 @@ export function AwardCard({ award }: { award: ClubAchievement }) {
   const { t, show, language } = useWords('clubs');
   const navigation = useNavigator();
   const cache = useCache();
+  const levelLabel = t('award.atLevel', { level: awardLevelText(award.level, language) });
   function open() {
     cache.previewRecord('club_achievements', award);
     navigation.navigate('ClubAward', { id: award.id });
@@ -18,11 +19,7 @@ export function AwardCard({ award }: { award: ClubAchievement }) {
     <ItemCard
       leading={<IconWell icon={Trophy} tone="waiting" />}
       title={awardTitle(award)}
-      facts={dotted(
-        award.club_name,
-        t('award.atLevel', { level: awardLevelText(award.level, language) }),
-        show.day(award.date),
-      )}
+      facts={[levelLabel, dotted(award.club_name, show.day(award.date))].join('\n')}
       onPress={open}
     />
   );

@@ -92,7 +92,7 @@ export function AwardFormPage() {
     award: id ? stored : ready(null),
   });
   return (
-    <WhenLoaded title={t('award.title')} read={read}>
+    <WhenLoaded title={t('award.detailTitle')} read={read}>
       {(found) => <AwardEditor {...found} />}
     </WhenLoaded>
   );

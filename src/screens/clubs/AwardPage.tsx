@@ -73,7 +73,7 @@ export function AwardPage() {
   }
   return (
     <Page
-      title={t('award.title')}
+      title={t('award.detailTitle')}
       subtitle={read.data?.club_name}
       actions={
         mayRun &&

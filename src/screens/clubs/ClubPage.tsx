@@ -39,7 +39,7 @@ export function ClubPage() {
 
   if (!club)
     return (
-      <Page title={t('title')}>
+      <Page title={t('club.title')}>
         <Loaded read={read}>{() => null}</Loaded>
       </Page>
     );
@@ -50,7 +50,7 @@ export function ClubPage() {
   return (
     <ListPage<ClubMeeting | ClubAchievement>
       title={club.name}
-      subtitle={t('title')}
+      subtitle={t('club.title')}
       actions={
         mayRun && (
           <RoundButton

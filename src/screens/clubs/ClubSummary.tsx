@@ -25,7 +25,10 @@ export function ClubSummary({ club }: { club: Club }) {
       {club.description ? <Text ink="muted">{club.description}</Text> : null}
       <Stack gap="sm">
         <ClubFact icon={CalendarClock} text={scheduleOf(club)} />
-        <ClubFact icon={UserRound} text={`${t('club.advisors')}: ${club.advisor_names.join('; ')}`} />
+        <ClubFact
+          icon={UserRound}
+          text={t('club.advisorNames', { count: club.advisor_names.length, names: club.advisor_names.join('; ') })}
+        />
         {club.coach_name ? <ClubFact icon={UserRound} text={`${t('club.coach')}: ${club.coach_name}`} /> : null}
         <ClubFact icon={Users} text={sizeOf(club)} />
       </Stack>

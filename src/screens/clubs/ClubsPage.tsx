@@ -53,6 +53,7 @@ export function ClubsPage() {
     value,
     label: `${t(`list.filters.${value}`)} ${clubsThatAre(value).length}`,
   }));
+  const emptyHint = isStaff && filter === 'running' ? t('list.createHint') : t(`list.emptyHint.${filter}`);
   return (
     <ListPage
       title={t('title')}
@@ -71,7 +72,7 @@ export function ClubsPage() {
         )
       }
       read={derive(clubs, () => clubsThatAre(filter).sort((a, b) => Number(isOwn(b)) - Number(isOwn(a))))}
-      empty={{ icon: Tent, title: t(`list.empty.${filter}`), hint: t(`list.emptyHint.${filter}`) }}
+      empty={{ icon: Tent, title: t(`list.empty.${filter}`), hint: emptyHint }}
       row={(club) => (
         <ItemCard
           leading={<Monogram name={club.name} size={44} />}

@@ -6,7 +6,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClubRoster } from '../../services/clubs/members';
 import { useClub } from '../../services/clubs/profiles';
-import { derive } from '../../utils/loadable';
+import { derive, together } from '../../utils/loadable';
 import { EndMembershipSheet } from './memberSheets';
 import { useMemberFilter } from './useMemberFilter';
 
@@ -34,13 +34,15 @@ export function EndMembersPage() {
         subtitle={club.data?.name}
         toolbar={filter.toolbar}
         footer={
-          <Button
-            kind="danger"
-            label={`${t('roster.end')} (${chosen.length})`}
-            disabled={chosen.length === 0}
-            needsNetwork
-            onPress={() => setAsking(true)}
-          />
+          members.length > 0 && (
+            <Button
+              kind="danger"
+              label={`${t('roster.end')} (${chosen.length})`}
+              disabled={chosen.length === 0}
+              needsNetwork
+              onPress={() => setAsking(true)}
+            />
+          )
         }
         above={
           shownIds.length > 1 && (
@@ -51,7 +53,7 @@ export function EndMembersPage() {
             />
           )
         }
-        read={derive(roster, () => filter.shown)}
+        read={derive(together({ club, roster }), () => filter.shown)}
         empty={filter.noMatch ?? { icon: Users, title: t('roster.empty'), hint: t('roster.emptyHint') }}
         row={(member) => (
           <TickRow

@@ -66,14 +66,15 @@ function PredicateCells({ name, facts, value, onChange }: CellsProps) {
 /** Grades everyone shown, and says what the initials stand for. */
 export function GradeAllCard({ count, onGrade }: { count: number; onGrade: CellsProps['onChange'] }) {
   const { t, language } = useWords('clubs');
-  const key = CLUB_PREDICATES.map((predicate) => clubPredicateText(predicate, language)).map(
-    (words) => `${capitalsIn(words)} ${words}`,
+  // Non-breaking spaces make the legend wrap only between its entries.
+  const legendEntries = CLUB_PREDICATES.map((predicate) => clubPredicateText(predicate, language)).map((words) =>
+    `${capitalsIn(words)}: ${words}`.replaceAll(' ', '\u00a0'),
   );
   return (
     <Card>
       <PredicateCells name={t('results.setAll')} facts={t('members', { count })} onChange={onGrade} />
       <Text kind="small" ink="muted">
-        {dotted(...key)}
+        {dotted(...legendEntries)}
       </Text>
     </Card>
   );

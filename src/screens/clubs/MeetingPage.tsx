@@ -47,7 +47,13 @@ function MeetingActions({ club, meeting }: { club: Club; meeting: ClubMeeting })
     return <Button kind="soft" label={t('log.restore')} busy={restoration.busy} needsNetwork onPress={restore} />;
   return (
     <Line>
-      <Button kind="danger" size="share" label={t('log.cancel')} needsNetwork onPress={() => setCancelling(true)} />
+      <Button
+        kind="danger"
+        size="share"
+        label={t('log.cancelShort')}
+        needsNetwork
+        onPress={() => setCancelling(true)}
+      />
       <Button
         size="share"
         label={t('log.edit')}

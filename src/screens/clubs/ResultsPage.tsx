@@ -58,6 +58,8 @@ function GridFooter({ lines, draft, form }: Grid & { form: ReturnType<typeof use
   const progress = { done: lines.filter(({ id }) => form.grades[id]).length, total: lines.length };
   const savedState = getClubPublicationState(draft, lines);
   const state = savedState === 'published' && form.isDirty ? 'outdated' : savedState;
+  // Publishing an empty grid is valid only as the withdrawal of published results.
+  const canPublish = progress.done > 0 || Boolean(draft?.published_revision);
   async function publish() {
     if (
       await askUser({
@@ -85,7 +87,14 @@ function GridFooter({ lines, draft, form }: Grid & { form: ReturnType<typeof use
           needsNetwork
           onPress={() => form.saveGrades(false)}
         />
-        <Button size="share" label={t('results.publish')} busy={form.busy} needsNetwork onPress={publish} />
+        <Button
+          size="share"
+          label={t('results.publish')}
+          disabled={!canPublish}
+          busy={form.busy}
+          needsNetwork
+          onPress={publish}
+        />
       </Line>
     </>
   );
