@@ -38,7 +38,7 @@ test('a teacher logs in three taps, undoes, tests a juz, and the parent sees it 
   await selectRadio('Al-Mulk 14');
   await button(page, 'Nilai B').click();
   await expect(text(page, '1 dari 29 disimak')).toBeVisible();
-  await expect(aisyah).toContainText('Terakhir sampai Al-Mulk 14');
+  await expect(aisyah).toContainText('Terakhir: Al-Mulk 14');
   expect(await listTodayLogs()).toMatchObject([{ unit: 'Al-Mulk', range: '7–14', grade: 'B', kind: 'ziyadah' }]);
   await button(page, 'Urungkan').click();
   await expect(aisyah).toContainText('Berikutnya: Al-Mulk 7–12');
@@ -135,7 +135,7 @@ test('the follow-up page lists students under the concerns that apply to them', 
   const studentRows = page.getByRole('button', { name: /Hakim/ });
 
   const expectedRowByConcern = {
-    Tertinggal: /^Maryam.*Baru 0 halaman, seharusnya 20 dari 20/,
+    Tertinggal: /^Maryam.*Baru 0 halaman, seharusnya\s20\sdari\s20/,
     'Lama tak setor': /^Maryam.*Belum pernah setor/,
     "Siap tasmi'": /^Aisyah.*Juz 30/,
     'Murojaah terlama': /^Aisyah.*An-Nas 1 – /,

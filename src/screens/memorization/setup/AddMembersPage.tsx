@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Button, dotted, ListPage, TickRow, toast, toggled } from '../../../components';
+import { Button, dotted, Failure, ListPage, Page, Text, TickRow, toast, toggled } from '../../../components';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
@@ -13,6 +13,7 @@ export function AddMembersPage() {
   const navigation = useNavigator();
   const { read, toolbar, empty } = useStudentFinder();
   const circles = useEveryCircle().data;
+  const targetCircle = circles?.find(({ id }) => id === circleId);
   const move = useMoveToCircle();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const saved = useRef(false);
@@ -25,12 +26,19 @@ export function AddMembersPage() {
     navigation.goBack();
   }
 
+  if (circles && !targetCircle)
+    return (
+      <Page title={t('members.add')}>
+        <Failure problem={{ reason: 'not-found' }} />
+      </Page>
+    );
   return (
     <ListPage
       dense
       title={t('members.add')}
-      subtitle={dotted(circles?.find(({ id }) => id === circleId)?.name, t('members.historyMoves'))}
+      subtitle={targetCircle?.name}
       toolbar={toolbar}
+      above={Boolean(read.data?.length) && <Text ink="muted">{t('members.transferHint')}</Text>}
       read={derive(read, (students) => students.filter((student) => student.active))}
       empty={empty}
       row={({ id, name, class_name }) => {

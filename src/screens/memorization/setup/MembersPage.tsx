@@ -13,6 +13,7 @@ import {
   RowItem,
   Rows,
   Sheet,
+  Text,
   TickRow,
   toast,
   toggled,
@@ -56,6 +57,7 @@ function DestinationSheet({
 function Members({ circle }: { circle: StudyCircle }) {
   const { t } = useWords('memorization');
   const navigation = useNavigator();
+  const members = useCircleMembers(circle);
   const move = useMoveToCircle();
   const [ticked, setTicked] = useState<string[]>([]);
   const [isMoving, setMoving] = useState(false);
@@ -76,9 +78,10 @@ function Members({ circle }: { circle: StudyCircle }) {
       <ListPage
         dense
         title={t('members.title')}
-        subtitle={dotted(circle.name, t('members.tickHint'))}
-        read={useCircleMembers(circle)}
-        empty={{ icon: Users, title: t('members.none'), hint: t('members.noneHint') }}
+        subtitle={circle.name}
+        above={Boolean(members.data?.length) && <Text ink="muted">{t('members.tickHint')}</Text>}
+        read={members}
+        empty={{ icon: Users, title: t('members.none'), hint: t('members.addFirstHint') }}
         row={({ id, student }) => (
           <TickRow
             title={student.name}
