@@ -2,7 +2,7 @@ const id = {
   day: { previous: 'Hari sebelumnya', next: 'Hari berikutnya', choose: 'Pilih tanggal' },
   lessons: {
     title: 'Presensi',
-    subtitle: 'Pilih pelajaran untuk mengisi presensi',
+    subtitle: 'Pilih pelajaran untuk diisi',
     recorded: 'Terisi',
     open: 'Belum diisi',
     upcoming: 'Belum mulai',
@@ -82,7 +82,7 @@ const id = {
   },
   checkIn: {
     title: 'Kehadiran guru',
-    subtitle: 'Ketuk nama untuk mengoreksi jamnya',
+    subtitle: 'Ketuk nama untuk koreksi',
     mine: 'Kehadiran saya',
     in: 'Catat masuk',
     out: 'Catat pulang',
@@ -118,7 +118,7 @@ const en: typeof id = {
     open: 'Not recorded',
     upcoming: 'Not started',
     none: 'No lessons',
-    noneHint: 'Lessons appear here as the administration has timetabled them.',
+    noneHint: 'Lessons appear here from the timetable that the administration sets.',
     holiday: 'Holiday: {{title}}',
   },
   roster: {
@@ -159,7 +159,7 @@ const en: typeof id = {
     attended_one: 'Present at {{present}} of {{count}} lesson',
     attended_other: 'Present at {{present}} of {{count}} lessons',
     partly: 'Partly present',
-    none: 'Nothing recorded in this month',
+    none: 'Nothing recorded this month',
     noneHint: 'Attendance appears here once a teacher has taken it.',
   },
   register: {
@@ -194,7 +194,7 @@ const en: typeof id = {
   },
   checkIn: {
     title: 'Teacher attendance',
-    subtitle: 'Tap a name to correct its times',
+    subtitle: 'Tap a name to edit times',
     mine: 'My attendance',
     in: 'Check in',
     out: 'Check out',
