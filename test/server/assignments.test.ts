@@ -165,6 +165,27 @@ test('a deadline extension that commits during a submission applies to it', asyn
   expect(await readSubmission()).toMatchObject({ late: false, due_at: '2027-01-13T16:59:59.999Z' });
 });
 
+test('a deadline extension and 12 concurrent submissions all succeed, and none is late', async () => {
+  const { school, saveAssignment, submitAnswer } = await setUpAssignment([12, 2, 2]);
+  school.setClock(MIDNIGHT);
+  await Promise.all([
+    ...range(1, 13).map((seat) => submitAnswer({}, undefined, seat)),
+    saveAssignment({ revision: 1, due_day: '2027-01-13' }),
+  ]);
+  expect((await list(school.db.all('submissions'))).map(({ late }) => late)).toEqual(Array(12).fill(false));
+});
+
+test('an earlier deadline makes every concurrent resubmission late', async () => {
+  const { school, saveAssignment, submitAnswer } = await setUpAssignment([6, 2, 2]);
+  const seats = range(1, 7);
+  for (const seat of seats) await submitAnswer({}, undefined, seat);
+  await Promise.all([
+    ...seats.map((seat) => submitAnswer({ revision: 1, text: 'Ralat', accepts_late: true }, LAST_MINUTE, seat)),
+    saveAssignment({ revision: 1, due_time: '12:00' }),
+  ]);
+  expect(await list(school.db.all('submissions'))).toMatchObject(seats.map(() => ({ text: 'Ralat', late: true })));
+});
+
 test('a student who joined the class after the deadline is not notified of an edit', async () => {
   const { school, saveAssignment, listNotifications } = await setUpAssignment();
   school.setClock('2027-01-20T01:00:00Z');

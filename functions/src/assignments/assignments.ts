@@ -11,14 +11,14 @@ import {
 } from '@rehal/domain';
 import { audit } from '../core/audit';
 import type { CommandContext } from '../core/context';
-import { list, read } from '../core/database';
+import { read } from '../core/database';
 import { isNewEdit } from '../core/edits';
 import type { Handler } from '../core/topic';
 import { everInClass, lessonsOfCourse, mustTeach, newCoursework } from '../grades/courses';
 import { needUploads } from '../media/uploads';
 import { familyOf, notify } from '../notifications/notify';
 import { assignedNotice } from './notices';
-import { querySubmissions } from './submissionRecords';
+import { lockSubmissions } from './submissionRecords';
 
 /** An assignment that staff create is attributed to the lesson's teacher. */
 async function createAssignmentBase(
@@ -63,7 +63,7 @@ export const saveAssignment: Handler<'saveAssignment'> = (input, context) =>
     const [base, students, submissions] = await Promise.all([
       stored ?? createAssignmentBase(context, input),
       shouldNotify ? everInClass(context, (stored ?? input).class_id) : [],
-      isDeadlineChanged ? list(querySubmissions(db, id), tx) : [],
+      isDeadlineChanged ? lockSubmissions(db, tx, id) : [],
     ]);
     const assignment: ClassAssignment = { ...base, ...fields, revision: revision + 1 };
     tx.set(ref, assignment);
@@ -87,10 +87,11 @@ export const deleteAssignment: Handler<'deleteAssignment'> = ({ id, confirmed_su
     if (stored.submitted_count > confirmed_submission_count) throw new Problem('assignment-has-new-submissions');
 
     const [submissions, notifications] = await Promise.all([
-      tx.get(querySubmissions(db, id)),
+      lockSubmissions(db, tx, id),
       tx.get(db.all('notifications').where('target_type', '==', 'assignment').where('target_id', '==', id)),
     ]);
-    for (const document of [...submissions.docs, ...notifications.docs]) tx.delete(document.ref);
+    for (const submission of submissions) tx.delete(db.ref('submissions', submission.id));
+    for (const notification of notifications.docs) tx.delete(notification.ref);
     tx.delete(ref);
-    if (!submissions.empty) audit(context, tx, { type: 'assignments', id }, { before: stored });
+    if (submissions.length > 0) audit(context, tx, { type: 'assignments', id }, { before: stored });
   });

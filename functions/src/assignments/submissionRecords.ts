@@ -1,6 +1,7 @@
 import { courseworkEntryId, termOf, type ClassAssignment, type WorkSubmission } from '@rehal/domain';
 import { isEqual } from 'es-toolkit';
-import type { Database } from '../core/database';
+import type { Transaction } from 'firebase-admin/firestore';
+import { readMany, type Database } from '../core/database';
 
 type SubmissionContent = Pick<WorkSubmission, 'text' | 'file_urls'>;
 
@@ -9,6 +10,18 @@ export const hasSameContent = (a: SubmissionContent, b: SubmissionContent): bool
 
 export const querySubmissions = (db: Database, assignmentId: string) =>
   db.all('submissions').where('assignment_id', '==', assignmentId);
+
+/**
+ * `tx` must already have read the assignment, which blocks new submissions because each increments `submitted_count`.
+ * The query runs outside `tx`, since its range lock would deadlock with those blocked submissions.
+ */
+export async function lockSubmissions(db: Database, tx: Transaction, assignmentId: string): Promise<WorkSubmission[]> {
+  const { docs } = await querySubmissions(db, assignmentId).get();
+  return readMany(
+    docs.map(({ ref }) => ref),
+    tx,
+  );
+}
 
 /** The state of a submission before its first write. */
 export const createSubmissionBase = (assignment: ClassAssignment, studentId: string) => ({
