@@ -43,7 +43,7 @@ interface RegisterChange {
 }
 
 /** Stores a register, and the family's copy of each row that changed. */
-function writeRegister(db: Database, tx: Transaction, { club_id, term, roster, before, after }: RegisterChange) {
+export function writeRegister(db: Database, tx: Transaction, { club_id, term, roster, before, after }: RegisterChange) {
   tx.set(db.ref('club_registers', after.id), after);
   const lines = keyBy(roster, ({ id }) => id);
   for (const student_id of Object.keys(after.rows)) {
