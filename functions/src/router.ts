@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { allowIf, type CallerToken } from './core/caller';
 import { openCallerContext, type CommandContext } from './core/context';
 import type { ServerParts } from './core/parts';
+import { runWithFileCleanup } from './media/removal';
 import { handlers } from './topics';
 
 const envelope = z.object({ name: z.string().max(100), input: z.unknown().optional() });
@@ -21,5 +22,6 @@ export async function routeCommand(parts: ServerParts, token: CallerToken | unde
 
   const input = readInput<z.ZodType>(declared.input, sent);
   const handle = handlers[name] as (input: unknown, context: CommandContext) => Promise<unknown>;
-  return (await handle(input, { ...context, command: { name, input } })) ?? null;
+  const commandContext = { ...context, command: { name, input } };
+  return (await runWithFileCleanup(commandContext, () => handle(input, commandContext))) ?? null;
 }

@@ -16,6 +16,7 @@ import type { MediaPolicy } from '../core/topic';
 import { renderPdf } from '../print/pdf';
 import { documentLayouts, mediaPolicies } from '../topics';
 import { checkLink, signLink, type SignedLink } from './links';
+import { removeUnreferencedFile } from './removal';
 import { storedFileRef } from './uploads';
 
 type Token = CallerToken | undefined;
@@ -89,13 +90,8 @@ export const mediaActions = (parts: ServerParts) => ({
   },
 
   async remove(token: Token, path: string): Promise<void> {
-    const { context, policy, isUploader, recordRef, fileRef } = await locate(parts, token, path);
+    const { context, isUploader } = await locate(parts, token, path);
     allowIf(isUploader);
-    await context.db.transaction(async (tx) => {
-      const [record] = await Promise.all([read(recordRef, tx), read(fileRef, tx)]);
-      if (record && policy.pathsOf(record).includes(path)) throw new Problem('file-in-use');
-      tx.delete(fileRef);
-    });
-    await parts.blobs.remove(path);
+    if (!(await removeUnreferencedFile(context, path))) throw new Problem('file-in-use');
   },
 });
