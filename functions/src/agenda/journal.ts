@@ -30,10 +30,10 @@ import { teacherAgendaBetween } from './queries';
 const ROOM_TO_SIGN = 180;
 const COLUMNS: TableColumn[] = [
   { header: 'No', width: 4, align: 'center' },
-  { header: 'Waktu', width: 12 },
-  { header: 'Kelas', width: 7 },
+  { header: 'Waktu', width: 11 },
+  { header: 'Kelas', width: 10 },
   { header: 'Mata pelajaran', width: 13 },
-  { header: 'Topik', width: 21 },
+  { header: 'Topik', width: 19 },
   { header: 'Materi', width: 34 },
   { header: 'Catatan', width: 19 },
   ...MARKS.map((mark): TableColumn => ({ header: MARK_LETTERS[mark], width: 3.5, align: 'center' })),
@@ -63,7 +63,7 @@ export const printAgendaJournal: Handler<'printAgendaJournal'> = async ({ teache
   const rows = newestFirst.toReversed().map((entry, index) => [index + 1, ...rowOf(entry, tallies.get(entry.id))]);
 
   return pdfFile(context, {
-    title: `Jurnal mengajar ${monthText(month)} ${teacher.name}`,
+    title: `Jurnal mengajar ${monthText(month)} · ${teacher.name}`,
     landscape: true,
     blocks: [
       heading('JURNAL MENGAJAR', `${teacher.name} · ${monthText(month)}`),

@@ -24,7 +24,10 @@ export const exportCheckIns: Handler<'exportCheckIns'> = async ({ month, format 
   return signedReport(context, format, {
     title: 'Daftar Hadir Guru',
     about: monthText(month),
-    key: `Jam menurut ${school.zone}. Jam masuk dan pulang tiap hari ada di bagian Rincian.`,
+    key:
+      records.length > 0
+        ? `Jam menurut ${school.zone}. Jam masuk dan pulang tiap hari ada di bagian Rincian.`
+        : 'Belum ada kehadiran yang dicatat pada bulan ini.',
     author: { office: 'Tata Usaha', name: caller.name },
     tables: [
       {

@@ -8,6 +8,7 @@ import {
   PRINT_COLORS,
   signatures,
   spreadsheetFile,
+  startPage,
   subheading,
   table,
   type Table,
@@ -44,7 +45,9 @@ export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', rep
         table(main, isWide ? 7.5 : 9, KEY_AND_SIGNATURES_HEIGHT),
         paragraph(key, { size: 8.5, color: PRINT_COLORS.faint }),
         signatures(head, writer),
-        ...appendices.flatMap((appendix) => [subheading(appendix.name), table(appendix, 9)]),
+        ...appendices
+          .filter(({ rows }) => rows.length > 0)
+          .flatMap((appendix) => [startPage, subheading(appendix.name), table(appendix, 9)]),
       ],
     });
   }

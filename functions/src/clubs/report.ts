@@ -19,9 +19,12 @@ import {
   gap,
   headAndAuthor,
   heading,
+  keepRoom,
   paragraph,
   pdfFile,
+  PRINT_COLORS,
   signatures,
+  startPage,
   subheading,
   table,
   type Block,
@@ -32,7 +35,11 @@ import { readReportFacts, type ReportFacts } from './reportFacts';
 import { photoBlocks } from './reportPhotos';
 import { needOwnClub } from './rights';
 
+const TITLE_AND_FIRST_ROW_HEIGHT = 160;
+const MARK_LEGEND = paragraph('H: hadir, S: sakit, I: izin, A: alpa.', { size: 8.5, color: PRINT_COLORS.faint });
+
 const section = (title: string, columns: TableColumn[], rows: TableRow[]): Block[] => [
+  keepRoom(rows.length > 0 ? TITLE_AND_FIRST_ROW_HEIGHT : 0),
   subheading(title),
   rows.length > 0
     ? table({
@@ -44,7 +51,7 @@ const section = (title: string, columns: TableColumn[], rows: TableRow[]): Block
 
 function summary(club: Club, { lines, meetings }: ReportFacts): Block {
   const rows: [string, string][] = [
-    ['Pembina', club.advisor_names.join('; ')],
+    ['Pembina', club.advisor_names.join('\n')],
     ['Pelatih', club.coach_name],
     ['Jadwal', `${weekdayText(club.weekday)}, ${timeText(club.start)}–${timeText(club.end)}`],
     ['Tempat', club.place],
@@ -83,7 +90,7 @@ const awardSection = ({ awards }: ReportFacts) =>
       dayText(award.date),
       `${awardTitle(award)}\n${award.organizer}`,
       awardLevelText(award.level),
-      award.winners.map(({ name }) => name).join(', '),
+      award.winners.map(({ name }) => name).join('\n'),
     ]),
   );
 
@@ -91,11 +98,11 @@ const memberSection = ({ lines, grades }: ReportFacts) =>
   section(
     'Lampiran: anggota dan nilai',
     [
-      { header: 'Nama', width: 33 },
-      { header: 'Kelas', width: 11 },
+      { header: 'Nama', width: 30 },
+      { header: 'Kelas', width: 16 },
       { header: 'Jabatan', width: 14 },
-      { header: 'Hadir', width: 12, align: 'center' },
-      { header: 'Predikat', width: 17 },
+      { header: 'Hadir', width: 11, align: 'center' },
+      { header: 'Predikat', width: 16 },
     ],
     lines.map(({ id, name, class_name, office, present, total }) => {
       const predicate = grades[id]?.predicate;
@@ -107,14 +114,16 @@ export const printClubReport: Handler<'printClubReport'> = async ({ club_id, ter
   const club = await needOwnClub(context, club_id);
   const semester = await readReportFacts(context, club, term);
   return pdfFile(context, {
-    title: `Laporan ${club.name} ${termText(term)}`,
+    title: `Laporan ${club.name} · ${termText(term)}`,
     blocks: [
       heading('LAPORAN KEGIATAN EKSTRAKURIKULER', club.name, termText(term)),
       summary(club, semester),
       ...meetingSection(semester),
+      ...(semester.meetings.length > 0 ? [MARK_LEGEND] : []),
       ...awardSection(semester),
       gap(8),
       signatures(...headAndAuthor(context, 'Pembina', club.advisor_names[0] ?? '')),
+      startPage,
       ...memberSection(semester),
       ...(await photoBlocks(context.blobs, semester.meetings)),
     ],

@@ -1,17 +1,12 @@
 import { fullDayText, type ClubMeeting } from '@rehal/domain';
 import { chunk } from 'es-toolkit';
 import type { BlobStore } from '../core/parts';
-import { makeRoom, paragraph, pictures, PRINT_COLORS, shrinkForPrint, subheading, type Block } from '../print';
+import { keepRoom, paragraph, pictures, PRINT_COLORS, shrinkForPrint, subheading, type Block } from '../print';
 
 // A semester can hold a hundred photos, too many to keep in memory at full size.
 const MEETINGS_AT_ONCE = 4;
 const CAPTION_AND_ROW_HEIGHT = 150;
 const SUBHEADING_HEIGHT = 24;
-
-const keepRoom =
-  (height: number): Block =>
-  (pdf) =>
-    makeRoom(pdf, height);
 
 async function meetingPhotos(blobs: BlobStore, { date, topic, photo_urls }: ClubMeeting): Promise<Block[]> {
   const shrunk = await Promise.all(photo_urls.map(async (path) => shrinkForPrint(await blobs.get(path))));

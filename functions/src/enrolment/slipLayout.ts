@@ -34,6 +34,7 @@ const PADDING = 10;
 const LABEL_WIDTH = 62;
 const SMALL: Lettering = { size: 8, color: PRINT_COLORS.faint };
 const CREDENTIAL: Lettering = { size: 12, bold: true };
+const EMAIL_CREDENTIAL: Lettering = { size: 9, bold: true };
 
 function linesOf(
   { account, children, password }: Slip,
@@ -47,7 +48,7 @@ function linesOf(
     [['Aplikasi Rehal', school].filter(Boolean).join(' · '), { size: 8, bold: true, color: PRINT_COLORS.accent }],
     [account.name, { bold: true }],
     [whose, SMALL],
-    [account.login_id, CREDENTIAL, 'ID masuk'],
+    [account.login_id, account.login_id.includes('@') ? EMAIL_CREDENTIAL : CREDENTIAL, 'ID masuk'],
     [password, CREDENTIAL, 'Kata sandi'],
     [`Masuk, lalu buat kata sandi sendiri. Rahasiakan slip ini. Dicetak ${dayText(day)}.`, SMALL],
   ];
@@ -81,7 +82,8 @@ const slipPair =
       const left = content.x + index * width;
       pdf.lineWidth(0.5).dash(4, { space: 3 }).rect(left, pdf.y, width, height).stroke(PRINT_COLORS.rule).undash();
       for (const { lines, style, label, indent, top } of parts) {
-        if (label) drawLines(pdf, [label], { x: left + PADDING, y: pdf.y + top + 4, width }, SMALL);
+        const baselineOffset = 0.75 * (lineHeight(style) - lineHeight(SMALL));
+        if (label) drawLines(pdf, [label], { x: left + PADDING, y: pdf.y + top + baselineOffset, width }, SMALL);
         drawLines(pdf, lines, { x: left + PADDING + indent, y: pdf.y + top, width }, style);
       }
     });

@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { drawLines, lineHeight, PRINT_COLORS, wrapText, type Lettering, type Pdf } from './text';
+import { drawLines, lineHeight, PRINT_COLORS, textWidth, wrapText, type Lettering, type Pdf } from './text';
 
 /** Draws at the page's current position and moves it down. */
 export type Block = (pdf: Pdf) => void;
@@ -15,6 +15,13 @@ export function makeRoom(pdf: Pdf, height: number): boolean {
   pdf.addPage();
   return true;
 }
+
+export const keepRoom =
+  (height: number): Block =>
+  (pdf) =>
+    makeRoom(pdf, height);
+
+export const startPage: Block = (pdf) => pdf.addPage();
 
 export const gap =
   (points: number): Block =>
@@ -82,15 +89,22 @@ export const signatures =
     const content = contentBox(pdf);
     const columns = Math.max(2, signers.length);
     const width = content.width / columns;
-    const linesAbove = Math.max(...signers.map((signer) => signer.above.length));
+    // Keeps a date on one line after a long city name.
+    const breakAtCommas = (line: string) => (textWidth(pdf, line) > width ? line.replaceAll(', ', ',\n') : line);
+    const wrappedSigners = signers.map(({ above, name, below = '' }) => ({
+      above: above.flatMap((line) => wrapText(pdf, breakAtCommas(line), width)),
+      nameLines: wrapText(pdf, name || '.'.repeat(44), width, { bold: true }),
+      below,
+    }));
+    const linesAbove = Math.max(...wrappedSigners.map(({ above }) => above.length));
+    const nameLineCount = Math.max(2, ...wrappedSigners.map(({ nameLines }) => nameLines.length));
     const nameOffset = linesAbove * lineHeight() + 48;
-    const height = nameOffset + 3 * lineHeight();
+    const height = nameOffset + (nameLineCount + 1) * lineHeight();
     makeRoom(pdf, height);
-    signers.forEach(({ above, name, below = '' }, index) => {
+    wrappedSigners.forEach(({ above, nameLines, below }, index) => {
       const x = content.x + (columns - signers.length + index) * width;
       const centred = (lines: string[], offset: number, style: Lettering = {}) =>
         drawLines(pdf, lines, { x, width, y: pdf.y + offset }, { ...style, align: 'center' });
-      const nameLines = wrapText(pdf, name || '.'.repeat(44), width, { bold: true });
       centred(above, (linesAbove - above.length) * lineHeight());
       centred(nameLines, nameOffset, { bold: true });
       centred([below], nameOffset + nameLines.length * lineHeight(), { color: PRINT_COLORS.faint });

@@ -4,10 +4,19 @@ import type { ServerContext } from '../core/context';
 import { contentBox, type Block } from './blocks';
 import { generatedFile } from './generatedFile';
 import { shrinkForPrint } from './pictures';
-import { drawLines, lineHeight, PRINT_COLORS, registerFonts, wrapText, type Lettering, type Pdf } from './text';
+import {
+  drawLines,
+  lineHeight,
+  PRINT_COLORS,
+  registerFonts,
+  textWidth,
+  wrapText,
+  type Lettering,
+  type Pdf,
+} from './text';
 
 export interface PdfPlan {
-  /** Names the file. A `heading` block puts a title on the page. */
+  /** Names the file, and is the footer of a multi-page document. A `heading` block puts a title on the page. */
   title: string;
   blocks: Block[];
   /** Today's by default; null for none. */
@@ -18,6 +27,7 @@ export interface PdfPlan {
 }
 
 const LOGO_SIDE = 58;
+const PAGE_NUMBER_WIDTH = 100;
 
 function drawLetterhead(pdf: Pdf, school: Letterhead, logo: Uint8Array | null) {
   const { x, width } = contentBox(pdf);
@@ -25,11 +35,13 @@ function drawLetterhead(pdf: Pdf, school: Letterhead, logo: Uint8Array | null) {
   const inset = logo ? LOGO_SIDE + 10 : 0;
   const joined = (separator: string, ...parts: string[]) => parts.filter(Boolean).join(separator);
   const small = { size: 9, color: PRINT_COLORS.faint };
+  const contact = [joined(', ', school.address, school.city), school.phone && `Telp. ${school.phone}`];
+  const isContactOneLine = textWidth(pdf, joined(' · ', ...contact), small) <= width - 2 * inset;
   const rows: [string, Lettering][] = [
     [school.foundation.toUpperCase(), { size: 10 }],
     [school.name.toUpperCase(), { size: 15, bold: true, color: PRINT_COLORS.accent }],
     [joined(' · ', school.nsm && `NSM ${school.nsm}`, school.npsn && `NPSN ${school.npsn}`), small],
-    [joined(' · ', joined(', ', school.address, school.city), school.phone && `Telp. ${school.phone}`), small],
+    [joined(isContactOneLine ? ' · ' : '\n', ...contact), small],
   ];
   if (logo) pdf.image(Buffer.from(logo), x, top, { fit: [LOGO_SIDE, LOGO_SIDE] });
 
@@ -53,14 +65,16 @@ function drawLetterhead(pdf: Pdf, school: Letterhead, logo: Uint8Array | null) {
   pdf.y = y + 16;
 }
 
-function finishPages(pdf: Pdf, stamp: string | undefined) {
+function finishPages(pdf: Pdf, { title, stamp }: PdfPlan) {
   const { count } = pdf.bufferedPageRange();
   for (let index = 0; index < count; index++) {
     pdf.switchToPage(index);
     const { width, height } = pdf.page;
     if (count > 1) {
-      const style = { size: 8, color: PRINT_COLORS.faint, align: 'right' } as const;
-      drawLines(pdf, [`Halaman ${index + 1} dari ${count}`], { ...contentBox(pdf), y: height - 30 }, style);
+      const style = { size: 8, color: PRINT_COLORS.faint };
+      const footer = { ...contentBox(pdf), y: height - 30 };
+      drawLines(pdf, wrapText(pdf, title, footer.width - PAGE_NUMBER_WIDTH, style).slice(0, 1), footer, style);
+      drawLines(pdf, [`Halaman ${index + 1} dari ${count}`], footer, { ...style, align: 'right' });
     }
     if (stamp) {
       const middle = height * 0.36;
@@ -80,7 +94,7 @@ function finishPages(pdf: Pdf, stamp: string | undefined) {
 }
 
 export async function renderPdf({ blobs, school }: ServerContext, plan: PdfPlan): Promise<Buffer> {
-  const { title, blocks, letterhead = school, landscape, stamp } = plan;
+  const { title, blocks, letterhead = school, landscape } = plan;
   // Loaded on demand, so that a cold start for attendance does not pay for it.
   const { default: PdfDocument } = await import('pdfkit');
   const logo = letterhead?.logo_url ? await shrinkForPrint(await blobs.get(letterhead.logo_url)) : null;
@@ -95,7 +109,7 @@ export async function renderPdf({ blobs, school }: ServerContext, plan: PdfPlan)
   registerFonts(pdf);
   if (letterhead) drawLetterhead(pdf, letterhead, logo);
   for (const block of blocks) block(pdf);
-  finishPages(pdf, stamp);
+  finishPages(pdf, plan);
   pdf.end();
   return buffer(pdf);
 }
