@@ -3,11 +3,21 @@ import { uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readRegister, writeRegister } from '../clubs/log';
 import { readRoster } from '../clubs/roster';
-import { list, listAmong, type Database } from '../core/database';
+import { list, listAmong, readMany, type Database } from '../core/database';
 
 type TermCollection = 'assessments' | 'assignments' | 'club_meetings' | 'club_achievements';
 
 const getIds = (records: { id: string }[]) => records.map(({ id }) => id);
+
+/** Scans outside `tx`, so that only the memberships whose office changed in `term` are locked. */
+async function listOfficeChanges(db: Database, tx: Transaction, term: Term) {
+  const members = await list(db.all('club_members'));
+  const changedMembers = members.filter(({ office_history }) => termKey(term) in office_history);
+  return readMany(
+    changedMembers.map(({ id }) => db.ref('club_members', id)),
+    tx,
+  );
+}
 
 /**
  * Moves the records that are looked up by semester from `source` to `target`. Attendance, memorization logs, discipline
@@ -21,8 +31,7 @@ export async function moveTermRecords(db: Database, tx: Transaction, source: Ter
     listInSource('assignments'),
     listInSource('club_meetings'),
     listInSource('club_achievements'),
-    // `orderBy` returns only the documents that have the field.
-    list(db.all('club_members').orderBy(`office_history.${termKey(source)}`), tx),
+    listOfficeChanges(db, tx, source),
   ]);
   const [grades, submissions, registers] = await Promise.all([
     listAmong(getIds(assessments), (ids) => db.all('grades').where('assessment_id', 'in', ids), tx),
