@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
-import { CORNER, NIGHT, SPACE } from '../theme';
+import { CORNER, NIGHT, SPACE, useIsNarrow } from '../theme';
 import type { Loadable } from '../utils/loadable';
 import { Stack } from './layout';
 import { Glyph, type Icon } from './symbols';
@@ -27,15 +27,18 @@ interface Props<T> {
 /** One line of the translucent card in Home's header. It loads and fails alone. */
 export function HeaderLine<T>({ icon, label, read: { data, error, refetch }, content }: Props<T>) {
   const { t, show } = useWords('common');
+  const isNarrow = useIsNarrow();
   const waiting: Content = error
     ? { title: t('retry'), facts: show.problem(error), onPress: refetch }
     : { title: `${t('loading')}…` };
   const { title, facts, onPress, trailing } = data === undefined ? waiting : content(data);
   const inside = (
     <>
-      <View style={styles.well}>
-        <Glyph icon={icon} ink="pale" />
-      </View>
+      {!(trailing && isNarrow) && (
+        <View style={styles.well}>
+          <Glyph icon={icon} ink="pale" />
+        </View>
+      )}
       <Stack gap="none" grow>
         <Text kind="small" ink="pale">
           {label}

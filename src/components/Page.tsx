@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../hooks/useGoBack';
 import { refreshShown } from '../hooks/useRefreshWhenShown';
 import { useWords } from '../hooks/useWords';
-import { READABLE_WIDTH, SPACE, TABLE_WIDTH, themed, usePalette } from '../theme';
+import { READABLE_WIDTH, SPACE, TABLE_WIDTH, themed, THUMB, usePalette } from '../theme';
 import { RoundButton } from './Button';
 import { Line, Stack } from './layout';
 import { Text } from './Text';
@@ -43,7 +43,7 @@ export function PageFrame({
   return (
     <View style={[styles.page, { paddingTop: top }, !footer && clearance]}>
       <Stack style={[column, styles.header]}>
-        <Line gap="md">
+        <Line gap="md" style={styles.titleRow}>
           {goBack && <RoundButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
           <Stack gap="none" grow>
             <Text kind="title" role="heading" numberOfLines={2}>
@@ -108,6 +108,7 @@ const useStyles = themed((palette) => ({
   column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
   wide: { maxWidth: TABLE_WIDTH },
   header: { paddingVertical: SPACE.md },
+  titleRow: { minHeight: THUMB },
   body: { paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
   footer: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.hairline },
 }));

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useOnline } from '../context/connection';
 import { CORNER, LIFT, SPACE, themed, type Tone } from '../theme';
 import { Stack } from './layout';
 import { Glyph, IconWell, type Icon } from './symbols';
@@ -29,6 +30,8 @@ interface Props {
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: Press;
+  /** Disabled while offline. */
+  needsNetwork?: boolean;
 }
 
 function RowContent({ title, label, facts, icon, tone, leading, trailing }: Props) {
@@ -55,6 +58,7 @@ function RowContent({ title, label, facts, icon, tone, leading, trailing }: Prop
 
 export function RowItem(props: Props) {
   const styles = useStyles();
+  const isDisabled = !useOnline() && props.needsNetwork;
   if (!props.onPress)
     return (
       <View style={styles.row}>
@@ -62,7 +66,7 @@ export function RowItem(props: Props) {
       </View>
     );
   return (
-    <Touch onPress={props.onPress} style={styles.row}>
+    <Touch onPress={props.onPress} disabled={isDisabled} style={[styles.row, isDisabled && styles.off]}>
       <RowContent {...props} />
       <Glyph icon={ChevronRight} size={18} />
     </Touch>
@@ -74,7 +78,7 @@ export function TickRow({
   onChange,
   disabled,
   ...content
-}: Omit<Props, 'onPress' | 'icon' | 'leading'> & {
+}: Omit<Props, 'onPress' | 'needsNetwork' | 'icon' | 'leading'> & {
   value: boolean;
   onChange: (ticked: boolean) => unknown;
   disabled?: boolean;

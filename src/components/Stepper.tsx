@@ -21,7 +21,7 @@ export function PeriodStepper({ text, onStep, atStart, atEnd, labels }: Props) {
   const { t } = useWords('common');
   const [back, forward] = labels ?? [t('previous'), t('next')];
   return (
-    <Line style={useStyles().stepper}>
+    <Line gap="none" style={useStyles().stepper}>
       <RoundButton kind="quiet" icon={ChevronLeft} label={back} disabled={atStart} onPress={() => onStep(-1)} />
       <Text kind="strong" center grow>
         {text}

@@ -1,6 +1,7 @@
 import type { ProblemData } from '@rehal/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { useGoBack } from '../hooks/useGoBack';
@@ -44,19 +45,17 @@ export function Blank({ icon, title, hint, tone, action }: BlankProps) {
 export function Failure({ problem, retry }: { problem: ProblemData; retry?: Press }) {
   const { t, show } = useWords('common');
   const goBack = useGoBack();
-  const isRefusal = problem.reason === 'not-authorized';
-  const isFinal = isRefusal || problem.reason === 'not-found';
-  const action =
-    isFinal && goBack ? { label: t('back'), onPress: goBack } : retry && { label: t('retry'), onPress: retry };
-  return (
-    <Blank
-      icon={isRefusal ? Lock : CloudOff}
-      tone="bad"
-      title={t(isRefusal ? 'refused' : 'failed')}
-      hint={show.problem(problem)}
-      action={action}
-    />
-  );
+  const retryAction = retry && { label: t('retry'), onPress: retry };
+  const backAction = goBack ? { label: t('back'), onPress: goBack } : retryAction;
+  const sharedProps = { tone: 'bad', hint: show.problem(problem) } as const;
+  switch (problem.reason) {
+    case 'not-authorized':
+      return <Blank {...sharedProps} icon={Lock} title={t('refused')} action={backAction} />;
+    case 'not-found':
+      return <Blank {...sharedProps} icon={SearchX} title={t('notFound')} action={backAction} />;
+    default:
+      return <Blank {...sharedProps} icon={CloudOff} title={t('failed')} action={retryAction} />;
+  }
 }
 
 export function Placeholders({ count = 4 }: { count?: number }) {

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { DESKTOP_WIDTH } from './measures';
+import { DESKTOP_WIDTH, NARROW_WIDTH } from './measures';
 import { PALETTES, type Palette } from './palettes';
 
 export * from './measures';
@@ -28,6 +28,12 @@ export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(build: (pa
 }
 
 export const useIsDesktop = () => useWindowDimensions().width >= DESKTOP_WIDTH;
+
+/** True on a narrow screen or with large text, where a row has no width for decoration. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WIDTH;
+}
 
 /** A subject keeps one colour everywhere. */
 export function useSubjectInk(subject: string): string {

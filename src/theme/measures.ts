@@ -7,6 +7,7 @@ export const CORNER = { control: 14, card: 20, sheet: 28, pill: 999 } as const;
 
 /** The least that a thumb can hit. */
 export const THUMB = 44;
+export const NARROW_WIDTH = 360;
 export const READABLE_WIDTH = 720;
 export const TABLE_WIDTH = 1400;
 /** From here the tabs become a side rail. */

@@ -10,7 +10,7 @@ test('check 11: cached announcements show offline and after a restart, with Crea
   await school.as('staff').run('publishAnnouncement', announcementInput({ audience_roles: ['teacher'] }));
   const page = await open('staff', '/pengumuman');
   async function expectOfflineList() {
-    await expect(text(page, 'Offline. Menampilkan data tersimpan.')).toBeVisible();
+    await expect(text(page, 'Offline. Hanya data tersimpan.')).toBeVisible();
     await expect(button(page, title)).toBeVisible();
     await expect(button(page, 'Buat pengumuman')).toBeDisabled();
   }

@@ -19,4 +19,4 @@ export interface TourLink {
 
 /** What a screen says when it crashed, failed, was refused, or shows a gap or a string's key. */
 export const BROKEN_SCREEN =
-  /gagal ditampilkan|Belum bisa dimuat|Tidak diizinkan|tidak punya akses|\bundefined\b|\bnull\b|NaN|\{\{|^[a-z]\w+\.[a-z][\w.]+$/;
+  /gagal ditampilkan|Belum bisa dimuat|Tidak diizinkan|Tidak ditemukan|tidak punya akses|\bundefined\b|\bnull\b|NaN|\{\{|^[a-z]\w+\.[a-z][\w.]+$/;

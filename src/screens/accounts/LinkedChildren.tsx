@@ -58,7 +58,7 @@ export function LinkedChildren({ parent, read }: { parent: Account; read: Loadab
                 }
               />
             ))}
-            <RowItem icon={Link} title={t('links.addChild')} onPress={() => setLinking(true)} />
+            <RowItem icon={Link} title={t('links.addChild')} needsNetwork onPress={() => setLinking(true)} />
           </Rows>
         )}
       </Loaded>

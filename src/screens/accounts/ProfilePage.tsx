@@ -96,7 +96,7 @@ export function ProfilePage() {
         </Card>
       </Group>
       <Rows>
-        <RowItem icon={KeyRound} title={t('password.change')} onPress={() => setChangingPassword(true)} />
+        <RowItem icon={KeyRound} title={t('password.change')} needsNetwork onPress={() => setChangingPassword(true)} />
         <RowItem icon={LogOut} tone="bad" title={t('signOut')} onPress={leave} />
       </Rows>
       {isChangingPassword && <PasswordSheet onClose={() => setChangingPassword(false)} />}

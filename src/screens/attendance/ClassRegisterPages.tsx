@@ -67,7 +67,9 @@ function RegisterPage({ classes, room, choose, stepper, read, showsDays, downloa
   const { head_name } = useSchool();
   const { contentContainerStyle } = usePageScrolling(showsDays);
   const isDesktop = useIsDesktop();
-  const showsScrollHint = showsDays && !isDesktop && Boolean(read.data?.length);
+  const hasMarks = read.data?.some(({ marks }) => marks.some(Boolean));
+  const scrollHint = showsDays && !isDesktop ? t('register.scrollHint') : null;
+  const hint = hasMarks ? scrollHint : t('register.noMarks');
   const choices = classes.data?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   const empty = room
     ? { icon: Users, title: t('roster.empty'), hint: t('register.emptyHint') }
@@ -83,9 +85,9 @@ function RegisterPage({ classes, room, choose, stepper, read, showsDays, downloa
             <FilterChips label={t('common:class')} choices={choices} value={room?.id} onChange={choose} />
           )}
           {stepper}
-          {showsScrollHint && (
+          {Boolean(read.data?.length) && hint && (
             <Text kind="small" ink="muted" center>
-              {t('register.scrollHint')}
+              {hint}
             </Text>
           )}
         </>

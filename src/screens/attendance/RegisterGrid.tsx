@@ -29,9 +29,9 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
   const { t } = useWords('common');
   const dates = useRef<ScrollView>(null);
   const dayCount = showsDays ? (lines[0]?.marks.length ?? 0) : 0;
-  const width = showsDays ? 3 : 5;
+  const width = showsDays ? 3 : 4;
   // The narrower name column lets all four totals fit a 320 dp screen without scrolling.
-  const nameColumnStyle = [styles.names, { width: showsDays ? 140 : 100 }];
+  const nameColumnStyle = [styles.names, { width: showsDays ? 140 : 136 }];
   const headers = [
     ...Array.from({ length: dayCount }, (_, index) => index + 1),
     ...MARKS.map((mark) => MARK_LETTERS[mark]),

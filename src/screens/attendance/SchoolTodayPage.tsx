@@ -119,8 +119,8 @@ export function SchoolTodayPage() {
               value={open}
               onChange={setOpen}
             />
-            <SearchPill label={t('today.search')} value={typed} onChange={setTyped} />
-            {open === 'unrecorded' && (
+            {Boolean(cards.data?.length) && <SearchPill label={t('today.search')} value={typed} onChange={setTyped} />}
+            {open === 'unrecorded' && Boolean(school.data?.lessons.length) && (
               <TickField label={t('today.showRecorded')} value={showsRecorded} onChange={setShowsRecorded} />
             )}
           </>

@@ -1,6 +1,5 @@
 import { byStartTime, monthOf, type Lesson, type SchoolEvent } from '@rehal/domain';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useWindowDimensions } from 'react-native';
 import { dotted, Group, Loaded, MARK_TONES, Pill, RowItem, Rows } from '../../components';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
@@ -8,6 +7,7 @@ import { useNavigator } from '../../navigation/types';
 import { useLearningDay, useTeachingDay } from '../../services/attendance/lessons';
 import { useAttendanceMonth } from '../../services/attendance/months';
 import { useClubTimesToday } from '../../services/clubs/today';
+import { useIsNarrow } from '../../theme';
 import type { Loadable } from '../../utils/loadable';
 import { LessonHours, useLessonSummary, whyNoLessons, type StatusPill } from './lessonParts';
 
@@ -26,12 +26,8 @@ interface Props<Item> {
   studentId: string | null;
 }
 
-const MIN_WIDTH_FOR_PILL = 360;
-
 function ScheduleItem({ facts, status, onPress, subject, start, end }: ScheduleRow) {
-  const { width, fontScale } = useWindowDimensions();
-  // On a narrow screen or with large text, a pill leaves too little width for the subject.
-  const showsPill = width / fontScale >= MIN_WIDTH_FOR_PILL;
+  const showsPill = !useIsNarrow();
   return (
     <RowItem
       leading={<LessonHours subject={subject} start={start} end={end} />}

@@ -76,7 +76,6 @@ export function ClassResultsPage() {
       subtitle={room && `${t('common:class')} ${room.name}`}
       toolbar={
         <>
-          <TermStepper value={term} onChange={setTerm} />
           {rooms.length > 1 && (
             <FilterChips
               label={t('common:class')}
@@ -85,6 +84,7 @@ export function ClassResultsPage() {
               onChange={setChosenId}
             />
           )}
+          <TermStepper value={term} onChange={setTerm} />
         </>
       }
       above={standings.data && <FilterChips label={t('show')} choices={kinds} value={kind} onChange={setKind} />}

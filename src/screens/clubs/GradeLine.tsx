@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { Card, dotted, Glyph, Line, Stack, Text, Touch } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, SPACE, themed, THUMB, type Tone } from '../../theme';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 
 export const PREDICATE_TONES: Record<ClubPredicate, Tone> = {
   excellent: 'good',
@@ -68,7 +69,7 @@ export function GradeAllCard({ count, onGrade }: { count: number; onGrade: Cells
   const { t, language } = useWords('clubs');
   // Non-breaking spaces make the legend wrap only between its entries.
   const legendEntries = CLUB_PREDICATES.map((predicate) => clubPredicateText(predicate, language)).map((words) =>
-    `${capitalsIn(words)}: ${words}`.replaceAll(' ', '\u00a0'),
+    preventLineBreaks(`${capitalsIn(words)}: ${words}`),
   );
   return (
     <Card>

@@ -6,7 +6,7 @@ import { Button, dotted, ItemCard, Line, Text } from '../../components';
 import { useSchool } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useOpenFile } from '../../services/files/stored';
-import { preventLineBreaks } from '../finance/preventLineBreaks';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 
 interface Props {
   document: IssuedDocument;

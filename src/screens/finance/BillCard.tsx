@@ -4,7 +4,7 @@ import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useCache } from '../../services/reads';
-import { preventLineBreaks } from './preventLineBreaks';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 
 const BILL_TONES = {
   unpaid: 'plain',

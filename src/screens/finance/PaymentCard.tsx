@@ -3,7 +3,7 @@ import { dotted, ItemCard } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useCache } from '../../services/reads';
-import { preventLineBreaks } from './preventLineBreaks';
+import { preventLineBreaks } from '../../utils/preventLineBreaks';
 
 export const studentNamesOf = ({ allocations }: PaymentProof): string =>
   [...new Set(allocations.map((line) => line.student_name))].join(', ');

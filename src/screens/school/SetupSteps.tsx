@@ -4,6 +4,7 @@ import { Card, Group, Meter, Pill, RowItem, Rows } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useSetupProgress } from '../../services/school/setup';
+import { useIsNarrow } from '../../theme';
 
 const SETUP_ORDER = [
   ['settings', 'SchoolSettings'],
@@ -19,6 +20,7 @@ export function SetupSteps() {
   const { t } = useWords('school');
   const { t: translateEnrolment } = useWords('enrolment');
   const navigation = useNavigator();
+  const isNarrow = useIsNarrow();
   const isDone = useSetupProgress().data;
   const doneCount = SETUP_ORDER.filter(([step]) => isDone?.[step]).length;
   if (!isDone || doneCount === SETUP_ORDER.length) return null;
@@ -35,7 +37,7 @@ export function SetupSteps() {
             tone={isDone[step] ? 'good' : 'plain'}
             title={t(`setup.${step}`)}
             facts={step === 'classes' && !isDone.classes ? translateEnrolment('setupClassesHint') : undefined}
-            trailing={isDone[step] && <Pill label={t('common:done')} tone="good" />}
+            trailing={isDone[step] && !isNarrow && <Pill label={t('common:done')} tone="good" />}
             onPress={() => navigation.navigate(route)}
           />
         ))}

@@ -54,10 +54,17 @@ function CurrentStay({ student }: { student: Student }) {
         <RowItem
           icon={ArrowLeftRight}
           title={t(student.active ? 'students.move' : 'students.readmit')}
+          needsNetwork
           onPress={() => setSheet('move')}
         />
         {student.active && (
-          <RowItem icon={LogOut} tone="bad" title={t('students.leave')} onPress={() => setSheet('leave')} />
+          <RowItem
+            icon={LogOut}
+            tone="bad"
+            title={t('students.leave')}
+            needsNetwork
+            onPress={() => setSheet('leave')}
+          />
         )}
       </Rows>
       {sheet === 'move' && <MoveSheet student={student} onClose={close} />}

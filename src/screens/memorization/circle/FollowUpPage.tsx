@@ -58,7 +58,7 @@ function FollowUp({ circles, asked }: { circles: Loadable<StudyCircle[]>; asked?
       title={t('followUp.title')}
       toolbar={<Segments label={t('followUp.title')} choices={choices} value={concern} onChange={setConcern} />}
     >
-      <Text ink="muted">{t(`followUp.hints.${concern}`)}</Text>
+      {circles.data?.length !== 0 && <Text ink="muted">{t(`followUp.hints.${concern}`)}</Text>}
       <Loaded read={circles}>
         {(all) => (
           <>

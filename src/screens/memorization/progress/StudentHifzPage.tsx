@@ -40,7 +40,10 @@ export function StudentHifzPage() {
     <>
       <HifzPage
         title={student.data?.name ?? t('title')}
-        subtitle={dotted(student.data?.class_name, ownCircle?.name)}
+        subtitle={dotted(
+          student.data?.class_name,
+          subject?.progress.circle_id === null ? t('circle.without') : ownCircle?.name,
+        )}
         studentId={id}
         student={student}
         mayCertify={mayListen}
