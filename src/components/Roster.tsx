@@ -2,7 +2,6 @@ import { MARK_LETTERS, MARKS, type Mark, type MarkTally } from '@rehal/domain';
 import { memo } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
-import { common } from '../locales/common';
 import { CORNER, SPACE, themed, THUMB, type Tone } from '../theme';
 import { Line } from './layout';
 import { Pill } from './symbols';
@@ -28,8 +27,7 @@ interface RowProps {
 /** One student and the four letters. */
 export const RosterLine = memo(function RosterLine({ id, name, note, mark, onMark, locked }: RowProps) {
   const styles = useStyles();
-  // Read directly, because four `t` calls per row are measurable on a slow phone.
-  const markLabels = common[useWords('common').language].marks;
+  const { t } = useWords('common');
   return (
     <View role="radiogroup" aria-label={name} style={styles.row}>
       <View style={styles.who}>
@@ -46,7 +44,7 @@ export const RosterLine = memo(function RosterLine({ id, name, note, mark, onMar
         <Touch
           key={each}
           role="radio"
-          aria-label={markLabels[each]}
+          aria-label={t(`marks.${each}`)}
           aria-checked={each === mark}
           disabled={locked}
           onPress={() => onMark(id, each)}

@@ -1,10 +1,9 @@
 import type { Account, Problem, Role } from '@rehal/domain';
-import { replaceEqualDeep, type Query } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider, replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { restoreLanguage } from '../locales';
 import { useAccountWatch } from '../services/accounts/useAccountWatch';
-import { CACHE_LIFETIME_MS, CACHE_VERSION, cacheOnDevice, newQueryClient } from '../services/cache';
+import { createUserCache, type UserCache } from '../services/cache';
 import { deviceSlot } from '../utils/deviceSlot';
 import { useServices } from './services';
 import { useProvided } from './useProvided';
@@ -34,22 +33,20 @@ export interface Entrance {
 
 const SessionContext = createContext<Session | null>(null);
 const rememberedSession = deviceSlot<Remembered>('session');
-const isWorthKeeping = (query: Query) => query.state.data !== undefined && !query.meta?.passing;
 
 export const useSession = () => useProvided(SessionContext);
 
 interface OpenSessionProps {
   start: Remembered;
+  cache: UserCache;
   temporaryPassword: string | null;
   onEnd: (why: Problem | null) => void;
   children: ReactNode;
 }
 
-function OpenSession({ start, temporaryPassword, onEnd, children }: OpenSessionProps) {
+function OpenSession({ start, cache, temporaryPassword, onEnd, children }: OpenSessionProps) {
   const { auth } = useServices().firebase;
   const [remembered, setRemembered] = useState(start);
-  const [client] = useState(newQueryClient);
-  const [persister] = useState(() => cacheOnDevice(start.account.id));
 
   // On a full phone the user signs in again at the next start.
   useEffect(() => void rememberedSession.write(remembered).catch(() => undefined), [remembered]);
@@ -57,17 +54,17 @@ function OpenSession({ start, temporaryPassword, onEnd, children }: OpenSessionP
   // Drafts are kept apart from these, and return with their owner.
   const end = useCallback(
     (why: Problem | null) =>
-      void Promise.allSettled([rememberedSession.clear(), persister.close(), auth.signOut()]).then(() => onEnd(why)),
-    [auth, onEnd, persister],
+      void Promise.allSettled([rememberedSession.clear(), cache.erase(), auth.signOut()]).then(() => onEnd(why)),
+    [auth, onEnd, cache],
   );
-  useEffect(() => () => client.clear(), [client]);
+  useEffect(() => () => cache.dispose(), [cache]);
 
   useAccountWatch(
     start.account.id,
     (account) => {
       if (replaceEqualDeep(remembered.account, account) === remembered.account) return;
       setRemembered((before) => ({ ...before, account }));
-      void client.invalidateQueries();
+      void cache.queryClient.invalidateQueries();
     },
     end,
   );
@@ -85,21 +82,21 @@ function OpenSession({ start, temporaryPassword, onEnd, children }: OpenSessionP
   }, [remembered, temporaryPassword, end]);
 
   return (
-    <PersistQueryClientProvider
-      client={client}
-      persistOptions={{
-        persister,
-        maxAge: CACHE_LIFETIME_MS,
-        buster: CACHE_VERSION,
-        dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
-      }}
-    >
+    <QueryClientProvider client={cache.queryClient}>
       <SessionContext value={session}>{children}</SessionContext>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }
 
-type Standing = { start: Remembered | null; temporaryPassword?: string; ended?: Problem | null };
+type AuthState = Pick<OpenSessionProps, 'start' | 'cache' | 'temporaryPassword'> | Pick<Entrance, 'ended'>;
+
+async function restoreAuthState(): Promise<AuthState> {
+  const [start] = await Promise.all([rememberedSession.read(), restoreLanguage()]);
+  if (!start) return { ended: null };
+  const cache = createUserCache(start.account.id);
+  await cache.restore();
+  return { start, cache, temporaryPassword: null };
+}
 
 /** Opens from the stored account, without waiting for the network. */
 export function SessionProvider({
@@ -109,27 +106,20 @@ export function SessionProvider({
   signedOut: (entrance: Entrance) => ReactNode;
   children: ReactNode;
 }) {
-  const [standing, setStanding] = useState<Standing | null>(null);
-  const onEnd = useCallback((ended: Problem | null) => setStanding({ start: null, ended }), []);
+  const [authState, setAuthState] = useState<AuthState | null>(null);
+  const onEnd = useCallback((ended: Problem | null) => setAuthState({ ended }), []);
 
-  useEffect(() => {
-    void Promise.all([rememberedSession.read(), restoreLanguage()]).then(
-      ([start]) => setStanding({ start }),
-      () => onEnd(null),
-    );
-  }, [onEnd]);
+  useEffect(() => void restoreAuthState().then(setAuthState, () => onEnd(null)), [onEnd]);
 
-  if (!standing) return null;
-  const { start, temporaryPassword = null, ended = null } = standing;
-  if (!start) {
-    return signedOut({
-      ended,
-      enter: (account, password) =>
-        setStanding({ start: { account }, temporaryPassword: account.must_change_password ? password : undefined }),
-    });
+  function enter(account: Account, password: string) {
+    const temporaryPassword = account.must_change_password ? password : null;
+    setAuthState({ start: { account }, cache: createUserCache(account.id), temporaryPassword });
   }
+
+  if (!authState) return null;
+  if ('ended' in authState) return signedOut({ ...authState, enter });
   return (
-    <OpenSession start={start} temporaryPassword={temporaryPassword} onEnd={onEnd}>
+    <OpenSession {...authState} onEnd={onEnd}>
       {children}
     </OpenSession>
   );

@@ -54,13 +54,22 @@ function subscribeToLanguage(onChange: () => void) {
 
 const getLanguage = () => i18n.language as Language;
 
+/** i18next resolves a key anew on every call, which is measurable in a list. Results without options are cached. */
+function createTranslator(language: Language, topic: Topic) {
+  const translate = i18n.getFixedT(language, [topic, 'common']) as (key: string, options?: object) => string;
+  const textByKey: Record<string, string> = {};
+  return (key: string, options?: object) => (options ? translate(key, options) : (textByKey[key] ??= translate(key)));
+}
+
+const translators: Record<string, ReturnType<typeof createTranslator>> = {};
+
 /** A topic's strings, the shared ones as `common:…`, and dates and numbers in the user's language. */
 export function useWords<Name extends Topic>(topic: Name) {
   const language = useSyncExternalStore(subscribeToLanguage, getLanguage);
   // Sign-in has no school yet, and shows no times.
   const zone = useContext(SchoolContext)?.zone ?? 'WIB';
   return useMemo(() => {
-    const t: TFunction<readonly [Name, 'common']> = i18n.getFixedT(language, [topic, 'common'] as const);
-    return { t, language, show: createFormatters(language, zone) };
+    const t = (translators[`${language}/${topic}`] ??= createTranslator(language, topic));
+    return { t: t as TFunction<readonly [Name, 'common']>, language, show: createFormatters(language, zone) };
   }, [language, topic, zone]);
 }

@@ -6,6 +6,7 @@ import { HomePage } from '../screens/home/HomePage';
 import { InboxPage } from '../screens/notifications/InboxPage';
 import { useAlerts } from '../screens/notifications/useAlerts';
 import { useIsDesktop } from '../theme';
+import { runAfterPaint } from '../utils/runAfterPaint';
 import { getScreenComponent, preloadScreen } from './screenLoader';
 import { ROLE_MENUS } from './menus';
 import { TabStrip } from './TabStrip';
@@ -17,7 +18,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function RoleTabs() {
   const { role } = useSession();
   const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
-  useEffect(() => preloadScreen(ROLE_MENUS[role].preload), [role]);
+  useEffect(() => runAfterPaint(() => preloadScreen(ROLE_MENUS[role].preload)), [role]);
   useAlerts();
   useReturnFromDetour();
   return (

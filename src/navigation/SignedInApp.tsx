@@ -1,6 +1,5 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, getStateFromPath, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useIsRestoring } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Button, Failure, Loaded, Page } from '../components';
@@ -19,8 +18,12 @@ import type { RouteEntry, Routes } from './types';
 const Screens = createNativeStackNavigator<Routes>();
 const entries = Object.entries(ROUTE_TABLE) as [RouteName, RouteEntry][];
 
+const HOME_STATE = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'HomeTab' }] } }] };
+
 const linking: LinkingOptions<Routes> = {
   prefixes: ['rehal://'],
+  // Parsing a path first compiles every route's pattern, which a launch to Home does not need.
+  getStateFromPath: (path, config) => (path === '/' ? HOME_STATE : getStateFromPath(path, config)),
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -73,7 +76,6 @@ export function SignedInApp({ children }: { children?: ReactNode }) {
   const { account } = useSession();
   const { page } = usePalette();
   const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }), [page]);
-  if (useIsRestoring()) return null;
   if (account.must_change_password) return <FirstPasswordPage />;
   return (
     <SchoolProvider waiting={(read) => <OpeningPage read={read} />}>

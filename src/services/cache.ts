@@ -1,6 +1,11 @@
 import { MEGABYTE, type Problem } from '@rehal/domain';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
 import { deviceSlot } from '../utils/deviceSlot';
 
 declare module '@tanstack/react-query' {
@@ -53,26 +58,51 @@ export function withinBudget(client: PersistedClient): PersistedClient {
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
-/** One user's cache on the device. Once closed, not even a late save brings it back. */
-export function cacheOnDevice(userId: string): Persister & { close: () => Promise<void> } {
+const shouldDehydrateQuery = (query: Query) => query.state.data !== undefined && !query.meta?.passing;
+
+/** One user's query client, and its copy on the device. */
+export function createUserCache(userId: string) {
+  const queryClient = newQueryClient();
   const slot = deviceSlot<PersistedClient>(`cache/${userId}`);
-  let waiting: PersistedClient | null = null;
-  let isClosed = false;
-  function save() {
-    // A full phone costs only the offline copy.
-    if (waiting && !isClosed) slot.write(withinBudget(waiting)).catch(() => undefined);
-    waiting = null;
-  }
-  return {
-    persistClient(client) {
-      if (!waiting) setTimeout(save, SAVE_AFTER_MS);
-      waiting = client;
-    },
+  const persister: Persister = {
+    persistClient: (client) => slot.write(withinBudget(client)),
     restoreClient: async () => (await slot.read()) ?? undefined,
     removeClient: slot.clear,
-    close() {
-      isClosed = true;
+  };
+  const options = { queryClient, persister, buster: CACHE_VERSION };
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function save() {
+    saveTimer = undefined;
+    // If storage is full, only the offline copy is lost.
+    persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } }).catch(() => undefined);
+  }
+
+  // `persistQueryClientSubscribe` would dehydrate the whole cache on every event, several times per tap.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === 'updated' || type === 'removed') saveTimer ??= setTimeout(save, SAVE_AFTER_MS);
+  });
+
+  function stopSaving() {
+    unsubscribe();
+    clearTimeout(saveTimer);
+  }
+
+  return {
+    queryClient,
+    /** An unreadable copy is deleted, and the cache starts empty. */
+    restore: () => persistQueryClientRestore({ ...options, maxAge: CACHE_LIFETIME_MS }).catch(() => undefined),
+    /** Deletes the copy on the device. */
+    erase() {
+      stopSaving();
       return slot.clear();
+    },
+    /** Frees the data in memory, and leaves the copy on the device unchanged. */
+    dispose() {
+      stopSaving();
+      queryClient.clear();
     },
   };
 }
+
+export type UserCache = ReturnType<typeof createUserCache>;

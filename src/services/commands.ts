@@ -9,6 +9,7 @@ import type {
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../context/services';
+import { runAfterPaint } from '../utils/runAfterPaint';
 import { callCommand } from './calls';
 import { handOver } from './files/device';
 import { discardFilesIn, uploadFilesIn } from './files/kept';
@@ -38,9 +39,6 @@ function useSender<Name extends CommandName>(name: Name, replyBytes?: number) {
   };
 }
 
-/** Lets a cached result paint before the refetches take the JS thread. */
-const REFRESH_DELAY_MS = 100;
-
 /**
  * Uploads the picked files that the input names, sends the command, and refreshes `changes` behind the screen.
  * `updateCache` can put the result into the cache, so that the next screen shows it at once.
@@ -58,7 +56,7 @@ export function useCommand<Name extends CommandName>(
       const result = await send(input);
       if (updateCache) {
         updateCache(cache, result, input);
-        setTimeout(refreshChanges, REFRESH_DELAY_MS);
+        runAfterPaint(refreshChanges);
       } else refreshChanges();
       return result;
     } catch (error) {

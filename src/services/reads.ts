@@ -7,6 +7,7 @@ import {
   type ListValues,
 } from '@rehal/domain';
 import {
+  hashKey,
   queryOptions,
   useInfiniteQuery,
   useQuery,
@@ -35,17 +36,25 @@ const recordOptions = <Name extends CollectionName>(firebase: Firebase, name: Na
     staleTime: freshFor(name),
   });
 
+const getListKey = (shape: ListShape, values: object | null): QueryKey => [shape.collection, shape, values];
+
 const listOptions = <Shape extends ListShape>(firebase: Firebase, shape: Shape, values: ListValues<Shape>) =>
   queryOptions({
-    queryKey: [shape.collection, shape, values] as QueryKey,
+    queryKey: getListKey(shape, values),
     queryFn: () => asUser(firebase, () => fetchList(firebase.firestore, shape, values)),
     staleTime: freshFor(shape.collection),
   });
 
 function useRefetch(queryKey: QueryKey) {
   const client = useQueryClient();
-  const refetch = (onlyIfStale: boolean) =>
-    client.refetchQueries({ queryKey, exact: true, stale: onlyIfStale || undefined }, { cancelRefetch: false });
+  function refetch(onlyIfStale: boolean) {
+    // The `exact` filter would hash `queryKey` once per cached query.
+    const queryHash = hashKey(queryKey);
+    return client.refetchQueries(
+      { predicate: (query) => query.queryHash === queryHash && (!onlyIfStale || query.isStale()) },
+      { cancelRefetch: false },
+    );
+  }
   useRefreshWhenShown(refetch);
   return () => refetch(false);
 }
@@ -82,7 +91,7 @@ export function useList<Shape extends ListShape>(shape: Shape, values: ListValue
 export function useCount<Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) {
   const { firebase } = useServices();
   return useRead({
-    queryKey: [shape.collection, shape, values, 'count'],
+    queryKey: [...getListKey(shape, values), 'count'],
     queryFn: () => asUser(firebase, () => fetchCount(firebase.firestore, shape, values)),
     staleTime: freshFor(shape.collection),
   });
@@ -94,7 +103,7 @@ export function usePagedList<Shape extends ListShape>(
   values: ListValues<Shape> | null,
 ): Loadable<ListItem<Shape>[]> {
   const { firebase } = useServices();
-  const queryKey = [shape.collection, shape, values, 'pages'];
+  const queryKey = [...getListKey(shape, values), 'pages'];
   const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
@@ -132,12 +141,17 @@ export function useCache() {
         client.setQueryData([name, record.id], record);
         void client.invalidateQueries({ queryKey: [name, record.id] });
       },
+      /** Sets the initial data of an uncached list. The data is stale, so it is refetched. */
+      seedList<Shape extends ListShape>(shape: Shape, values: ListValues<Shape>, items: ListItem<Shape>[]) {
+        const queryKey = getListKey(shape, values);
+        if (client.getQueryData(queryKey) === undefined) client.setQueryData(queryKey, items, { updatedAt: 0 });
+      },
       changeList<Shape extends ListShape>(
         shape: Shape,
         values: ListValues<Shape>,
         change: (items: ListItem<Shape>[]) => ListItem<Shape>[],
       ) {
-        const queryKey = [shape.collection, shape, values];
+        const queryKey = getListKey(shape, values);
         client.setQueryData<ListItem<Shape>[]>(queryKey, (items) => items && change(items));
         // An in-flight response predates `change` and would overwrite it. Invalidation restarts that request.
         if (client.isFetching({ queryKey })) void client.invalidateQueries({ queryKey, refetchType: 'all' });

@@ -81,8 +81,8 @@ export function HomePage() {
       <Stack gap="lg" style={[homeStyles.column, homeStyles.body]}>
         {first}
         <HomeTiles />
-        <HomeGroups />
         <Deferred>
+          <HomeGroups />
           <LatestAnnouncements />
         </Deferred>
       </Stack>

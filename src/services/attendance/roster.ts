@@ -12,28 +12,30 @@ import {
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useToday } from '../../context/school';
 import { derive, ready, together } from '../../utils/loadable';
+import { runAfterPaint } from '../../utils/runAfterPaint';
 import { useCommand } from '../commands';
 import { useCache, useList, useRecord } from '../reads';
 import { problemOf } from '../requests';
 import { studentsById, studentsEverInClass } from '../school/queries';
 import { sheetsOfClassDay, sheetsOfDay, sheetsOfTeacherDay } from './queries';
 import { useUnsentMarks } from './unsentMarks';
-import { useSeedList } from './useSeedList';
 
 function useRecordAttendance() {
   const today = useToday();
-  const seedList = useSeedList();
   return useCommand(
     'recordAttendance',
     ['attendance_sheets', 'attendance_months', 'attendance_registers'],
     (cache, sheet) => {
       const { class_id, teacher_id, date } = sheet;
       const upsertSheet = (sheets: AttendanceSheet[]) => [...sheets.filter(({ id }) => id !== sheet.id), sheet];
-      // Home renders today's lessons before this list has loaded, and `changeList` skips an uncached list.
-      if (date === today) seedList(sheetsOfTeacherDay, { teacher_id, date }, []);
       cache.changeList(sheetsOfClassDay, { class_id, date }, upsertSheet);
-      cache.changeList(sheetsOfTeacherDay, { teacher_id, date }, upsertSheet);
-      cache.changeList(sheetsOfDay, { date }, upsertSheet);
+      // Only the screens behind the roster show these lists.
+      runAfterPaint(() => {
+        // Home renders today's lessons before this list has loaded, and `changeList` skips an uncached list.
+        if (date === today) cache.seedList(sheetsOfTeacherDay, { teacher_id, date }, []);
+        cache.changeList(sheetsOfTeacherDay, { teacher_id, date }, upsertSheet);
+        cache.changeList(sheetsOfDay, { date }, upsertSheet);
+      });
     },
   );
 }
@@ -51,10 +53,9 @@ export function useRosterAhead(class_id: string | undefined, date: Day) {
 /** Returns a function that caches a listed lesson and its sheet, so that the roster opens without waiting for either. */
 export function useSeedRoster() {
   const cache = useCache();
-  const seedList = useSeedList();
   return ({ sheet, ...lesson }: LessonWithSheet, date: Day) => {
     cache.putRecord('sessions', lesson.id, lesson);
-    seedList(sheetsOfClassDay, { class_id: lesson.class_id, date }, sheet ? [sheet] : []);
+    cache.seedList(sheetsOfClassDay, { class_id: lesson.class_id, date }, sheet ? [sheet] : []);
   };
 }
 

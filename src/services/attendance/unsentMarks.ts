@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { attendanceSheetId, type Day, type RosterMarks } from '@rehal/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSession } from '../../context/session';
+import { deviceSlot, listSlotNames } from '../../utils/deviceSlot';
 import { useRead } from '../reads';
 
 interface UnsentMarks {
@@ -11,30 +11,31 @@ interface UnsentMarks {
   revision: number | null;
 }
 
-const getKeyPrefix = (userId: string) => `rehal/roster/${userId}/`;
+const getSlotPrefix = (userId: string) => `roster/${userId}/`;
 
 /** One roster's unsent marks, persisted so that they survive a restart. */
 export function useUnsentMarks(sheetId: string) {
-  const key = getKeyPrefix(useSession().account.id) + sheetId;
+  const slotName = getSlotPrefix(useSession().account.id) + sheetId;
+  const slot = useMemo(() => deviceSlot<UnsentMarks>(slotName), [slotName]);
   const [unsent, setUnsent] = useState<UnsentMarks | null>();
 
   useEffect(() => {
-    void AsyncStorage.getItem(key).then((json) => {
-      if (json) setUnsent((current) => current ?? (JSON.parse(json) as UnsentMarks));
+    void slot.read().then((stored) => {
+      if (stored) setUnsent((current) => current ?? stored);
     });
-  }, [key]);
+  }, [slot]);
 
   useEffect(() => {
     if (unsent === undefined) return;
-    const write = unsent ? AsyncStorage.setItem(key, JSON.stringify(unsent)) : AsyncStorage.removeItem(key);
+    const write = unsent ? slot.write(unsent) : slot.clear();
     // If storage is full, the marks stay in memory until the screen unmounts.
     write.catch(() => undefined);
-  }, [key, unsent]);
+  }, [slot, unsent]);
 
   function discardUnsent() {
     setUnsent(null);
     // The screen may unmount before the effect above runs.
-    void AsyncStorage.removeItem(key);
+    void slot.clear();
   }
 
   return { unsent, setUnsent, discardUnsent };
@@ -42,17 +43,19 @@ export function useUnsentMarks(sheetId: string) {
 
 /** Returns a lookup of the user's persisted unsent marks on `date`, by session id. */
 export function useUnsentMarksLookup(date: Day): (sessionId: string) => RosterMarks {
-  const prefix = getKeyPrefix(useSession().account.id);
-  const { data: jsonByKey } = useRead({
+  const slotPrefix = getSlotPrefix(useSession().account.id);
+  const { data: marksBySlotName } = useRead({
     queryKey: ['unsent_marks', date],
     async queryFn() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix) && key.endsWith(date));
-      return Object.fromEntries(await AsyncStorage.multiGet(keys));
+      const marks: Partial<Record<string, RosterMarks>> = {};
+      for (const name of await listSlotNames(slotPrefix)) {
+        if (name.endsWith(date)) marks[name] = (await deviceSlot<UnsentMarks>(name).read())?.marks;
+      }
+      return marks;
     },
+    // The usual result equals this, and so causes no re-render.
+    initialData: {},
     meta: { passing: true },
   });
-  return (sessionId) => {
-    const json = jsonByKey?.[prefix + attendanceSheetId(sessionId, date)];
-    return json ? (JSON.parse(json) as UnsentMarks).marks : {};
-  };
+  return (sessionId) => marksBySlotName?.[slotPrefix + attendanceSheetId(sessionId, date)] ?? {};
 }
