@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { CORNER, NIGHT, SPACE, themed, THUMB, useIsDesktop } from '../theme';
+import { DeferredList } from './Deferred';
 import { Text } from './Text';
 import { Touch, type Press } from './Touch';
 
@@ -54,15 +55,17 @@ export function FilterChips<Value>({ label, choices, value, onChange, onDark }: 
       style={styles.strip}
       contentContainerStyle={[styles.chips, useIsDesktop() && styles.wrapped]}
     >
-      {choices.map((choice) => (
-        <ChoiceChip
-          key={String(choice.value)}
-          label={choice.label}
-          chosen={choice.value === value}
-          onPress={() => onChange(choice.value)}
-          onDark={onDark}
-        />
-      ))}
+      <DeferredList initialCount={8}>
+        {choices.map((choice) => (
+          <ChoiceChip
+            key={String(choice.value)}
+            label={choice.label}
+            chosen={choice.value === value}
+            onPress={() => onChange(choice.value)}
+            onDark={onDark}
+          />
+        ))}
+      </DeferredList>
     </ScrollView>
   );
 }

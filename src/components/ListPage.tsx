@@ -33,6 +33,8 @@ export function ListPage<Item extends { id: string }>({
   ...frame
 }: Props<Item>) {
   const { t } = useWords('common');
+  // A list that combines several reads can have a next page before it has data.
+  const loadMore = read.data && read.loadMore;
   return (
     <PageFrame {...frame}>
       <FlatList
@@ -41,8 +43,10 @@ export function ListPage<Item extends { id: string }>({
         renderItem={({ item, index }) => row(item, index)}
         keyExtractor={(item) => item.id}
         initialNumToRender={initialRowCount}
+        // The default batch of 10 blocks taps and responses on a slow phone.
+        maxToRenderPerBatch={5}
         windowSize={5}
-        onEndReached={read.loadMore}
+        onEndReached={loadMore}
         ItemSeparatorComponent={dense ? null : Spacer}
         ListHeaderComponent={
           above ? (
@@ -53,10 +57,10 @@ export function ListPage<Item extends { id: string }>({
         }
         ListEmptyComponent={
           <View>
-            <Loaded read={read}>{() => !read.loadMore && <Blank {...empty} />}</Loaded>
+            <Loaded read={read}>{() => !loadMore && <Blank {...empty} />}</Loaded>
           </View>
         }
-        ListFooterComponent={read.loadMore ? <Button kind="quiet" label={t('more')} onPress={read.loadMore} /> : null}
+        ListFooterComponent={loadMore ? <Button kind="quiet" label={t('more')} onPress={loadMore} /> : null}
       />
     </PageFrame>
   );

@@ -2,7 +2,7 @@ import { MARK_LETTERS, MARKS, type Mark, type MarkTally } from '@rehal/domain';
 import { memo } from 'react';
 import { Text as NativeText, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
-import { CORNER, SPACE, themed, THUMB, type Tone } from '../theme';
+import { CORNER, SPACE, themed, THUMB, useIsNarrow, type Tone } from '../theme';
 import { Line } from './layout';
 import { Pill } from './symbols';
 import { Text } from './Text';
@@ -62,12 +62,13 @@ export const RosterLine = memo(function RosterLine({ id, name, note, mark, onMar
 /** The running tally in a roster's footer. */
 export function RosterTally({ tally }: { tally: MarkTally }) {
   const { t } = useWords('common');
+  const isNarrow = useIsNarrow();
   return (
     <Line wrap gap="xs" aria-live="polite" style={useStyles().tally}>
       {MARKS.map((mark) => (
         <Pill
           key={mark}
-          label={`${t(`marks.${mark}`)} ${tally[mark]}`}
+          label={`${isNarrow ? MARK_LETTERS[mark] : t(`marks.${mark}`)} ${tally[mark]}`}
           tone={tally[mark] > 0 ? MARK_TONES[mark] : 'plain'}
         />
       ))}

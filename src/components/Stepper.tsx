@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useSchool } from '../context/school';
 import { useWords } from '../hooks/useWords';
-import { CORNER, LIFT, themed } from '../theme';
+import { CORNER, LIFT, themed, useIsNarrow } from '../theme';
 import { RoundButton } from './Button';
 import { Line } from './layout';
 import { Text } from './Text';
@@ -23,7 +23,7 @@ export function PeriodStepper({ text, onStep, atStart, atEnd, labels }: Props) {
   return (
     <Line gap="none" style={useStyles().stepper}>
       <RoundButton kind="quiet" icon={ChevronLeft} label={back} disabled={atStart} onPress={() => onStep(-1)} />
-      <Text kind="strong" center grow>
+      <Text kind={useIsNarrow() ? 'label' : 'strong'} center grow>
         {text}
       </Text>
       <RoundButton kind="quiet" icon={ChevronRight} label={forward} disabled={atEnd} onPress={() => onStep(1)} />

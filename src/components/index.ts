@@ -2,7 +2,7 @@
 export { Button, RoundButton } from './Button';
 export { Card, Group, ItemCard } from './Card';
 export { ChoiceChip, FilterChips, type Choice } from './Chips';
-export { Deferred } from './Deferred';
+export { Deferred, DeferredList } from './Deferred';
 export { ChoiceField, ManyChoiceField, PickerField, TickField, toggled } from './fields/ChoiceFields';
 export { FieldFrame, useFieldStyles, type Editable, type Labelled } from './fields/FieldFrame';
 export { ClockField, DayField } from './fields/MomentFields';

@@ -11,12 +11,16 @@ interface Question {
   danger?: boolean;
 }
 
-interface Toast {
+export interface OpenQuestion extends Question {
+  answer: (agreed: boolean) => void;
+}
+
+export interface Toast {
   text: string;
   action?: { label: string; onPress: () => unknown };
 }
 
-export const openQuestion = sharedValue<(Question & { answer: (agreed: boolean) => void }) | null>(null);
+export const openQuestion = sharedValue<OpenQuestion | null>(null);
 export const openToast = sharedValue<Toast | null>(null);
 
 /** The app's one dialog. `Alert.alert` does nothing in a browser. */

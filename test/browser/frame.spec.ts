@@ -84,3 +84,13 @@ test('a password change on Profile requires the current password', async ({ open
   await expect(text(page, 'Kata sandi sudah diganti')).toBeVisible();
   expect(await passwordOf(school, CAST.student.id)).toBe('rahasia baru');
 });
+
+test("Retry opens a screen after the download of the screens' code failed", async ({ open }) => {
+  const page = await open();
+  await page.route(/screenComponents/, (route) => route.abort(), { times: 1 });
+  await signIn(page, CAST.parent.login);
+
+  await clickButtons(page, 'Dokumen', 'Coba lagi');
+
+  await expect(page.getByRole('heading', { name: 'Dokumen' })).toBeVisible();
+});

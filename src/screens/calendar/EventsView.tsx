@@ -49,6 +49,7 @@ export function EventsView({ toolbar, startOn }: { toolbar: ReactNode; startOn: 
             />
           </>
         }
+        initialRowCount={3}
         read={derive(events, (all) => all.filter((event) => !day || eventCovers(event, day)))}
         empty={{ icon: CalendarDays, title: t('empty'), hint: t(isStaff ? 'emptyHintForStaff' : 'emptyHint') }}
         row={(event) => (

@@ -50,14 +50,16 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
           <Text kind="label" ink={inkOf(day)} maxFontSizeMultiplier={1.4}>
             {Number(day.slice(8))}
           </Text>
-          <Line gap="none" style={styles.dots}>
-            {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
-              <View
-                key={kind}
-                style={[styles.dot, { backgroundColor: day === chosen ? onSolid : tones[EVENT_TONES[kind]].ink }]}
-              />
-            ))}
-          </Line>
+          {held.length > 0 && (
+            <Line gap="none" style={styles.dots}>
+              {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
+                <View
+                  key={kind}
+                  style={[styles.dot, { backgroundColor: day === chosen ? onSolid : tones[EVENT_TONES[kind]].ink }]}
+                />
+              ))}
+            </Line>
+          )}
         </View>
       </Touch>
     );
@@ -96,14 +98,13 @@ const useStyles = themed((palette) => ({
   face: {
     width: 42,
     height: 42,
-    gap: 1,
-    paddingTop: 2,
+    paddingBottom: 4,
     borderRadius: CORNER.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
   today: { borderWidth: 2, borderColor: palette.accent, backgroundColor: palette.soft },
   chosen: { backgroundColor: palette.solid },
-  dots: { height: 6, gap: 2 },
+  dots: { position: 'absolute', bottom: 6, gap: 2 },
   dot: { width: 6, height: 6, borderRadius: CORNER.pill },
 }));

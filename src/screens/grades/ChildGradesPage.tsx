@@ -56,6 +56,7 @@ function GradesOf({ studentId, canSwitch }: { studentId: string; canSwitch?: boo
           <TermStepper value={term} onChange={setTerm} />
         </>
       }
+      initialRowCount={3}
       read={useSubjectResults(studentId, term)}
       row={(result) => <SubjectResult {...result} />}
       empty={{ icon: GraduationCap, title: t('noGrades'), hint: t('noGradesHint') }}

@@ -1,6 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Glyph, Group, Line, RowItem, Rows, Text, Touch } from '../../components';
+import { DeferredList, Glyph, Group, Line, RowItem, Rows, Text, Touch } from '../../components';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { ROLE_MENUS, type MenuRouteName } from '../../navigation/menus';
@@ -26,16 +26,18 @@ export function HomeTiles() {
   return (
     <Group label={t('menu')}>
       <Line wrap gap="md">
-        {tiles.map(({ name, icon, title, onPress }, index) => (
-          <Touch key={name} onPress={onPress} style={[styles.tile, index === 0 && styles.lead]}>
-            <View style={[styles.well, index === 0 && styles.leadWell]}>
-              <Glyph icon={icon} ink={index === 0 ? 'onSolid' : 'accent'} />
-            </View>
-            <Text kind="label" ink={index === 0 ? 'onSolid' : 'text'} style={styles.title}>
-              {title}
-            </Text>
-          </Touch>
-        ))}
+        <DeferredList initialCount={4}>
+          {tiles.map(({ name, icon, title, onPress }, index) => (
+            <Touch key={name} onPress={onPress} style={[styles.tile, index === 0 && styles.lead]}>
+              <View style={[styles.well, index === 0 && styles.leadWell]}>
+                <Glyph icon={icon} ink={index === 0 ? 'onSolid' : 'accent'} />
+              </View>
+              <Text kind="label" ink={index === 0 ? 'onSolid' : 'text'} style={styles.title}>
+                {title}
+              </Text>
+            </Touch>
+          ))}
+        </DeferredList>
       </Line>
     </Group>
   );

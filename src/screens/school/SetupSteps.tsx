@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import { Card, Group, Meter, Pill, RowItem, Rows } from '../../components';
+import { Card, Group, Meter, RowItem, Rows } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useSetupProgress } from '../../services/school/setup';
-import { useIsNarrow } from '../../theme';
 
 const SETUP_ORDER = [
   ['settings', 'SchoolSettings'],
@@ -20,10 +19,10 @@ export function SetupSteps() {
   const { t } = useWords('school');
   const { t: translateEnrolment } = useWords('enrolment');
   const navigation = useNavigator();
-  const isNarrow = useIsNarrow();
   const isDone = useSetupProgress().data;
   const doneCount = SETUP_ORDER.filter(([step]) => isDone?.[step]).length;
   if (!isDone || doneCount === SETUP_ORDER.length) return null;
+  const hints: Partial<Record<string, string>> = { classes: translateEnrolment('setupClassesHint') };
   return (
     <Group label={t('setup.title')}>
       <Card>
@@ -36,8 +35,7 @@ export function SetupSteps() {
             icon={isDone[step] ? Check : CircleDashed}
             tone={isDone[step] ? 'good' : 'plain'}
             title={t(`setup.${step}`)}
-            facts={step === 'classes' && !isDone.classes ? translateEnrolment('setupClassesHint') : undefined}
-            trailing={isDone[step] && !isNarrow && <Pill label={t('common:done')} tone="good" />}
+            facts={isDone[step] ? t('common:done') : hints[step]}
             onPress={() => navigation.navigate(route)}
           />
         ))}
