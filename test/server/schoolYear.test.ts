@@ -31,6 +31,21 @@ async function begin(school: TestSchool, changes?: Partial<CommandInput<'beginYe
 const headcount = async ({ db }: TestSchool) =>
   countBy(await list(db.all('students')), ({ active, class_name }) => (active ? class_name : 'left'));
 
+test('the census of a new year leaves out students who have left', async () => {
+  const school = await testSchool({ classSizes: [4, 3, 2] });
+  const [activeId, leaverId] = [studentId(1, 1), studentId(1, 2)];
+  await school.db.ref('students', leaverId).update({ active: false });
+
+  const census = await school
+    .as('staff')
+    .run('getYearCensus', { class_ids: [classId(1), classId(2)], student_ids: [activeId, leaverId] });
+
+  expect(census).toEqual({
+    student_counts: { [classId(1)]: 3, [classId(2)]: 3 },
+    students: [{ id: activeId, name: CAST.student.name, class_id: classId(1), class_name: 'X-1' }],
+  });
+});
+
 test('a new year places every student, keeps last year, and is not begun twice', async () => {
   const school = await testSchool();
   const { db } = school;

@@ -4,8 +4,11 @@ import { command } from '../core/command';
 import { ZONES } from '../core/days';
 import * as field from '../core/fields';
 import type { RunProgress } from '../core/records';
+import type { YearCensus } from './newYear';
 import type { Classroom, Lesson, SchoolSettings, Student } from './records';
 
+const MAX_CLASS_COUNT = 200;
+const MAX_EXCEPTION_COUNT = 2000;
 const STAFF = ['staff'] as const;
 export const MOST_BANK_ACCOUNTS = 5;
 
@@ -117,12 +120,21 @@ export const schoolCommands = {
     STAFF,
     z.object({ academic_year: academicYear, semester: z.literal([1, 2]) }),
   ).returns<SchoolSettings>(),
+  getYearCensus: command(
+    STAFF,
+    z.object({
+      class_ids: z.array(field.id).max(MAX_CLASS_COUNT),
+      student_ids: z.array(field.id).max(MAX_EXCEPTION_COUNT),
+    }),
+  ).returns<YearCensus>(),
   beginYear: command(
     STAFF,
     z.object({
       academic_year: academicYear,
-      classes: z.array(z.object({ class_id: field.id, next_name: className.nullable() })).max(200),
-      exceptions: z.array(z.object({ student_id: field.id, fate: z.enum(['repeats', 'leaves']) })).max(2000),
+      classes: z.array(z.object({ class_id: field.id, next_name: className.nullable() })).max(MAX_CLASS_COUNT),
+      exceptions: z
+        .array(z.object({ student_id: field.id, fate: z.enum(['repeats', 'leaves']) }))
+        .max(MAX_EXCEPTION_COUNT),
       /** Each class hands its lessons and homeroom teacher to next year's class of the same name. */
       keeps_timetable: z.boolean(),
     }),

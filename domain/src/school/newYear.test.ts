@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isNextYearTooEarly, planNewYear, shiftedYear, usualYearChoices } from './newYear';
+import { countYearMoves, isNextYearTooEarly, planNewYear, shiftedYear, usualYearChoices } from './newYear';
 import type { Classroom, DatedTerm } from './records';
 
 const classes = ['X-1', 'XI-1', 'XII-1'].map(
@@ -26,6 +26,39 @@ test('every student leaves or has one place in a class that will exist', () => {
       expect(nextClasses.filter((each) => each === room)).toHaveLength(fate === 'leaves' ? 0 : 1);
       if (fate === 'repeats') expect(room?.name).toBe(class_id);
       expect(nextClasses).toHaveLength(next_name === 'XI IPA' || next_name === 'Umar' ? 4 : 3);
+    }),
+  );
+});
+
+test('the moves counted from a census equal the moves of the individual students', () => {
+  const student = fc.record({ room: fc.constantFrom(...classes), fate: fc.constantFrom('repeats', 'leaves', null) });
+  fc.assert(
+    fc.property(fc.array(student), (generated) => {
+      const students = generated.map(({ room, fate }, index) => ({
+        id: `s${index}`,
+        name: '',
+        class_id: room.id,
+        class_name: room.name,
+        fate,
+      }));
+      const exceptions = students.flatMap(({ id, fate }) => (fate ? [{ student_id: id, fate }] : []));
+      const plan = planNewYear(classes, { ...usualYearChoices(classes), exceptions });
+      const census = {
+        student_counts: Object.fromEntries(
+          classes.map(({ id }) => [id, students.filter(({ class_id }) => class_id === id).length]),
+        ),
+        students: students.filter(({ fate }) => fate),
+      };
+
+      const actual = countYearMoves(classes, plan, census).flatMap(({ from, count, fate, room }) =>
+        Array<string>(count).fill(`${from.id} ${fate} ${room?.name}`),
+      );
+
+      const expected = students.map((each) => {
+        const { fate, room } = plan.placeOf(each);
+        return `${each.class_id} ${fate} ${room?.name}`;
+      });
+      expect(actual.sort()).toEqual(expected.sort());
     }),
   );
 });

@@ -69,3 +69,30 @@ export function planNewYear(classes: readonly Classroom[], choices: YearChoices)
 }
 
 export type NewYearPlan = ReturnType<typeof planNewYear>;
+
+export interface YearCensus {
+  /** Active students, by class id. */
+  student_counts: Record<string, number>;
+  /** The active students who have an exception. */
+  students: Pick<Student, 'id' | 'name' | 'class_id' | 'class_name'>[];
+}
+
+/** `count` students of one class who share a fate and a destination. */
+export interface YearMove {
+  from: Classroom;
+  count: number;
+  fate: YearFate;
+  room: NextClass | null;
+}
+
+/** Every student of `census` is in exactly one move. */
+export function countYearMoves(classes: readonly Classroom[], plan: NewYearPlan, census: YearCensus): YearMove[] {
+  return classes.flatMap((from) => {
+    const exceptionMoves = census.students
+      .filter(({ class_id }) => class_id === from.id)
+      .map((student) => ({ from, count: 1, ...plan.placeOf(student) }));
+    const count = (census.student_counts[from.id] ?? 0) - exceptionMoves.length;
+    const defaultMove = { from, count, ...plan.placeOf({ id: '', class_id: from.id }) };
+    return count > 0 ? [defaultMove, ...exceptionMoves] : exceptionMoves;
+  });
+}

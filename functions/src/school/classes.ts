@@ -9,7 +9,7 @@ import { planEnding } from './lessonEnding';
 import { needActiveTeacher, openClassesOf } from './lookups';
 import { refreshTeachersOf } from './teacherAccess';
 
-const studentsIn = (db: Database, classId: string) =>
+export const studentsIn = (db: Database, classId: string) =>
   db.all('students').where('class_id', '==', classId).where('active', '==', true);
 
 /** Validates and writes a class of the current year. `before` is null for a new class. */

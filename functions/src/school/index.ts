@@ -6,6 +6,7 @@ import { switchSemester } from './semesters';
 import { dropSubject, editSchool, logoPolicy, saveSubject } from './settings';
 import { editStudent, moveStudent, registerStudent, releaseStudent } from './students';
 import { endLesson, placeLesson } from './timetable';
+import { getYearCensus } from './yearCensus';
 
 export const school: ServerTopic<typeof schoolCommands> = {
   handlers: {
@@ -22,6 +23,7 @@ export const school: ServerTopic<typeof schoolCommands> = {
     moveStudent,
     releaseStudent,
     switchSemester,
+    getYearCensus,
     beginYear,
   },
   media: { school: logoPolicy },

@@ -1,16 +1,16 @@
-import { byName, type Classroom, type Student, type YearChoices, type YearFate } from '@rehal/domain';
-import { Button, ChoiceField, dotted, Sheet } from '../../components';
+import type { Classroom, YearChoices, YearFate } from '@rehal/domain';
+import { Button, ChoiceField, dotted, Loaded, Sheet } from '../../components';
 import { useWords } from '../../hooks/useWords';
+import { useClassStudents } from '../../services/school/directory';
 
 interface Props {
   room: Classroom;
-  students: Student[];
   choices: YearChoices;
   onChange: (exceptions: YearChoices['exceptions']) => void;
   onClose: () => void;
 }
 
-export function ExceptionsSheet({ room, students, choices: { classes, exceptions }, onChange, onClose }: Props) {
+export function ExceptionsSheet({ room, choices: { classes, exceptions }, onChange, onClose }: Props) {
   const { t } = useWords('school');
   const graduates = classes.some(({ class_id, next_name }) => class_id === room.id && next_name === null);
   const outcomes = [
@@ -28,15 +28,19 @@ export function ExceptionsSheet({ room, students, choices: { classes, exceptions
       onClose={onClose}
       footer={<Button label={t('common:done')} onPress={onClose} />}
     >
-      {[...students].sort(byName).map(({ id, name, nis, nisn }) => (
-        <ChoiceField
-          key={id}
-          label={dotted(name, nis ?? nisn)}
-          choices={outcomes}
-          value={exceptions.find((each) => each.student_id === id)?.fate ?? 'advances'}
-          onChange={(fate) => setOutcome(id, fate)}
-        />
-      ))}
+      <Loaded read={useClassStudents(room.id)}>
+        {(students) =>
+          students.map(({ id, name, nis, nisn }) => (
+            <ChoiceField
+              key={id}
+              label={dotted(name, nis ?? nisn)}
+              choices={outcomes}
+              value={exceptions.find((each) => each.student_id === id)?.fate ?? 'advances'}
+              onChange={(fate) => setOutcome(id, fate)}
+            />
+          ))
+        }
+      </Loaded>
     </Sheet>
   );
 }

@@ -1,19 +1,7 @@
-import { planNewYear, shiftedYear, usualYearChoices, type Classroom, type Student } from '@rehal/domain';
+import { planNewYear, shiftedYear, usualYearChoices, type Classroom } from '@rehal/domain';
 import { schoolCommands } from '@rehal/domain/school/commands';
 import { useState } from 'react';
-import {
-  askUser,
-  Button,
-  FormPage,
-  Group,
-  ItemCard,
-  Line,
-  ChoiceChip,
-  Meter,
-  TextField,
-  TickField,
-  toast,
-} from '../../components';
+import { askUser, DeferredList, FormPage, Group, Loaded, Meter, TickField, toast } from '../../components';
 import { WhenLoaded } from '../../components/WhenLoaded';
 import { useSchool } from '../../context/school';
 import { useSession } from '../../context/session';
@@ -21,18 +9,18 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useClasses } from '../../services/school/directory';
-import { useBeginYear, useStudentsAtSchool } from '../../services/school/manage';
-import { together } from '../../utils/loadable';
+import { useBeginYear } from '../../services/school/manage';
+import { useYearCensus } from '../../services/school/useYearCensus';
+import { ClassMappingCard } from './ClassMappingCard';
 import { ExceptionsSheet } from './ExceptionsSheet';
 import { ExceptionList, YearPreview } from './YearPreview';
 
 interface EndingYear {
   year: string;
   classes: Classroom[];
-  students: Student[];
 }
 
-function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStart: () => void }) {
+function NewYearForm({ year, classes, onStart }: EndingYear & { onStart: () => void }) {
   const { t } = useWords('school');
   const navigation = useNavigator();
   const { account } = useSession();
@@ -54,8 +42,11 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
     },
   });
   const { exceptions } = form.values;
-  const getClassStudents = (room: Classroom) => students.filter((student) => student.class_id === room.id);
-  const hasException = ({ id }: Student) => exceptions.some(({ student_id }) => student_id === id);
+  const census = useYearCensus({
+    class_ids: classes.map(({ id }) => id),
+    student_ids: exceptions.map(({ student_id }) => student_id),
+  });
+  const studentCount = Object.values(census.data?.student_counts ?? {}).reduce((sum, count) => sum + count, 0);
   async function submit() {
     const question = { title: t('year.ask', { year: academic_year }), body: t('year.askBody') };
     if (await askUser({ ...question, confirm: t('year.begin'), danger: true })) form.submit();
@@ -64,50 +55,40 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
   return (
     <FormPage
       title={t('year.named', { year: academic_year })}
-      subtitle={t('students.count', { count: students.length })}
+      subtitle={census.data ? t('students.count', { count: studentCount }) : '…'}
       form={{ ...form, submit }}
       submitLabel={t('year.begin')}
       footer={begin.progress && <Meter label={t('year.moving')} {...begin.progress} />}
     >
       <Group label={t('year.mapping')}>
-        {classes.map((room, index) => {
-          const next = form.field(`classes.${index}.next_name`);
-          const graduates = next.value === null;
-          const members = getClassStudents(room);
-          return (
-            <ItemCard key={room.id} title={room.name} facts={t('students.count', { count: members.length })}>
-              {!graduates && <TextField label={t('year.nextOf', { name: room.name })} kind="name" {...next} />}
-              <Line wrap>
-                <ChoiceChip
-                  role="checkbox"
-                  label={t('year.graduates')}
-                  chosen={graduates}
-                  onPress={() => next.onChange(graduates ? '' : null)}
-                />
-                <Button
-                  kind="soft"
-                  size="compact"
-                  round
-                  label={t('year.exceptions', { number: members.filter(hasException).length })}
-                  disabled={members.length === 0}
-                  onPress={() => setEditedClass(room)}
-                />
-              </Line>
-            </ItemCard>
-          );
-        })}
+        <DeferredList initialCount={4}>
+          {classes.map((room, index) => (
+            <ClassMappingCard
+              key={room.id}
+              room={room}
+              census={census.data}
+              nextName={form.field(`classes.${index}.next_name`)}
+              onEditExceptions={() => setEditedClass(room)}
+            />
+          ))}
+        </DeferredList>
       </Group>
       <TickField
         label={t('year.keepTimetable')}
         hint={t('year.keepTimetableHint')}
         {...form.field('keeps_timetable')}
       />
-      <YearPreview plan={planNewYear(classes, form.values)} students={students} />
-      <ExceptionList exceptions={exceptions} students={students} />
+      <Loaded read={census} small>
+        {(data) => (
+          <>
+            <YearPreview classes={classes} plan={planNewYear(classes, form.values)} census={data} />
+            <ExceptionList exceptions={exceptions} census={data} />
+          </>
+        )}
+      </Loaded>
       {editedClass && (
         <ExceptionsSheet
           room={editedClass}
-          students={getClassStudents(editedClass)}
           choices={form.values}
           onChange={form.field('exceptions').onChange}
           onClose={() => setEditedClass(undefined)}
@@ -120,10 +101,10 @@ function NewYearForm({ year, classes, students, onStart }: EndingYear & { onStar
 export function NewYearPage() {
   const { t } = useWords('school');
   const year = useSchool().academic_year;
-  const read = together({ classes: useClasses(), students: useStudentsAtSchool() });
+  const read = useClasses();
   // The school's year turns as the run starts. After a cut, Retry must finish this year and not begin the next.
   const [started, setStarted] = useState<EndingYear>();
-  const data = started ?? (read.data && { year, ...read.data });
+  const data = started ?? (read.data && { year, classes: read.data });
   return (
     <WhenLoaded title={t('year.prepare')} read={{ ...read, data }}>
       {(ending) => (

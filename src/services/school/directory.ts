@@ -28,6 +28,12 @@ export const useRoster = (classId: string | null | undefined, day: Day) =>
     rosterOn(all, classId ?? '', day),
   );
 
+/** The active students whose latest class this is, by name. */
+export const useClassStudents = (classId: string) =>
+  derive(useList(studentsEverInClass, { class_ids: classId }), (all) =>
+    all.filter(({ active, class_id }) => active && class_id === classId).sort(byName),
+  );
+
 export const useStudent = (id: string | null | undefined) => useRecord('students', id);
 
 /** A parent's children, or a student's own record. */
@@ -50,6 +56,10 @@ export function useTeacherLessons(teacherId: string | null | undefined) {
   return useList(lessonsOfTeacher, teacherId ? { teacher_id: teacherId, academic_year } : null);
 }
 
-/** For staff, who alone may read accounts. */
-export const useTeachers = () =>
-  derive(useList(activeWithRole, { roles: 'teacher', active: true }), (all) => [...all].sort(byName));
+/** Disabled unless the user is staff, who alone may read accounts. */
+export function useTeachers() {
+  const isStaff = useSession().account.roles.includes('staff');
+  return derive(useList(activeWithRole, isStaff ? { roles: 'teacher', active: true } : null), (all) =>
+    [...all].sort(byName),
+  );
+}

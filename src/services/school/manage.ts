@@ -1,7 +1,7 @@
 import type { Classroom, CollectionName, SchoolSettings, Student } from '@rehal/domain';
 import { useCommand, useLongCommand } from '../commands';
-import { useList, type Cache } from '../reads';
-import { classesOfYear, lessonsOfClass, studentsAtSchool } from './queries';
+import type { Cache } from '../reads';
+import { classesOfYear, lessonsOfClass } from './queries';
 
 const keepSchool = (cache: Cache, school: SchoolSettings) => cache.putRecord('school', school.id, school);
 
@@ -38,8 +38,6 @@ export const useEditStudent = () => useCommand('editStudent', WITH_ACCOUNTS, kee
 export const useMoveStudent = () => useCommand('moveStudent', WITH_ACCOUNTS, keepStudent);
 export const useReleaseStudent = () => useCommand('releaseStudent', [...WITH_ACCOUNTS, 'bills'], keepStudent);
 
-/** The whole school, which only the yearly preview needs. */
-export const useStudentsAtSchool = () => useList(studentsAtSchool, { active: true });
 export const useSwitchSemester = () => useCommand('switchSemester', ['school'], keepSchool);
 export const useBeginYear = () =>
   useLongCommand('beginYear', ['school', 'classes', 'sessions', 'bills', ...WITH_ACCOUNTS]);

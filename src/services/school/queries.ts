@@ -11,7 +11,6 @@ export const studentsMatching = listOf('students', {
 export const lessonsOfClass = listOf('sessions', { where: { class_id: '==' } });
 export const lessonsOfTeacher = listOf('sessions', { where: { teacher_id: '==', academic_year: '==' } });
 export const childrenOfParent = listOf('students', { where: { parent_ids: 'array-contains' } });
-export const studentsAtSchool = listOf('students', { where: { active: '==' } });
 
 export const oneOpenClass = listOf('classes', { where: { academic_year: '==', archived: '==' }, limit: 1 });
 export const oneStudent = listOf('students', { where: { active: '==' }, limit: 1 });
