@@ -212,6 +212,33 @@ test('a roster closed after a failed submit keeps its marks for a retry', async 
   expect(await list(school.db.all('attendance_sheets'))).toMatchObject([{ marks: { [studentId(1, 1)]: 'absent' } }]);
 });
 
+const waitForPreloadedRoster = (page: Page) => expect(page.getByText('Kirim presensi')).toBeAttached();
+
+test('a roster that Home preloads with unsent marks still asks before leaving', async ({ open }) => {
+  const page = await open('teacher', FIRST_ROSTER_PATH);
+  await getMarkRadio(page, AISYAH, 'Alpa').click();
+  await page.goto('/');
+  await waitForPreloadedRoster(page);
+
+  await button(page, 'Isi presensi Fikih · X-1').click();
+  await expect(getMarkRadio(page, AISYAH, 'Alpa')).toBeChecked();
+  await button(page, 'Kembali').click();
+
+  await expect(button(page, 'Lanjutkan mengisi')).toBeVisible();
+});
+
+test('a preloaded roster shows what staff saved before it was opened', async ({ open, school }) => {
+  const page = await open('teacher');
+  await waitForPreloadedRoster(page);
+  await page.waitForFunction(() => !rehal.isFetching());
+  await recordToday(school, 1, 1, { 1: 'sick' });
+  await page.clock.setFixedTime('2027-01-11T06:50+07:00');
+
+  await button(page, 'Isi presensi Fikih · X-1').click();
+
+  await expect(getMarkRadio(page, AISYAH, 'Sakit')).toBeChecked();
+});
+
 test("attendance is recorded while every read of today's sheets is still pending", async ({ open }) => {
   const page = await open();
   await page.route(/runQuery/, async (route) => {

@@ -22,7 +22,7 @@ import { useNavigator, useParams } from '../../navigation/types';
 import { useLessonRoster, type LessonRoster } from '../../services/attendance/roster';
 import { PreviousTopic } from '../agenda/PreviousTopic';
 import { LessonRosterRows } from './LessonRosterRows';
-import { useRosterLeaveGuard } from './useRosterLeaveGuard';
+import { RosterLeaveGuard } from './RosterLeaveGuard';
 
 /** Offered until the lesson is first saved. */
 function CarryOver({ roster: { lines, setMark } }: { roster: LessonRoster }) {
@@ -98,7 +98,6 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
   const isStaff = account.roles.includes('staff');
   const lock =
     lesson && (isStaff || lesson.teacher_id === account.id ? sheetLock(date, today, isStaff) : 'not-authorized');
-  useRosterLeaveGuard(roster, Boolean(lock));
 
   async function discardMarks() {
     if (await confirmDiscard()) roster.discardUnsent();
@@ -123,6 +122,7 @@ function OpenRoster({ session, date }: { session: string; date: Day }) {
       toolbar={lock && <Notice icon={Lock} text={show.problem({ reason: lock })} action={discardAction} />}
       footer={Boolean(lines.data?.length) && <RosterFooter roster={roster} date={date} isLocked={Boolean(lock)} />}
     >
+      <RosterLeaveGuard roster={roster} isLocked={Boolean(lock)} />
       {!sheet && !lock && lines.data?.some(({ earlier }) => earlier) && <CarryOver roster={roster} />}
       <Loaded read={lines}>{() => <LessonRosterRows roster={roster} isLocked={Boolean(lock)} />}</Loaded>
     </Page>

@@ -1,7 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
-import { Blank, RosterLine } from '../../components';
+import { Blank, DeferredList, RosterLine } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import type { LessonRoster } from '../../services/attendance/roster';
 
@@ -12,19 +12,22 @@ export function LessonRosterRows({ roster, isLocked }: { roster: LessonRoster; i
   const { t } = useWords('attendance');
   const { sheet, setMark } = roster;
   const rows = roster.lines.data ?? [];
-  const renderedRowCount = useDeferredValue(rows.length, FIRST_FRAME_ROW_COUNT);
+  // A preloaded roster holds only its first screenful, so that showing it lays out no more.
+  const renderedRows = useIsFocused() ? rows : rows.slice(0, FIRST_FRAME_ROW_COUNT);
 
   if (rows.length === 0) return <Blank icon={Users} title={t('roster.empty')} hint={t('roster.emptyHint')} />;
   return (
     <View>
-      {rows.slice(0, renderedRowCount).map(({ id, name, mark, earlier, isUnsent }) => {
-        // On a saved or locked roster, an unsent mark is otherwise indistinguishable from a saved one.
-        const needsUnsentNote = sheet ? sheet.marks[id] !== mark : isLocked && isUnsent;
-        const note = needsUnsentNote
-          ? t('roster.unsent')
-          : earlier && t('roster.earlier', { mark: t(`common:marks.${earlier}`) });
-        return <RosterLine key={id} id={id} name={name} note={note} mark={mark} onMark={setMark} locked={isLocked} />;
-      })}
+      <DeferredList initialCount={FIRST_FRAME_ROW_COUNT}>
+        {renderedRows.map(({ id, name, mark, earlier, isUnsent }) => {
+          // On a saved or locked roster, an unsent mark is otherwise indistinguishable from a saved one.
+          const needsUnsentNote = sheet ? sheet.marks[id] !== mark : isLocked && isUnsent;
+          const note = needsUnsentNote
+            ? t('roster.unsent')
+            : earlier && t('roster.earlier', { mark: t(`common:marks.${earlier}`) });
+          return <RosterLine key={id} id={id} name={name} note={note} mark={mark} onMark={setMark} locked={isLocked} />;
+        })}
+      </DeferredList>
     </View>
   );
 }

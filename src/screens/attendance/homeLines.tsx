@@ -11,8 +11,8 @@ import { useClockTeacher, useOwnCheckIn } from '../../services/attendance/checkI
 import { useLearningDay, useRecordingProgress, useTeachingDay } from '../../services/attendance/lessons';
 import { useAttendanceMonth } from '../../services/attendance/months';
 import { useRegisterClassesAhead } from '../../services/attendance/registers';
-import { useRosterAhead } from '../../services/attendance/roster';
 import { useDayVerdict, useLessonSummary, whyNoLessons } from './lessonParts';
+import { usePreloadRoster } from './usePreloadRoster';
 
 function OwnCheckInLine() {
   const { t, show } = useWords('attendance');
@@ -50,7 +50,7 @@ function LessonToRecordLine() {
   const teaching = useTeachingDay(today);
   const summarizeLesson = useLessonSummary(today);
   const lesson = lessonToRecord(teaching.data?.lessons ?? [], useTimeOfDay());
-  useRosterAhead(lesson?.class_id, today);
+  usePreloadRoster(lesson, today);
 
   return (
     <HeaderLine

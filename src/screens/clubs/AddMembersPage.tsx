@@ -106,6 +106,7 @@ export function AddMembersPage() {
     <ListPage
       {...frame}
       dense
+      initialRowCount={8}
       above={finder.room && startField}
       read={derive(finder.read, (found) => found.filter(({ active }) => active))}
       empty={finder.empty}

@@ -92,6 +92,7 @@ function ChildSemester({ studentId, term, onTerm }: { studentId: string; term: T
         </>
       }
       footer={<Button kind="soft" label={t('child.browse')} onPress={() => navigation.navigate('Clubs')} />}
+      initialRowCount={2}
       read={timeline}
       empty={{
         icon: Tent,

@@ -96,6 +96,7 @@ export function ClassResultsPage() {
           </Line>
         )
       }
+      initialRowCount={5}
       read={room ? derive(standings, (all) => all.filter(STANDING_TESTS[kind])) : derive(classes, () => [])}
       empty={
         room

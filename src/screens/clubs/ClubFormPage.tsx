@@ -17,6 +17,7 @@ import { useSavingForm } from '../../hooks/useSavingForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClub, useRemoveClub, useSaveClub } from '../../services/clubs/profiles';
+import { useTeachers } from '../../services/school/directory';
 import { newId } from '../../utils/newId';
 import { OneFileField } from '../files/FilesField';
 import { AdvisorsField } from './AdvisorsField';
@@ -114,6 +115,8 @@ export function ClubFormPage() {
   const id = useParams<'ClubForm'>()?.id;
   const { t } = useWords('clubs');
   const read = useClub(id);
+  // Starts the advisor field's query in parallel with the club's.
+  useTeachers();
   if (!id) return <ClubEditor club={null} />;
   return (
     <WhenLoaded title={t('club.edit')} read={read}>

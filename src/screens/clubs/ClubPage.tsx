@@ -10,7 +10,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClubAwards } from '../../services/clubs/achievements';
 import { useClubMeetings, useRosterAhead } from '../../services/clubs/log';
-import { useClubMembership } from '../../services/clubs/members';
+import { useClubMembership, useCurrentMemberships } from '../../services/clubs/members';
 import { useClub, useClubRights } from '../../services/clubs/profiles';
 import { ChildPicker } from '../students/ChildPicker';
 import { AwardCard } from './AwardCard';
@@ -30,7 +30,9 @@ export function ClubPage() {
   const club = read.data;
   const { isEmployee, mayRun } = useClubRights(club);
   const membership = useClubMembership(id, isEmployee ? null : studentId);
-  const maySeeLog = isEmployee || Boolean(membership.data);
+  // Home has cached these, so a member's log does not wait for `membership`.
+  const currentMemberships = useCurrentMemberships(isEmployee ? null : studentId).data ?? [];
+  const maySeeLog = isEmployee || Boolean(membership.data) || currentMemberships.some(({ club_id }) => club_id === id);
   const [chosen, setChosen] = useState<(typeof CLUB_LISTS)[number]>('log');
   const shown = maySeeLog ? chosen : 'award';
   const meetings = useClubMeetings(shown === 'log' ? id : null);
@@ -78,6 +80,7 @@ export function ClubPage() {
           )}
         </>
       }
+      initialRowCount={3}
       read={shown === 'log' ? meetings : awards}
       empty={{ icon: shown === 'log' ? Tent : Trophy, title: t(`${shown}.empty`), hint: t(`${shown}.emptyHint`) }}
       row={(item) =>

@@ -95,7 +95,7 @@ function MeetingEditor(sources: MeetingSources) {
     <ListPage
       key={listKey}
       dense
-      initialRowCount={7}
+      initialRowCount={5}
       title={title}
       subtitle={sources.club.name}
       // The filter scrolls with the list: pinned, it would leave no room for a field above a small phone's keyboard.

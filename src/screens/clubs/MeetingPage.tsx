@@ -74,7 +74,7 @@ export function MeetingPage() {
   const meeting = read.data;
   const { mayRun } = useClubRights(club);
   const members = derive(
-    together({ read, roster: useClubRoster(clubId), register: useClubRegister(clubId, meeting) }),
+    together({ read, roster: useClubRoster(clubId), register: useClubRegister(clubId, meeting ?? school) }),
     (found) => {
       const marks = marksAtMeeting(found.register, id);
       const all = found.roster
@@ -101,6 +101,7 @@ export function MeetingPage() {
     <ListPage
       {...frame}
       dense
+      initialRowCount={8}
       above={
         <>
           <MeetingCard meeting={meeting} />

@@ -25,7 +25,7 @@ import { GradeAllCard, GradeLine } from './GradeLine';
 import { SentenceSheet } from './SentenceSheet';
 import { useGridForm } from './useGridForm';
 import { useMemberFilter } from './useMemberFilter';
-import { useSteadyCallback } from './useSteadyCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { WhenLoaded } from '../../components/WhenLoaded';
 
 interface TermChoice {
@@ -108,7 +108,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
   const filter = useMemberFilter(lines);
   const [edited, setEdited] = useState<ClubGridLine | null>(null);
   const editedGrade = edited && form.grades[edited.id];
-  const gradeOne = useSteadyCallback((line: ClubGridLine, predicate: ClubPredicate) =>
+  const gradeOne = useStableCallback((line: ClubGridLine, predicate: ClubPredicate) =>
     form.setPredicate([line], predicate),
   );
   const due = filter.shown.filter((line) => isClubResultDue(line, semester));
@@ -129,7 +129,7 @@ function ResultsGrid({ term, onTerm, ...grid }: Grid & TermChoice) {
     <>
       <ListPage
         dense
-        initialRowCount={7}
+        initialRowCount={5}
         title={t('results.title')}
         subtitle={club.name}
         toolbar={<OpenTermStepper term={term} onTerm={switchTerm} />}

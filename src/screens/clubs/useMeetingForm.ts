@@ -9,7 +9,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
 import { useSaveClubMeeting } from '../../services/clubs/log';
 import { newId } from '../../utils/newId';
-import { useSteadyCallback } from './useSteadyCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 
 export type MeetingSources = {
   club: Club;
@@ -48,7 +48,7 @@ export function useMeetingForm({ club, roster, meeting, storedMarks }: MeetingSo
       navigation.goBack();
     },
   });
-  const onMark = useSteadyCallback((id: string, mark: Mark) => form.set(`marks.${id}`, mark));
+  const onMark = useStableCallback((id: string, mark: Mark) => form.set(`marks.${id}`, mark));
   const { date, marks } = form.values;
   const members = getMembersOn(date).map((line) => ({
     ...line,

@@ -10,6 +10,7 @@ import {
 import { useSchool } from '../../context/school';
 import { derive, together } from '../../utils/loadable';
 import { useList, usePagedList } from '../reads';
+import { useCurrentMemberships } from './members';
 import {
   clubAttendanceInTerm,
   clubResultsInTerm,
@@ -26,7 +27,9 @@ export function useChildClubs(studentId: string, term: Term) {
   );
   const attendance = useList(clubAttendanceInTerm, { student_id: studentId, ...term });
   const results = useList(clubResultsInTerm, { student_id: [studentId], ...term });
-  const ids = memberships.data?.map(({ club_id }) => club_id);
+  // Home has cached the current memberships. They are usually the semester's, which saves a round trip.
+  const currentMemberships = useCurrentMemberships(studentId);
+  const ids = (memberships.data ?? currentMemberships.data)?.map(({ club_id }) => club_id).sort();
   const clubs = useList(clubsById, ids ? { id: ids } : null);
   const meetings = usePagedList(meetingsOfClubsInTerm, ids ? { club_id: ids, ...term } : null);
 

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { askUser } from '../../components';
 import { useOnline } from '../../context/connection';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -6,12 +6,14 @@ import { useWords } from '../../hooks/useWords';
 import type { LessonRoster } from '../../services/attendance/roster';
 
 /** Confirms leaving a roster with unsent marks. If they cannot be submitted now, they are kept instead of discarded. */
-export function useRosterLeaveGuard(roster: LessonRoster, isLocked: boolean) {
+export function RosterLeaveGuard({ roster, isLocked }: { roster: LessonRoster; isLocked: boolean }) {
   const { t } = useWords('attendance');
   const navigation = useNavigation();
   const isOnline = useOnline();
+  // `usePreventRemove` throws on a preloaded screen.
+  const isFocused = useIsFocused();
   // A locked roster always keeps its marks, so that the teacher can report them to staff.
-  const needsConfirmation = roster.hasUnsent && !isLocked;
+  const needsConfirmation = isFocused && roster.hasUnsent && !isLocked;
   // After a `stale` error the user may prefer the saved sheet, so discarding stays available.
   const hasSubmitFailed = roster.problem !== null && roster.problem.reason !== 'stale';
   const shouldKeepMarks = !isOnline || roster.isSending || hasSubmitFailed;
@@ -26,4 +28,5 @@ export function useRosterLeaveGuard(roster: LessonRoster, isLocked: boolean) {
     });
     if (isConfirmed) navigation.dispatch(data.action);
   });
+  return null;
 }
