@@ -24,21 +24,32 @@ export interface Holdings {
   latest: (kind: RecitalKind) => LatestLog | undefined;
 }
 
+const getLastPassed = (opening: DatedStretch[], revised: DatedStretch[], known: Stretch[]) => [
+  ...stretchesOutside(opening, revised),
+  ...stretchesInside(revised, known),
+];
+
 export function holdingsOf({ summary, ...plan }: HifzProgress, material: OtherMaterial | null = null): Holdings {
   const materialId = material?.id ?? null;
   const layers = summary.books[recitalBook(materialId)];
   const whole = { from: 1, to: material?.item_count ?? MUSHAF.ayahs };
   const opening = material ? [] : unpackDated(plan.opening);
-  const [learned, revised] = [unpackDated(layers?.learned), unpackDated(layers?.revised)];
+  const learned = unpackDated(layers?.learned);
   const known = stretchesInside(mergeStretches([...opening, ...learned]), [whole]);
+  let lastPassed: DatedStretch[] | undefined;
   return {
     isQuran: !material,
     whole,
     order: material ? 'forward' : plan.order,
     known,
     tested: mergeStretches(unpackDated(layers?.tested)),
-    gained: stretchesOutside(learned, opening),
-    lastPassed: [...stretchesOutside(opening, revised), ...stretchesInside(revised, known)],
+    // These two are computed on use, since a circle's rows need neither.
+    get gained() {
+      return stretchesOutside(learned, opening);
+    },
+    get lastPassed() {
+      return (lastPassed ??= getLastPassed(opening, unpackDated(layers?.revised), known));
+    },
     latest: (kind) => latestOnTrack(summary, recitalTrack(materialId, kind)),
   };
 }

@@ -49,13 +49,18 @@ export const useCircle = (id: string) => useRecord('circles', id);
 // The query cache keeps an unchanged record's identity, so saving one entry recomputes one student.
 const holdingsByProgress = new WeakMap<HifzProgress, Holdings>();
 
-function getHoldings(progress: HifzProgress): Holdings {
+export function getHoldings(progress: HifzProgress): Holdings {
   const holdings = holdingsByProgress.get(progress) ?? holdingsOf(progress);
   holdingsByProgress.set(progress, holdings);
   return holdings;
 }
 
-/** By name, without those who have left the school. */
+const getActiveByName = (students: Student[]) => students.filter(({ active }) => active).sort(byName);
+
+export const useCircleStudents = (circle: StudyCircle) =>
+  derive(useList(studentsById, { id: circle.student_ids }), getActiveByName);
+
+/** `useCircleStudents`, each with their progress. */
 export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> {
   const read = together({
     students: useList(studentsById, { id: circle.student_ids }),
@@ -64,13 +69,11 @@ export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> 
   const { students, progresses } = read.data ?? {};
   const data = useMemo(
     () =>
-      students
-        ?.filter((student) => student.active)
-        .sort(byName)
-        .flatMap((student) => {
-          const progress = progresses?.find(({ id }) => id === student.id);
-          return progress ? [{ id: student.id, student, progress, holdings: getHoldings(progress) }] : [];
-        }),
+      students &&
+      getActiveByName(students).flatMap((student) => {
+        const progress = progresses?.find(({ id }) => id === student.id);
+        return progress ? [{ id: student.id, student, progress, holdings: getHoldings(progress) }] : [];
+      }),
     [students, progresses],
   );
   return { ...read, data };

@@ -67,7 +67,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
     <>
       <ListPage
         dense
-        initialRowCount={7}
+        initialRowCount={6}
         title={circle.name}
         subtitle={show.fullDay(today)}
         actions={

@@ -1,10 +1,11 @@
 import type { StudyCircle } from '@rehal/domain';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useState } from 'react';
-import { Blank, Button, Group, Loaded, Notice, Page, RowItem, Rows, Text } from '../../../components';
+import { Blank, Button, DeferredList, Group, Loaded, Notice, Page, RowItem, Rows, Text } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, useCircles, type CircleMember } from '../../../services/memorization/circles';
+import { usePaceOf } from '../../../services/memorization/plans';
 import { ready, type Loadable } from '../../../utils/loadable';
 import { Segments } from '../Segments';
 import { CONCERNS, useConcerns, type Concern } from './useConcerns';
@@ -23,14 +24,16 @@ function Findings({ members, concern }: { members: CircleMember[]; concern: Conc
           <Notice tone="plain" text={t('followUp.nobody')} />
         ) : (
           <Rows>
-            {findings.map(({ member: { id, student }, text }) => (
-              <RowItem
-                key={id}
-                title={student.name}
-                facts={text}
-                onPress={() => navigation.navigate('StudentMemorization', { id })}
-              />
-            ))}
+            <DeferredList initialCount={6}>
+              {findings.map(({ member: { id, student }, text }) => (
+                <RowItem
+                  key={id}
+                  title={student.name}
+                  facts={text}
+                  onPress={() => navigation.navigate('StudentMemorization', { id })}
+                />
+              ))}
+            </DeferredList>
           </Rows>
         )
       }
@@ -52,6 +55,8 @@ function FollowUp({ circles, asked }: { circles: Loadable<StudyCircle[]>; asked?
   const { t } = useWords('memorization');
   const [concern, setConcern] = useState(CONCERNS.find((each) => each === asked) ?? 'behind');
   const [shown, setShown] = useState(FIRST_CIRCLES);
+  // Starts the pace queries in parallel with the members', which saves a round trip.
+  usePaceOf([]);
   const choices = CONCERNS.map((value) => ({ value, label: t(`followUp.concerns.${value}`) }));
   return (
     <Page

@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { Card, Deferred, Group, Meter } from '../../../components';
 import { useSchool, useToday } from '../../../context/school';
 import { useWords } from '../../../hooks/useWords';
+import { getHoldings } from '../../../services/memorization/circles';
 import { useOtherMaterials } from '../../../services/memorization/plans';
 import { JuzMap } from './JuzMap';
 import { JuzSheet } from './JuzSheet';
@@ -41,7 +42,7 @@ export const HifzOverview = memo(function HifzOverview({ student, progress, mayC
   const school = useSchool();
   const today = useToday();
   const [openJuz, setOpenJuz] = useState<number | null>(null);
-  const holdings = holdingsOf(progress);
+  const holdings = getHoldings(progress);
   const partOf = hifzMapOf(holdings, today);
   return (
     <>

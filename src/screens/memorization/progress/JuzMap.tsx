@@ -2,19 +2,21 @@ import { everyJuz, exactPagesIn, juzStretch, percentOfPages, type HifzMapPart, t
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Card, dotted, Line, Text, Touch } from '../../../components';
-import { CORNER, SPACE, themed, usePalette } from '../../../theme';
+import { CORNER, SPACE, themed } from '../../../theme';
 import { useHifzWords } from '../useHifzWords';
-import { ShadeLegend, STAR, UnrevisedMark, useMarksOf, useShadeColors } from './shades';
+import { ClockShape, ShadeLegend, STAR, useMarksOf, useShadeColors } from './shades';
 
 const SIDE = 48;
 const RING = 4;
+/** How far the clock extends past the ring's top and right. */
+const OVERHANG = 3;
+const SVG_SIDE = SIDE + 2 * OVERHANG;
 const CENTRE = { cx: SIDE / 2, cy: SIDE / 2, r: (SIDE - RING) / 2 };
 const AROUND = 2 * Math.PI * CENTRE.r;
 
 /** Fills clockwise from the top, one arc per shade. */
 function Ring({ part }: { part: HifzMapPart }) {
   const colors = useShadeColors();
-  const { tones } = usePalette();
   const lengthOf = (...shades: string[]) =>
     (AROUND * exactPagesIn(part.shaded.filter(({ shade }) => shades.includes(shade)))) / exactPagesIn([part.bounds]);
   // Each arc is drawn over the start of the one before.
@@ -24,13 +26,13 @@ function Ring({ part }: { part: HifzMapPart }) {
     [colors.tested, lengthOf('tested')],
   ] as const;
   return (
-    <Svg width={SIDE} height={SIDE} aria-hidden>
-      <Circle
-        {...CENTRE}
-        fill={part.isKnown ? tones.good.ground : 'none'}
-        stroke={tones.plain.ground}
-        strokeWidth={RING}
-      />
+    <Svg
+      width={SVG_SIDE}
+      height={SVG_SIDE}
+      viewBox={`${-OVERHANG} ${-OVERHANG} ${SVG_SIDE} ${SVG_SIDE}`}
+      aria-hidden
+      style={useStyles().overlay}
+    >
       {arcs.map(
         ([color, length]) =>
           length > 0 && (
@@ -40,12 +42,13 @@ function Ring({ part }: { part: HifzMapPart }) {
               fill="none"
               stroke={color}
               strokeWidth={RING}
-              strokeDasharray={`${length} ${AROUND}`}
-              transform={`rotate(-90 ${CENTRE.cx} ${CENTRE.cy})`}
+              strokeDasharray={`${length} ${Math.max(0, AROUND - length)}`}
+              strokeDashoffset={AROUND / 4}
             />
           ),
       )}
       {part.isTested && <Path d={STAR} fill={colors.tested} />}
+      {part.needsRevision && <ClockShape cx={SIDE - 5.5} cy={5.5} />}
     </Svg>
   );
 }
@@ -69,18 +72,12 @@ export function JuzMap({
           return (
             <Touch
               key={juz}
-              aria-label={dotted(t('juz', { juz }), t('map.percent', { percent }), ...marksOf(part))}
+              aria-label={dotted(t('map.cell', { juz, percent }), ...marksOf(part))}
               onPress={() => onOpen(juz)}
               style={styles.cell}
             >
-              <View style={[styles.ring, percent === 0 && styles.untouched]}>
-                {percent > 0 && <Ring part={part} />}
-                {part.needsRevision && (
-                  <View style={styles.corner}>
-                    <UnrevisedMark />
-                  </View>
-                )}
-              </View>
+              <View style={[styles.track, part.isKnown && styles.known]} />
+              {percent > 0 && <Ring part={part} />}
               <Text
                 kind="label"
                 ink={percent > 0 ? 'text' : 'muted'}
@@ -110,9 +107,16 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { position: 'absolute', width: SIDE, height: SIDE },
-  untouched: { borderRadius: CORNER.pill, borderWidth: RING, borderColor: palette.tones.plain.ground },
-  corner: { position: 'absolute', top: -3, right: -3 },
+  track: {
+    position: 'absolute',
+    width: SIDE,
+    height: SIDE,
+    borderRadius: CORNER.pill,
+    borderWidth: RING,
+    borderColor: palette.tones.plain.ground,
+  },
+  known: { backgroundColor: palette.tones.good.ground },
+  overlay: { position: 'absolute' },
   begun: { fontWeight: '800' },
   onStar: { color: palette.card },
 }));

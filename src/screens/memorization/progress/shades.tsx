@@ -1,10 +1,9 @@
 import { HIFZ_SHADES, type HifzMapPart, type HifzShade } from '@rehal/domain';
-import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Line, Text } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
-import { CORNER, NIGHT, SPACE, usePalette } from '../../../theme';
+import { NIGHT, SPACE, usePalette } from '../../../theme';
 
 /** The eight-pointed star that marks a mushaf's divisions, in a box of 48. */
 export const STAR = 'M24 6l5.3 5.3h7.4v7.4L42 24l-5.3 5.3v7.4h-7.4L24 42l-5.3-5.3h-7.4v-7.4L6 24l5.3-5.3v-7.4h7.4z';
@@ -24,10 +23,12 @@ export function useMarksOf() {
   ];
 }
 
-export const UnrevisedMark = () => (
-  <View style={styles.clock}>
-    <Clock size={12} strokeWidth={2.6} color={NIGHT.black} aria-hidden />
-  </View>
+/** Marks what needs revision. It is drawn inside an existing `Svg`, since the map can show 30 of them. */
+export const ClockShape = ({ cx, cy }: { cx: number; cy: number }) => (
+  <>
+    <Circle cx={cx} cy={cy} r={8.5} fill={NIGHT.gold} />
+    <Path d={`M${cx} ${cy - 4.5}v4.5l3.2 2`} fill="none" stroke={NIGHT.black} strokeWidth={1.8} strokeLinecap="round" />
+  </>
 );
 
 /** Each shade has a shape as well as a colour. */
@@ -38,17 +39,13 @@ export function ShadeLegend() {
     <Line wrap style={styles.legend}>
       {HIFZ_SHADES.map((shade) => (
         <Line key={shade} gap="xs">
-          {shade === 'unrevised' ? (
-            <UnrevisedMark />
-          ) : (
-            <Svg width={18} height={18} viewBox="6 6 36 36" aria-hidden>
-              {shade === 'tested' ? (
-                <Path d={STAR} fill={colors.tested} />
-              ) : (
-                <Circle cx={24} cy={24} r={13} fill="none" stroke={colors.memorized} strokeWidth={7} />
-              )}
-            </Svg>
-          )}
+          <Svg width={18} height={18} viewBox={shade === 'unrevised' ? '0 0 18 18' : '6 6 36 36'} aria-hidden>
+            {shade === 'memorized' && (
+              <Circle cx={24} cy={24} r={13} fill="none" stroke={colors.memorized} strokeWidth={7} />
+            )}
+            {shade === 'tested' && <Path d={STAR} fill={colors.tested} />}
+            {shade === 'unrevised' && <ClockShape cx={9} cy={9} />}
+          </Svg>
           <Text kind="small" ink="muted">
             {t(`map.shades.${shade}`)}
           </Text>
@@ -60,5 +57,4 @@ export function ShadeLegend() {
 
 const styles = StyleSheet.create({
   legend: { columnGap: SPACE.md, justifyContent: 'center' },
-  clock: { padding: 2.5, borderRadius: CORNER.pill, backgroundColor: NIGHT.gold },
 });

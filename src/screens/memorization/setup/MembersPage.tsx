@@ -20,7 +20,7 @@ import {
 } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
-import { useCircleMembers, useEveryCircle, useMoveToCircle } from '../../../services/memorization/circles';
+import { useCircleStudents, useEveryCircle, useMoveToCircle } from '../../../services/memorization/circles';
 import { derive } from '../../../utils/loadable';
 import { WithCircle } from '../circle/WithCircle';
 
@@ -57,7 +57,7 @@ function DestinationSheet({
 function Members({ circle }: { circle: StudyCircle }) {
   const { t } = useWords('memorization');
   const navigation = useNavigator();
-  const members = useCircleMembers(circle);
+  const members = useCircleStudents(circle);
   const move = useMoveToCircle();
   const [ticked, setTicked] = useState<string[]>([]);
   const [isMoving, setMoving] = useState(false);
@@ -82,10 +82,10 @@ function Members({ circle }: { circle: StudyCircle }) {
         above={Boolean(members.data?.length) && <Text ink="muted">{t('members.tickHint')}</Text>}
         read={members}
         empty={{ icon: Users, title: t('members.none'), hint: t('members.addFirstHint') }}
-        row={({ id, student }) => (
+        row={({ id, name, class_name }) => (
           <TickRow
-            title={student.name}
-            facts={student.class_name}
+            title={name}
+            facts={class_name}
             value={ticked.includes(id)}
             onChange={() => setTicked(toggled(ticked, id))}
           />
