@@ -5,7 +5,7 @@ import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useBill } from '../../services/finance/bills';
-import { useProofIfOwn } from '../../services/finance/payments';
+import { usePrefetchProofForm, useProofIfOwn } from '../../services/finance/payments';
 import { StoredPicture } from '../files/StoredPicture';
 import { BankAccounts } from './BankAccounts';
 import { useBillStatus } from './BillCard';
@@ -76,6 +76,7 @@ export function BillPage() {
   const read = useBill(useParams<'Bill'>().id);
   const isOffice = role === 'staff' || !account.student_ids.includes(read.data?.student_id ?? '');
   const action = useMainAction(read.data, isOffice);
+  usePrefetchProofForm(!isOffice && action !== null);
   return (
     <Page
       title={read.data?.title ?? t('bill.title')}

@@ -1,10 +1,11 @@
 import type { CollectionName } from '@rehal/domain';
 import type { PaymentOutcome } from '@rehal/domain/finance/commands';
+import { useEffect } from 'react';
 import { useSession } from '../../context/session';
 import { derive } from '../../utils/loadable';
 import { useCommand } from '../commands';
-import { useCount, useList, usePagedList, useRecord, type Cache } from '../reads';
-import { latestProofBy, proofIfOwn, proofQueue } from './queries';
+import { useCache, useCount, useList, usePagedList, useRecord, type Cache } from '../reads';
+import { billsToTick, latestProofBy, proofIfOwn, proofQueue } from './queries';
 
 const WAITING = { review: 'pending' } as const;
 
@@ -20,6 +21,17 @@ export const useProofIfOwn = (id: string | null) => {
 /** A family nearly always pays from the same bank. */
 export const useUsualBank = () =>
   derive(useList(latestProofBy, { uploaded_by: useSession().account.id }), ([proof]) => proof?.sender_bank ?? '');
+
+/** Prefetches what the proof form needs, so that it opens at once from a payable bill. */
+export function usePrefetchProofForm(isEnabled: boolean) {
+  const { id, student_ids } = useSession().account;
+  const cache = useCache();
+  useEffect(() => {
+    if (!isEnabled) return;
+    cache.prefetchList(billsToTick, { student_id: student_ids, open: true });
+    cache.prefetchList(latestProofBy, { uploaded_by: id });
+  }, [cache, isEnabled, id, student_ids]);
+}
 
 const BOOKS: CollectionName[] = ['bills', 'payment_proofs', 'documents'];
 
