@@ -7,6 +7,7 @@ import type {
   RunProgress,
 } from '@rehal/domain';
 import { useMutation } from '@tanstack/react-query';
+import { toByteArray } from 'base64-js';
 import { useState } from 'react';
 import { useServices } from '../context/services';
 import { runAfterPaint } from '../utils/runAfterPaint';
@@ -101,10 +102,6 @@ export function useReport<Name extends CommandGiving<GeneratedFile>>(name: Name)
   const send = useSender(name, LARGE_REPORT_BYTES);
   return useAction(async (input: CommandInput<Name>) => {
     const file: GeneratedFile = await send(input);
-    await handOver(
-      file.name,
-      file.mime,
-      Uint8Array.from(atob(file.base64), (letter) => letter.charCodeAt(0)),
-    );
+    await handOver(file.name, file.mime, new Uint8Array(toByteArray(file.base64)));
   });
 }

@@ -1,7 +1,7 @@
 import type { Problem } from '@rehal/domain';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
-import { askUser, Button, Meter, Page, ProblemNotice, RoundButton } from '../../components';
+import { askUser, Button, Deferred, Meter, Page, ProblemNotice, RoundButton } from '../../components';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useWords } from '../../hooks/useWords';
 import { useImportList, type PreviewedList } from '../../services/enrolment/importing';
@@ -84,7 +84,9 @@ export function ImportReview({ list, isReading, onPick, onOutdated, onDone }: Pr
         onChange={setSiblingPhones}
         isLocked={isSent}
       />
-      <PreviewDetails preview={preview} />
+      <Deferred>
+        <PreviewDetails preview={preview} />
+      </Deferred>
     </Page>
   );
 }

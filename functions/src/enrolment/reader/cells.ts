@@ -20,7 +20,10 @@ const PLACEHOLDER =
 export function cellText(cell: Cell): string {
   if (cell === null || cell === undefined) return '';
   if (cell instanceof Date) return new Date(cell.getTime() + ROUNDING_MS).toJSON()?.slice(0, 10) ?? '####';
-  return String(cell)
+  const text = String(cell);
+  // Most cells are printable ASCII with single spaces.
+  if (!/[^ -~]| {2}/.test(text)) return text.trim();
+  return text
     .normalize()
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')

@@ -82,6 +82,7 @@ function parseGrids(grids: Grid[], today: Day): StudentList {
       dateOrder: dateOrderOf(dates) ?? defaultDateOrder,
       pIsMale: writesPForMale(active),
       named: classInTitle([name]),
+      classCache: new Map<string, ListedClass>(),
     };
     for (const row of active) {
       try {

@@ -32,6 +32,8 @@ export interface SheetHabits {
   pIsMale: boolean;
   /** The class that the sheet is named after. */
   named: ListedClass | null;
+  /** Earlier results of `readClass`, since most rows repeat a class. */
+  classCache: Map<string, ListedClass>;
 }
 
 const LONGEST = { name: 100, place: 100, address: 300, class: 30 };
@@ -115,22 +117,27 @@ function validateClassTexts(texts: string[]): void {
   if (gradeCount > 1 || hasOtherLabel) throw new ListFault('conflicting-classes', { value: texts.join(' / ') });
 }
 
-function readClass(row: ListRow, { named }: SheetHabits): ListedClass {
+function readClass(row: ListRow, { named, classCache }: SheetHabits): ListedClass {
   const cells = getClassCells(row);
+  const stream = textAt(row, 'stream');
+  const isClassBlank = !textAt(row, 'class') && !textAt(row, 'group') && columnOf(row, 'class', 'group') !== undefined;
+  const cacheKey = JSON.stringify([cells, stream, isClassBlank, row.titled?.name]);
+  const cachedClass = classCache.get(cacheKey);
+  if (cachedClass) return cachedClass;
+
   const texts = cells.map(codeText);
   const value = texts.join(' ');
   if (cells.some(becameDate)) throw new ListFault('became-date', { value });
   validateClassTexts(texts);
-  const stream = textAt(row, 'stream');
   const rowClass = joinClass(texts, stream, null);
   const isIncomplete = rowClass ? rowClass.label.length === 0 : isLabelAlone(value);
   const sheetClass = isIncomplete ? classAround(row, named) : null;
   const result =
     rowClass && rowClass.grade_level === sheetClass?.grade_level ? sheetClass : joinClass(texts, stream, sheetClass);
-  const isClassBlank = !textAt(row, 'class') && !textAt(row, 'group') && columnOf(row, 'class', 'group') !== undefined;
   if (!result && value) throw new ListFault('bad-class', { value });
   if (!result || (isClassBlank && result.label.length === 0)) throw new ListFault('no-class');
   bounded(result.name, LONGEST.class);
+  classCache.set(cacheKey, result);
   return result;
 }
 
