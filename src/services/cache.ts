@@ -1,5 +1,5 @@
 import { MEGABYTE, type Problem } from '@rehal/domain';
-import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -20,6 +20,13 @@ export const CACHE_LIFETIME_MS = 21 * 24 * 3_600_000;
 // Android gives AsyncStorage 6 MB in all, and drafts must always fit.
 const CACHE_BUDGET = 0.9 * MEGABYTE;
 const SAVE_AFTER_MS = 800;
+
+// By default each notification gets its own timer, so responses that arrive together render one by one.
+const pendingNotifications: (() => void)[] = [];
+notifyManager.setScheduler((notify) => {
+  if (pendingNotifications.length === 0) setTimeout(() => pendingNotifications.splice(0).forEach((each) => each()));
+  pendingNotifications.push(notify);
+});
 
 export const newQueryClient = () =>
   new QueryClient({

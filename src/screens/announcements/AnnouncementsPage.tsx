@@ -15,6 +15,7 @@ export function AnnouncementsPage() {
     <ListPage
       title={t('title')}
       subtitle={t('subtitle')}
+      initialRowCount={5}
       read={useNoticeBoard()}
       row={(announcement) => <AnnouncementTeaser announcement={announcement} />}
       empty={{ icon: Megaphone, title: t('empty'), hint: t(role === 'staff' ? 'emptyHintForStaff' : 'emptyHint') }}

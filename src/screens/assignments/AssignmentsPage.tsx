@@ -54,6 +54,7 @@ export function AssignmentsPage() {
           />
         )
       }
+      initialRowCount={5}
       read={useWorkSet(classes, classId)}
       row={(assignment) => <WorkSetCard assignment={assignment} />}
       empty={

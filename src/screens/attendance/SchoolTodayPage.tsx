@@ -125,6 +125,7 @@ export function SchoolTodayPage() {
             )}
           </>
         }
+        initialRowCount={5}
         read={
           isNarrowed
             ? derive(cards, (all) => all.filter(({ title, facts }) => matchesSearch(typed, title, facts)))

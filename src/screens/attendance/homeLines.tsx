@@ -3,10 +3,12 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import { useCallback } from 'react';
 import { askUser, Button, dotted, HeaderLine } from '../../components';
 import { useTimeOfDay, useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
+import { usePreloadRoute } from '../../navigation/usePreloadRoute';
 import { useClockTeacher, useOwnCheckIn } from '../../services/attendance/checkIns';
 import { useLearningDay, useRecordingProgress, useTeachingDay } from '../../services/attendance/lessons';
 import { useAttendanceMonth } from '../../services/attendance/months';
@@ -111,6 +113,7 @@ export function ChildDayLine({ studentId }: { studentId: string }) {
   const navigation = useNavigator();
   const today = useToday();
   const verdictOf = useDayVerdict();
+  usePreloadRoute(useCallback(() => navigation.preload('ChildAttendance'), [navigation]));
   return (
     <HeaderLine
       icon={CalendarCheck}

@@ -10,9 +10,11 @@ import {
   type Month,
   type SchoolEvent,
 } from '@rehal/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Card, Line, Text, Touch, type Ink } from '../../components';
 import { useSchool, useToday } from '../../context/school';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, SPACE, themed, THUMB, usePalette } from '../../theme';
 import { EVENT_TONES } from './kinds';
@@ -26,13 +28,50 @@ interface Props {
 
 const abbreviateWeekday = (name: string) => (name === 'Ahad' ? name : name.slice(0, 3));
 
+interface DayCellProps {
+  day: Day;
+  label: string;
+  ink: Ink;
+  /** Undefined on a day with no events, so that loading them does not re-render it. */
+  kinds?: SchoolEvent['type'][];
+  isToday: boolean;
+  isChosen: boolean;
+  onPress: (day: Day) => void;
+}
+
+const DayCell = memo(function DayCell({ day, label, ink, kinds, isToday, isChosen, onPress }: DayCellProps) {
+  const styles = useStyles();
+  const { tones, onSolid } = usePalette();
+  return (
+    <Touch
+      aria-label={label}
+      onPress={() => onPress(day)}
+      style={[styles.square, isToday && styles.today, isChosen && styles.chosen]}
+    >
+      <Text kind="label" ink={ink} maxFontSizeMultiplier={1.4}>
+        {Number(day.slice(8))}
+      </Text>
+      {kinds && (
+        <Line gap="none" style={styles.dots}>
+          {kinds.map((kind) => (
+            <View
+              key={kind}
+              style={[styles.dot, { backgroundColor: isChosen ? onSolid : tones[EVENT_TONES[kind]].ink }]}
+            />
+          ))}
+        </Line>
+      )}
+    </Touch>
+  );
+});
+
 /** A month's days, with a dot for each kind of event and holidays in red. */
 export function WallCalendar({ month, events, chosen, onChoose }: Props) {
   const styles = useStyles();
-  const { tones, onSolid } = usePalette();
   const { t, show } = useWords('common');
   const { school_days } = useSchool();
   const today = useToday();
+  const chooseDay = useStableCallback(onChoose);
 
   function inkOf(day: Day): Ink {
     if (day === chosen) return 'onSolid';
@@ -40,28 +79,22 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
     return school_days.includes(weekdayOf(day)) ? 'text' : 'muted';
   }
 
-  function square(day: Day) {
+  function renderDay(day: Day) {
     if (monthOf(day) !== month) return <View key={day} style={styles.square} />;
     const held = events.filter((event) => eventCovers(event, day));
     const spoken = [show.fullDay(day), ...(day === today ? [t('today')] : []), ...held.map(({ title }) => title)];
+    const kinds = held.length > 0 ? EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)) : undefined;
     return (
-      <Touch key={day} aria-label={spoken.join(', ')} onPress={() => onChoose(day)} style={styles.square}>
-        <View style={[styles.face, day === today && styles.today, day === chosen && styles.chosen]}>
-          <Text kind="label" ink={inkOf(day)} maxFontSizeMultiplier={1.4}>
-            {Number(day.slice(8))}
-          </Text>
-          {held.length > 0 && (
-            <Line gap="none" style={styles.dots}>
-              {EVENT_KINDS.filter((kind) => held.some(({ type }) => type === kind)).map((kind) => (
-                <View
-                  key={kind}
-                  style={[styles.dot, { backgroundColor: day === chosen ? onSolid : tones[EVENT_TONES[kind]].ink }]}
-                />
-              ))}
-            </Line>
-          )}
-        </View>
-      </Touch>
+      <DayCell
+        key={day}
+        day={day}
+        label={spoken.join(', ')}
+        ink={inkOf(day)}
+        kinds={kinds}
+        isToday={day === today}
+        isChosen={day === chosen}
+        onPress={chooseDay}
+      />
     );
   }
 
@@ -75,8 +108,8 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
         ))}
       </Line>
       {weeksOfMonth(month).map((week) => (
-        <Line key={week[0]} gap="none">
-          {week.map(square)}
+        <Line key={week[0]} gap="none" style={styles.week}>
+          {week.map(renderDay)}
         </Line>
       ))}
     </Card>
@@ -94,10 +127,10 @@ const useStyles = themed((palette) => ({
     paddingBottom: SPACE.sm,
   },
   weekdays: { paddingBottom: SPACE.xs },
-  square: { flex: 1, minHeight: THUMB, alignItems: 'center', justifyContent: 'center' },
-  face: {
-    width: 42,
-    height: 42,
+  week: { justifyContent: 'space-around' },
+  square: {
+    width: THUMB,
+    height: THUMB,
     paddingBottom: 4,
     borderRadius: CORNER.control,
     alignItems: 'center',

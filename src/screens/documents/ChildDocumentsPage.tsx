@@ -12,6 +12,7 @@ function DocumentsOfChild({ studentId }: { studentId: string }) {
       title={t('title')}
       subtitle={t('subtitle')}
       toolbar={<ChildPicker />}
+      initialRowCount={5}
       read={useDocumentsOf(studentId)}
       empty={{ icon: FileText, title: t('empty'), hint: t('emptyHint') }}
       row={(document) => <DocumentCard document={document} />}

@@ -56,6 +56,7 @@ function OfficeList({ namesStudent, onWrite, ...page }: ListProps) {
   return (
     <>
       <ListPage
+        initialRowCount={5}
         {...page}
         title={t('title')}
         empty={{ icon: FileText, title: t('empty'), hint: t('officeEmptyHint') }}

@@ -6,6 +6,7 @@ import {
   askUser,
   Blank,
   Button,
+  DeferredList,
   dotted,
   FormPage,
   Line,
@@ -70,16 +71,18 @@ function ScoreGrid({ sheet }: { sheet: ScoreSheet }) {
       }
     >
       <Stack gap="none">
-        {lines.map((line, position) => (
-          <ScoreLine
-            key={line.id}
-            {...line}
-            position={position}
-            readOnly={form.saving}
-            inputs={inputs}
-            onType={onType}
-          />
-        ))}
+        <DeferredList initialCount={12}>
+          {lines.map((line, position) => (
+            <ScoreLine
+              key={line.id}
+              {...line}
+              position={position}
+              readOnly={form.saving}
+              inputs={inputs}
+              onType={onType}
+            />
+          ))}
+        </DeferredList>
       </Stack>
       {lines.length === 0 && <Blank icon={Users} title={t('common:students.none')} hint={t('noStudentsHint')} />}
       {isEditing && (

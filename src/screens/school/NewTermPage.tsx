@@ -13,7 +13,9 @@ import { askUser, Button, ItemCard, Page, toast } from '../../components';
 import { useSchool, useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator } from '../../navigation/types';
+import { useClasses } from '../../services/school/directory';
 import { useSwitchSemester } from '../../services/school/manage';
+import { useYearCensus } from '../../services/school/useYearCensus';
 
 function SemesterSwitch({ to, way }: { to: Term; way: 'next' | 'back' }) {
   const { t, show } = useWords('school');
@@ -37,6 +39,8 @@ function NextYearCard() {
   const school = useSchool();
   const today = useToday();
   const navigation = useNavigator();
+  // Prefetches the next screen's preview.
+  useYearCensus(useClasses().data, []);
   const title = t('year.named', { year: shiftedYear(school.academic_year, 1) });
   if (isNextYearTooEarly(school, today)) {
     const day = show.day(getEarliestYearStart(school));

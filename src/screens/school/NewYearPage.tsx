@@ -42,10 +42,8 @@ function NewYearForm({ year, classes, onStart }: EndingYear & { onStart: () => v
     },
   });
   const { exceptions } = form.values;
-  const census = useYearCensus({
-    class_ids: classes.map(({ id }) => id),
-    student_ids: exceptions.map(({ student_id }) => student_id),
-  });
+  const exceptionIds = exceptions.map(({ student_id }) => student_id);
+  const census = useYearCensus(classes, exceptionIds);
   const studentCount = Object.values(census.data?.student_counts ?? {}).reduce((sum, count) => sum + count, 0);
   async function submit() {
     const question = { title: t('year.ask', { year: academic_year }), body: t('year.askBody') };

@@ -2,7 +2,20 @@ import { weekdayOf, type Lesson } from '@rehal/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Blank, Button, Card, dotted, FilterChips, Group, Loaded, Page, RowItem, Rows, Text } from '../../components';
+import {
+  Blank,
+  Button,
+  Card,
+  DeferredList,
+  dotted,
+  FilterChips,
+  Group,
+  Loaded,
+  Page,
+  RowItem,
+  Rows,
+  Text,
+} from '../../components';
 import { useOnline } from '../../context/connection';
 import { useSchool, useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
@@ -105,7 +118,11 @@ export function TimetableEditorPage() {
           week.length === 0 ? (
             <Blank icon={CalendarClock} title={t('timetable.emptyWeek')} hint={t('timetable.emptyWeekHint')} />
           ) : (
-            school_days.map((weekday) => <DayLessons key={weekday} weekday={weekday} week={week} onEdit={setEdited} />)
+            <DeferredList initialCount={2}>
+              {school_days.map((weekday) => (
+                <DayLessons key={weekday} weekday={weekday} week={week} onEdit={setEdited} />
+              ))}
+            </DeferredList>
           )
         }
       </Loaded>

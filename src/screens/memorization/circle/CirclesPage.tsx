@@ -34,6 +34,7 @@ export function CirclesPage() {
     <>
       <ListPage
         title={t('title')}
+        initialRowCount={5}
         read={circles}
         above={
           <>

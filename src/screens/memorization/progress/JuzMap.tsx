@@ -1,5 +1,4 @@
 import { everyJuz, exactPagesIn, juzStretch, percentOfPages, type HifzMapPart, type Stretch } from '@rehal/domain';
-import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Card, dotted, Line, Text, Touch } from '../../../components';
 import { CORNER, SPACE, themed } from '../../../theme';
@@ -74,9 +73,8 @@ export function JuzMap({
               key={juz}
               aria-label={dotted(t('map.cell', { juz, percent }), ...marksOf(part))}
               onPress={() => onOpen(juz)}
-              style={styles.cell}
+              style={[styles.cell, part.isKnown && styles.known]}
             >
-              <View style={[styles.track, part.isKnown && styles.known]} />
               {percent > 0 && <Ring part={part} />}
               <Text
                 kind="label"
@@ -97,26 +95,26 @@ export function JuzMap({
 
 const useStyles = themed((palette) => ({
   card: { paddingHorizontal: SPACE.sm },
-  grid: { width: '100%', maxWidth: 440, alignSelf: 'center' },
-  // Six across, or five on the narrowest phones. Both divide thirty.
-  cell: {
-    flexBasis: '16%',
-    flexGrow: 1,
-    minWidth: SIDE + 4,
-    height: SIDE + 8,
-    alignItems: 'center',
-    justifyContent: 'center',
+  // `maxWidth` fits six across, and the narrowest phones fit five. Both divide thirty.
+  grid: {
+    width: '100%',
+    maxWidth: 336,
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.xs,
+    rowGap: SPACE.sm,
   },
-  track: {
-    position: 'absolute',
+  cell: {
     width: SIDE,
     height: SIDE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: CORNER.pill,
     borderWidth: RING,
     borderColor: palette.tones.plain.ground,
   },
   known: { backgroundColor: palette.tones.good.ground },
-  overlay: { position: 'absolute' },
+  overlay: { position: 'absolute', top: -RING - OVERHANG, left: -RING - OVERHANG },
   begun: { fontWeight: '800' },
   onStar: { color: palette.card },
 }));

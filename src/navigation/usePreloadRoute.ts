@@ -1,0 +1,15 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+/** Longer than the transition back to the calling screen, which a mount would stutter. */
+const PRELOAD_DELAY_MS = 400;
+
+/** Calls `preload` shortly after each focus, to mount the likely next screen hidden. `preload` must be memoized. */
+export function usePreloadRoute(preload: () => void) {
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(preload, PRELOAD_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [preload]),
+  );
+}
