@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../hooks/useGoBack';
@@ -23,6 +23,33 @@ export interface PageProps {
   wide?: boolean;
 }
 
+// Memoized, because a page re-renders on every keystroke and mark.
+const TitleRow = memo(function TitleRow({
+  title,
+  subtitle,
+  actions,
+}: Pick<PageProps, 'title' | 'subtitle' | 'actions'>) {
+  const styles = useStyles();
+  const { t } = useWords('common');
+  const goBack = useGoBack();
+  return (
+    <Line gap="md" style={styles.titleRow}>
+      {goBack && <RoundButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
+      <Stack gap="none" grow>
+        <Text kind="title" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text kind="small" ink="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {actions}
+    </Line>
+  );
+});
+
 /** Header and footer around a body that does its own scrolling. */
 export function PageFrame({
   title,
@@ -34,7 +61,6 @@ export function PageFrame({
   children,
 }: PageProps & { children: ReactNode }) {
   const styles = useStyles();
-  const { t } = useWords('common');
   const { top, bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
   const column = [styles.column, wide && styles.wide];
@@ -43,20 +69,7 @@ export function PageFrame({
   return (
     <View style={[styles.page, { paddingTop: top }, !footer && clearance]}>
       <Stack style={[column, styles.header]}>
-        <Line gap="md" style={styles.titleRow}>
-          {goBack && <RoundButton icon={ChevronLeft} label={t('back')} onPress={goBack} />}
-          <Stack gap="none" grow>
-            <Text kind="title" role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text kind="small" ink="muted" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </Stack>
-          {actions}
-        </Line>
+        <TitleRow title={title} subtitle={subtitle} actions={actions} />
         {toolbar}
       </Stack>
       <Stack grow gap="none">

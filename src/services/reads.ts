@@ -8,6 +8,7 @@ import {
 } from '@rehal/domain';
 import {
   hashKey,
+  infiniteQueryOptions,
   queryOptions,
   useInfiniteQuery,
   useQuery,
@@ -42,6 +43,15 @@ const listOptions = <Shape extends ListShape>(firebase: Firebase, shape: Shape, 
   queryOptions({
     queryKey: getListKey(shape, values),
     queryFn: () => asUser(firebase, () => fetchList(firebase.firestore, shape, values)),
+    staleTime: freshFor(shape.collection),
+  });
+
+const pagedListOptions = <Shape extends ListShape>(firebase: Firebase, shape: Shape, values: ListValues<Shape>) =>
+  infiniteQueryOptions({
+    queryKey: [...getListKey(shape, values), 'pages'],
+    queryFn: ({ pageParam }) => asUser(firebase, () => fetchList(firebase.firestore, shape, values, pageParam)),
+    initialPageParam: null as object | null,
+    getNextPageParam: (page) => (page.length === shape.limit ? page.at(-1) : null),
     staleTime: freshFor(shape.collection),
   });
 
@@ -103,20 +113,12 @@ export function usePagedList<Shape extends ListShape>(
   values: ListValues<Shape> | null,
 ): Loadable<ListItem<Shape>[]> {
   const { firebase } = useServices();
-  const queryKey = [...getListKey(shape, values), 'pages'];
-  const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) =>
-      asUser(firebase, () => fetchList(firebase.firestore, shape, values as ListValues<Shape>, pageParam)),
-    initialPageParam: null as object | null,
-    getNextPageParam: (page) => (page.length === shape.limit ? page.at(-1) : null),
-    staleTime: freshFor(shape.collection),
-    enabled: values !== null,
-  });
+  const options = pagedListOptions(firebase, shape, values as ListValues<Shape>);
+  const { data, error, hasNextPage, fetchNextPage } = useInfiniteQuery({ ...options, enabled: values !== null });
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page), [data]),
     error,
-    refetch: useRefetch(queryKey),
+    refetch: useRefetch(options.queryKey),
     loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
   };
 }
@@ -131,6 +133,8 @@ export function useCache() {
         void client.prefetchQuery(recordOptions(firebase, name, id)),
       prefetchList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
         void client.prefetchQuery(listOptions(firebase, shape, values)),
+      prefetchPagedList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
+        void client.prefetchInfiniteQuery(pagedListOptions(firebase, shape, values)),
       putRecord<Name extends CollectionName>(name: Name, id: string, record: Collections[Name] | null) {
         // A reply already on its way is older than this.
         void client.cancelQueries({ queryKey: [name, id] });

@@ -1,11 +1,12 @@
 import { MARK_LETTERS, MARKS, type RegisterLine } from '@rehal/domain';
 import { useRef, type ReactNode } from 'react';
 import { Text as NativeText, Platform, ScrollView, View } from 'react-native';
-import { dotted, Stack, usePageScrolling } from '../../components';
+import { DeferredList, dotted, Stack, usePageScrolling } from '../../components';
 import { useWords } from '../../hooks/useWords';
 import { CORNER, SPACE, themed } from '../../theme';
 
 const UNBREAKABLE = '\u00a0';
+const FIRST_FRAME_ROW_COUNT = 16;
 const LARGEST_TEXT = 1.3;
 
 /** `text` in the middle of a cell that is `width` letters wide. */
@@ -95,16 +96,18 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
       </View>
       <View style={[styles.band, styles.body]}>
         <View style={nameColumnStyle}>
-          {lines.map(({ id, name }) => (
-            <NativeText
-              key={id}
-              numberOfLines={1}
-              maxFontSizeMultiplier={LARGEST_TEXT}
-              style={[styles.row, styles.name]}
-            >
-              {name}
-            </NativeText>
-          ))}
+          <DeferredList initialCount={FIRST_FRAME_ROW_COUNT}>
+            {lines.map(({ id, name }) => (
+              <NativeText
+                key={id}
+                numberOfLines={1}
+                maxFontSizeMultiplier={LARGEST_TEXT}
+                style={[styles.row, styles.name]}
+              >
+                {name}
+              </NativeText>
+            ))}
+          </DeferredList>
         </View>
         <ScrollView
           horizontal
@@ -115,21 +118,23 @@ export function RegisterGrid({ lines, showsDays, children }: Props) {
           style={styles.cells}
         >
           <View>
-            {lines.map((line) => (
-              <NativeText
-                key={line.id}
-                role="img"
-                aria-label={dotted(line.name, ...markLabels.map(([mark, label]) => `${label} ${line.tally[mark]}`))}
-                numberOfLines={1}
-                maxFontSizeMultiplier={LARGEST_TEXT}
-                style={[styles.row, styles.letters]}
-              >
-                {renderDayCells(line)}
-                <NativeText style={styles.totals}>
-                  {MARKS.map((mark) => cellOf(String(line.tally[mark]), width)).join('')}
+            <DeferredList initialCount={FIRST_FRAME_ROW_COUNT}>
+              {lines.map((line) => (
+                <NativeText
+                  key={line.id}
+                  role="img"
+                  aria-label={dotted(line.name, ...markLabels.map(([mark, label]) => `${label} ${line.tally[mark]}`))}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={LARGEST_TEXT}
+                  style={[styles.row, styles.letters]}
+                >
+                  {renderDayCells(line)}
+                  <NativeText style={styles.totals}>
+                    {MARKS.map((mark) => cellOf(String(line.tally[mark]), width)).join('')}
+                  </NativeText>
                 </NativeText>
-              </NativeText>
-            ))}
+              ))}
+            </DeferredList>
           </View>
         </ScrollView>
       </View>

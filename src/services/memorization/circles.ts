@@ -44,7 +44,12 @@ export function useCircles() {
   return seesAll ? all : own;
 }
 
-export const useCircle = (id: string) => useRecord('circles', id);
+/** Until the record loads, a teacher's own circle comes from the list that Home prefetched. */
+export function useCircle(id: string): Loadable<StudyCircle> {
+  const record = useRecord('circles', id);
+  const ownCircle = useOwnCircles().data?.find((circle) => circle.id === id);
+  return { ...record, data: record.data ?? ownCircle };
+}
 
 // The query cache keeps an unchanged record's identity, so saving one entry recomputes one student.
 const holdingsByProgress = new WeakMap<HifzProgress, Holdings>();

@@ -1,4 +1,10 @@
-import { blankHifzProgress, type CollectionName, type CommandInput, type HifzProgress } from '@rehal/domain';
+import {
+  blankHifzProgress,
+  type CollectionName,
+  type CommandInput,
+  type HifzProgress,
+  type Student,
+} from '@rehal/domain';
 import { derive } from '../../utils/loadable';
 import { useCommand, useReport } from '../commands';
 import { useCache, useOptionalRecord, usePagedList, type Cache } from '../reads';
@@ -8,6 +14,13 @@ export const useHifzProgress = (studentId: string) =>
   derive(useOptionalRecord('memorization_progress', studentId), (stored) => stored ?? blankHifzProgress(studentId));
 
 export const useRecitalLogs = (studentId: string) => usePagedList(recitalLogsOf, { student_id: studentId });
+
+/** Caches a circle member's records and prefetches their logs, for the student's page. */
+export function prepareStudentPage(cache: Cache, student: Student, progress: HifzProgress) {
+  cache.putRecord('students', student.id, student);
+  cache.previewRecord('memorization_progress', progress);
+  cache.prefetchPagedList(recitalLogsOf, { student_id: student.id });
+}
 
 function showProgress(cache: Cache, progress: HifzProgress) {
   cache.putRecord('memorization_progress', progress.id, progress);

@@ -9,6 +9,7 @@ import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
 import { useOtherMaterials } from '../../../services/memorization/plans';
+import { prepareStudentPage } from '../../../services/memorization/progress';
 import { useCache } from '../../../services/reads';
 import { RecitalSheet } from '../entry/RecitalSheet';
 import { Segments } from '../Segments';
@@ -48,9 +49,9 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const cache = useCache();
   const openStudent = useCallback(
     (student: Student, progress: HifzProgress) => {
-      cache.previewRecord('students', student);
-      cache.previewRecord('memorization_progress', progress);
-      navigation.navigate('StudentMemorization', { id: student.id });
+      prepareStudentPage(cache, student, progress);
+      // Yields, so that the request for the logs is sent before the page's long first render.
+      setTimeout(() => navigation.navigate('StudentMemorization', { id: student.id }));
     },
     [cache, navigation],
   );

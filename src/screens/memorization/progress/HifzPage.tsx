@@ -1,6 +1,5 @@
 import type { RecitalLog, Student } from '@rehal/domain';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
-import { useEffect, useState } from 'react';
 import { ListPage, type PageProps, type Press } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { useOtherMaterials, usePaceOf } from '../../../services/memorization/plans';
@@ -25,18 +24,11 @@ export function HifzPage({ studentId, student, mayCertify = false, pressOf, ...p
   // Starts the overview's queries in parallel with `progress`, which saves a round trip.
   usePaceOf(student.data ? [student.data] : []);
   useOtherMaterials();
-  // Queries start after the first commit. With `logs` uncached, the overview renders while they are in flight.
-  // A transition would not do: each response would restart its render.
-  const [showsOverview, setShowsOverview] = useState(logs.data !== undefined);
-  useEffect(() => {
-    const frameId = requestAnimationFrame(() => setShowsOverview(true));
-    return () => cancelAnimationFrame(frameId);
-  }, []);
   return (
     <ListPage
       {...page}
       initialRowCount={1}
-      above={showsOverview && subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
+      above={subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
       read={subject.data ? logs : derive(subject, () => [])}
       empty={{ icon: BookOpenText, title: t('log.none'), hint: t('log.noneHint') }}
       row={(log) => <LogCard log={log} onPress={pressOf?.(log)} />}
