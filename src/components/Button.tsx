@@ -33,7 +33,7 @@ function Face({ icon, kind = 'solid', busy }: Pick<Props, 'icon' | 'kind' | 'bus
   return icon ? <Glyph icon={icon} ink={BUTTON_INKS[kind]} /> : null;
 }
 
-function OfflineNote() {
+export function OfflineNote() {
   return (
     <Text kind="small" ink="muted" center>
       {useWords('common').t('offline.write')}

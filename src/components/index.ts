@@ -1,5 +1,5 @@
 // Metro loads a named re-export on first use. `export *` would load the whole kit at launch.
-export { Button, RoundButton } from './Button';
+export { Button, OfflineNote, RoundButton } from './Button';
 export { Card, Group, ItemCard } from './Card';
 export { ChoiceChip, FilterChips, type Choice } from './Chips';
 export { Deferred, DeferredList } from './Deferred';

@@ -4,7 +4,20 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
-import { askUser, Button, Card, Group, Line, Loaded, Page, RowItem, Rows, Text, toast } from '../../components';
+import {
+  askUser,
+  Button,
+  Card,
+  Group,
+  Line,
+  Loaded,
+  OfflineNote,
+  Page,
+  RowItem,
+  Rows,
+  Text,
+  toast,
+} from '../../components';
 import { useOnline } from '../../context/connection';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
@@ -46,11 +59,7 @@ function StaffActions({ id }: { id: string }) {
           onPress={() => navigation.navigate('AnnouncementEditor', { id })}
         />
       </Line>
-      {!isOnline && (
-        <Text kind="small" ink="muted" center>
-          {t('common:offline.write')}
-        </Text>
-      )}
+      {!isOnline && <OfflineNote />}
     </>
   );
 }
