@@ -8,7 +8,7 @@ import {
   type ListShape,
   type ListValues,
 } from '@rehal/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, retry } from 'es-toolkit';
 import type {
   CollectionReference,
   DocumentReference,
@@ -17,6 +17,10 @@ import type {
   Transaction,
   WithFieldValue,
 } from 'firebase-admin/firestore';
+import { isClosedTransactionError } from './failures';
+
+// The SDK retries an aborted transaction itself, but not every wording of a closed one.
+const CLOSED_TRANSACTION_RETRY = { retries: 4, shouldRetry: isClosedTransactionError };
 
 /** A transaction or a batch. */
 export interface Writer {
@@ -37,7 +41,8 @@ export function typedDatabase(firestore: Firestore) {
       return (shape.limit ? query.limit(shape.limit) : query) as Query<ListItem<Shape>>;
     },
     batch: () => firestore.batch(),
-    transaction: <T>(work: (tx: Transaction) => Promise<T>) => firestore.runTransaction(work),
+    transaction: <T>(work: (tx: Transaction) => Promise<T>) =>
+      retry(() => firestore.runTransaction(work), CLOSED_TRANSACTION_RETRY),
   };
 }
 

@@ -2,7 +2,7 @@ import { Problem, type Reason } from '@rehal/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-const PASSING_FAULTS: unknown[] = [
+const TRANSIENT_STATUS_CODES: unknown[] = [
   GrpcStatus.ABORTED,
   GrpcStatus.DEADLINE_EXCEEDED,
   GrpcStatus.RESOURCE_EXHAUSTED,
@@ -12,10 +12,13 @@ const PASSING_FAULTS: unknown[] = [
 // The SDK repeats a read that contention aborted, and Firestore then rejects the closed transaction's id.
 const CLOSED_TRANSACTION = /transaction (has expired|is invalid)/i;
 
-function isTransient(error: unknown): boolean {
-  const code = (error as { code?: unknown } | null)?.code;
-  return code === GrpcStatus.INVALID_ARGUMENT ? CLOSED_TRANSACTION.test(String(error)) : PASSING_FAULTS.includes(code);
-}
+const getStatusCode = (error: unknown) => (error as { code?: unknown } | null)?.code;
+
+export const isClosedTransactionError = (error: unknown): boolean =>
+  getStatusCode(error) === GrpcStatus.INVALID_ARGUMENT && CLOSED_TRANSACTION.test(String(error));
+
+const isTransient = (error: unknown) =>
+  isClosedTransactionError(error) || TRANSIENT_STATUS_CODES.includes(getStatusCode(error));
 
 /** Every failure leaves the server with a reason. What was not foreseen goes to the log, never to the user. */
 export function nameFailure(error: unknown): Problem {
