@@ -4,19 +4,14 @@ import type { CommandContext } from '../core/context';
 import { list, listAmong, read, type Database } from '../core/database';
 import { advanceRun } from '../core/runs';
 import { inboxItemRef, notify } from '../notifications/notify';
+import { createExcerpt } from './excerpt';
 
 const INBOXES_PER_CHUNK = 300;
-const EXCERPT_LETTERS = 160;
 
 interface Inbox {
   user_id: string;
   isAddressed: boolean;
   held: Pick<InboxItem, 'title' | 'body'> | undefined;
-}
-
-function wordsOf({ title, body }: SchoolAnnouncement) {
-  const letters = [...body.replace(/\s+/g, ' ')];
-  return { title, body: letters.slice(0, EXCERPT_LETTERS).join('') + (letters.length > EXCERPT_LETTERS ? '…' : '') };
 }
 
 /** Everyone in the audience but the author, and everyone who already holds an item. */
@@ -48,7 +43,7 @@ export function settleInboxes(
 ): Promise<RunProgress> {
   const { db } = context;
   const key = `announcement_${id}`;
-  const words = announcement && wordsOf(announcement);
+  const words = announcement && { title: announcement.title, body: createExcerpt(announcement.body) };
   return advanceRun(context, {
     ...run,
     items: () => inboxesFor(db, id, announcement),
