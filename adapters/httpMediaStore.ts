@@ -1,41 +1,25 @@
 import { checkFile, parseMediaPath, Problem } from '@rehal/domain';
 import { readBytes } from '../src/services/files/device';
 import type { Firebase } from '../src/services/firebase';
+import { getMediaUrl, requestMedia } from '../src/services/mediaRequests';
 import type { MediaStore } from '../src/services/ports';
-import { fetchReply, timeLimitFor, withinLimit } from '../src/services/requests';
 
 /** Talks to the media function. */
-export function httpMediaStore({ auth, functionsUrl }: Firebase): MediaStore {
-  const address = (query: Record<string, string>) => `${functionsUrl}/media?${new URLSearchParams(query)}`;
-
-  const send = (method: string, path: string, body?: Uint8Array<ArrayBuffer>) =>
-    withinLimit(
-      async (signal) => {
-        await auth.authStateReady();
-        if (!auth.currentUser) throw new Problem('signed-out');
-        const headers = {
-          authorization: `Bearer ${await auth.currentUser.getIdToken()}`,
-          'content-type': 'application/octet-stream',
-        };
-        const reply = await fetchReply(address({ path }), { method, headers, body, signal });
-        return (await reply.json()) as Record<string, string>;
-      },
-      timeLimitFor(body?.length ?? 0),
-    );
-
+export function httpMediaStore(firebase: Firebase): MediaStore {
   return {
     async upload(localUri, path, mime) {
       const collection = parseMediaPath(path)?.collection;
       if (!collection) throw new Problem('invalid');
-      const bytes = await readBytes(localUri).catch(() => Promise.reject(new Problem('file-missing')));
-      checkFile(collection, mime, bytes.length);
-      await send('PUT', path, bytes);
+      const body = await readBytes(localUri).catch(() => Promise.reject(new Problem('file-missing')));
+      checkFile(collection, mime, body.length);
+      const headers = { 'content-type': 'application/octet-stream' };
+      await requestMedia(firebase, { method: 'PUT', query: { path }, headers, body, byteCount: body.length });
       // Records hold the path: a lasting link would be public.
       return { url: path };
     },
-    getUrl: async (path) => address(await send('POST', path)),
+    getUrl: async (path) => getMediaUrl(firebase, await requestMedia(firebase, { method: 'POST', query: { path } })),
     async remove(path) {
-      await send('DELETE', path);
+      await requestMedia(firebase, { method: 'DELETE', query: { path } });
     },
   };
 }

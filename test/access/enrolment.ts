@@ -1,14 +1,15 @@
 import { classId } from '../../dev/school/cast';
 import { slipPrintsOfYear } from '../../src/services/enrolment/queries';
+import { csvOf, toFileInput } from '../server/enrolmentLists';
 import type { TestSchool } from '../support/school';
 import { queryRow, STAFF, type AccessTable } from './table';
 
-const file = { name: 'siswa.csv', base64: btoa('Nama;NIS;Kelas;HP Ortu\nHana Salsabila;00123;X-2;080000009001') };
+const listFile = toFileInput(csvOf('Nama;NIS;Kelas;HP Ortu', 'Hana Salsabila;00123;X-2;080000009001'));
 const slips = { id: 'first', class_id: classId(1), is_reprint: false };
 
 async function confirmation(school: TestSchool) {
-  const { fingerprint } = await school.as('staff').run('previewImport', { file, language: 'id' });
-  return { id: 'list', file, fingerprint, sibling_phones: [] };
+  const { fingerprint } = await school.as('staff').run('previewImport', { ...listFile, language: 'id' });
+  return { id: 'list', ...listFile, fingerprint, sibling_phones: [] };
 }
 const confirm = async (school: TestSchool) => school.as('staff').run('confirmImport', await confirmation(school));
 
@@ -27,10 +28,10 @@ export const enrolment: AccessTable = {
   queries: [queryRow(slipPrintsOfYear, { academic_year: '2026/2027' }, STAFF)],
   commands: {
     makeImportTemplate: { arrange: () => ({}), allowed: STAFF },
-    previewImport: { arrange: () => ({ file, language: 'id' }), allowed: STAFF },
+    previewImport: { arrange: () => ({ ...listFile, language: 'id' }), allowed: STAFF },
     confirmImport: { arrange: confirmation, allowed: STAFF },
     runImport: {
-      arrange: (school) => confirm(school).then(() => ({ id: 'list', file_name: file.name })),
+      arrange: (school) => confirm(school).then(() => ({ id: 'list', file_name: listFile.file_name })),
       allowed: STAFF,
     },
     printSlips: { arrange: () => slips, allowed: STAFF },

@@ -5,19 +5,19 @@ import { CAST, classId, studentId } from '../../dev/school/cast';
 import { clubsHistory } from '../../dev/school/clubs';
 import { workbookOf } from '../support/files';
 import { everythingStored, expectRefusal, testSchool, type TestSchool } from '../support/school';
-import { csvOf, emisListOf, sent, xlsxOf, type ListFixture } from './enrolmentLists';
+import { csvOf, emisListOf, toFileInput, xlsxOf, type ListFixture } from './enrolmentLists';
 
 const HEADINGS = 'Nama;NIS;NISN;Kelas;Tanggal Lahir;Nama Orang Tua;HP Orang Tua';
 
 const previewOf = (school: TestSchool, file: ListFixture) =>
-  school.as('staff').run('previewImport', { file: sent(file), language: 'en' });
+  school.as('staff').run('previewImport', { ...toFileInput(file), language: 'en' });
 
 async function confirm(school: TestSchool, id: string, file: ListFixture, sibling_phones?: string[]) {
   const preview = await previewOf(school, file);
   const { fingerprint, siblings } = preview;
   await school.as('staff').run('confirmImport', {
     id,
-    file: sent(file),
+    ...toFileInput(file),
     fingerprint,
     sibling_phones: sibling_phones ?? siblings.map(({ phone }) => phone),
   });
@@ -290,7 +290,7 @@ test('two imports of one list duplicate nobody, and an outdated preview is not c
   expect(await list(school.db.all('users').where('name', 'in', ['Hana', 'Umar']))).toHaveLength(2);
   expect(await list(school.db.all('classes'))).toHaveLength(4);
   await expectRefusal(
-    school.as('staff').run('confirmImport', { id: 'late', file: sent(file), fingerprint, sibling_phones: [] }),
+    school.as('staff').run('confirmImport', { id: 'late', ...toFileInput(file), fingerprint, sibling_phones: [] }),
     'preview-outdated',
   );
 });

@@ -16,7 +16,10 @@ export async function xlsxOf(sheets: Record<string, SheetData>): Promise<ListFix
 }
 
 /** As the import commands take it. */
-export const sent = ({ name, bytes }: ListFixture) => ({ name, base64: bytes.toString('base64') });
+export const toFileInput = ({ name, bytes }: ListFixture) => ({
+  file: new Blob([Buffer.from(bytes)]),
+  file_name: name,
+});
 
 const EMIS_HEADINGS =
   'No,Nama Lengkap,NISN,NIK,Tempat Lahir,Tanggal Lahir,Tingkat - Rombel,Status,Jenis Kelamin,Alamat,No Telepon,Disabilitas,Nama Ayah Kandung,Nama Ibu Kandung';

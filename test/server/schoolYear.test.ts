@@ -10,7 +10,7 @@ import { memorizationHistory } from '../../dev/school/memorization';
 import { workbookOf } from '../support/files';
 import { everythingStored, expectRefusal, testSchool, type TestSchool } from '../support/school';
 import { accountOf } from './accountsSupport';
-import { csvOf, sent } from './enrolmentLists';
+import { csvOf, toFileInput } from './enrolmentLists';
 
 const JULY_MORNING = '2027-07-12T00:00:00Z';
 
@@ -122,9 +122,9 @@ test('a second rollover in the same calendar year is refused', async () => {
 
 test('a new year is refused while an import is unfinished', async () => {
   const school = await testSchool();
-  const file = sent(csvOf('Nama;NIS;Kelas', 'Hana;101;X-1'));
-  const { fingerprint } = await school.as('staff').run('previewImport', { file, language: 'en' });
-  await school.as('staff').run('confirmImport', { id: 'pending', file, fingerprint, sibling_phones: [] });
+  const listFile = toFileInput(csvOf('Nama;NIS;Kelas', 'Hana;101;X-1'));
+  const { fingerprint } = await school.as('staff').run('previewImport', { ...listFile, language: 'en' });
+  await school.as('staff').run('confirmImport', { id: 'pending', ...listFile, fingerprint, sibling_phones: [] });
   await expectRefusal(begin(school), 'import-unfinished');
 });
 

@@ -9,12 +9,15 @@ import { entriesOf, partsOf } from './entries';
 import { fingerprintOf, readAndPlan } from './preview';
 import { classKey } from './reader/classNames';
 
-export const confirmImport: Handler<'confirmImport'> = async ({ id, file, fingerprint, sibling_phones }, context) => {
+export const confirmImport: Handler<'confirmImport'> = async (
+  { id, file, file_name, fingerprint, sibling_phones },
+  context,
+) => {
   const { db, school } = context;
   const firstPartRef = db.ref('import_parts', `${id}_0`);
   if (await read(firstPartRef)) return;
 
-  const { plan } = await readAndPlan(context, file);
+  const { plan } = await readAndPlan(context, file_name, file);
   if (fingerprintOf(plan) !== fingerprint) throw new Problem('preview-outdated');
   const proposed = plan.siblings.map(({ phone }) => phone);
   const { classes, entries } = entriesOf(context, id, plan.students, new Set(difference(proposed, sibling_phones)));
@@ -41,8 +44,8 @@ export const confirmImport: Handler<'confirmImport'> = async ({ id, file, finger
     tx.set(importRunRef, {
       id: importRunRef.id,
       command: 'runImport',
-      input: JSON.stringify({ id, file_name: file.name } satisfies CommandInput<'runImport'>),
-      label: file.name,
+      input: JSON.stringify({ id, file_name } satisfies CommandInput<'runImport'>),
+      label: file_name,
       by: context.caller.id,
       started_at: context.now,
       cursor: '',
@@ -54,7 +57,7 @@ export const confirmImport: Handler<'confirmImport'> = async ({ id, file, finger
       context,
       tx,
       { type: 'import_parts', id },
-      { name: file.name, students: entries.length, classes: classes.size },
+      { name: file_name, students: entries.length, classes: classes.size },
     );
   });
 };

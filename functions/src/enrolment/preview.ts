@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { byName, type CheckedInput, type ImportChange } from '@rehal/domain';
+import { byName, type ImportChange } from '@rehal/domain';
 import { compact, groupBy, partition } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import type { Handler } from '../core/topic';
@@ -8,8 +8,8 @@ import { planImport, type ImportPlan, type PlannedStudent } from './plan';
 import { readStudentList } from './reader';
 import { describeFault } from './reader/faults';
 
-export async function readAndPlan(context: ServerContext, { name, base64 }: CheckedInput<'previewImport'>['file']) {
-  const list = await readStudentList(name, Buffer.from(base64, 'base64'), context.today);
+export async function readAndPlan(context: ServerContext, fileName: string, file: Blob) {
+  const list = await readStudentList(fileName, Buffer.from(await file.arrayBuffer()), context.today);
   return { list, plan: planImport(list.students, await loadExistingRecords(context, list.students)) };
 }
 
@@ -22,8 +22,8 @@ export function fingerprintOf({ students, siblings }: ImportPlan): string {
 const newParentsOf = ({ parents }: PlannedStudent) =>
   parents.filter(({ linked }) => !linked).map(({ name, phone }) => compact([name, phone]).join(', '));
 
-export const previewImport: Handler<'previewImport'> = async ({ file, language }, context) => {
-  const { list, plan } = await readAndPlan(context, file);
+export const previewImport: Handler<'previewImport'> = async ({ file, file_name, language }, context) => {
+  const { list, plan } = await readAndPlan(context, file_name, file);
   const [created, present] = partition(plan.students, ({ stored }) => stored === null);
   const changed = present
     .map((student) => ({

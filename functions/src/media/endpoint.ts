@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import type { onRequest, Request } from 'firebase-functions/https';
 import { nameFailure } from '../core/failures';
 import type { Server } from '../server';
+import { parseMultipartInput } from './multipartInput';
 
 type Response = Parameters<ReturnType<typeof onRequest>>[1];
 
@@ -27,18 +28,31 @@ function verifiedToken(server: Server, request: Request) {
     .catch(() => undefined);
 }
 
-/** PUT stores a file, POST gives a signed link to it, GET follows that link and DELETE removes the file. */
+/**
+ * PUT stores a file, POST gives a signed link to it, GET follows that link and DELETE removes the file.
+ * A POST with a `command` parameter runs a command whose input has a file.
+ */
 export async function answerMediaRequest(server: Server, request: Request, response: Response): Promise<void> {
-  const asked = (name: string) => (typeof request.query[name] === 'string' ? request.query[name] : '');
-  const path = asked('path');
+  const getQueryParameter = (name: string) => (typeof request.query[name] === 'string' ? request.query[name] : '');
+  const path = getQueryParameter('path');
   try {
     if (request.method === 'GET') {
-      const bytes = await server.media.download({ path, expires: asked('expires'), signature: asked('signature') });
+      const bytes = await server.media.download({
+        path,
+        expires: getQueryParameter('expires'),
+        signature: getQueryParameter('signature'),
+      });
       response.set({ 'cache-control': 'private, max-age=600', 'x-content-type-options': 'nosniff' });
       response.type(mimeOfName(path)).send(Buffer.from(bytes));
       return;
     }
     const token = await verifiedToken(server, request);
+    if (request.method === 'POST' && getQueryParameter('command')) {
+      if (!token) throw new Problem('signed-out');
+      const input = await parseMultipartInput(request.rawBody, request.get('content-type'));
+      response.json(await server.command(token, { name: getQueryParameter('command'), input }));
+      return;
+    }
     if (request.method === 'POST') {
       response.json(await server.media.link(token, path));
       return;

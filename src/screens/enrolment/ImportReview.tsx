@@ -54,7 +54,7 @@ export function ImportReview({ list, isReading, onPick, onOutdated, onDone }: Pr
   return (
     <Page
       title={t('preview')}
-      subtitle={list.file.name}
+      subtitle={list.file.file_name}
       actions={count > 0 && <RoundButton {...another} disabled={importing.busy} />}
       footer={
         count === 0 ? (

@@ -1,6 +1,8 @@
 import type { CollectionName, ImportPreview, Language } from '@rehal/domain';
+import { useServices } from '../../context/services';
 import { newId } from '../../utils/newId';
-import { useAction, useCommand, useLongCommand, useReport } from '../commands';
+import { useAction, useLongCommand, useReport } from '../commands';
+import { callFileCommand } from '../mediaRequests';
 import type { ListFile } from './listFile';
 
 /** A file with its preview. The id lets a retry resume the same import. */
@@ -15,21 +17,21 @@ const IMPORTED: CollectionName[] = ['classes', 'students', 'users'];
 export const useImportTemplate = () => useReport('makeImportTemplate');
 
 export function usePreviewList(language: Language) {
-  const { run } = useCommand('previewImport', []);
+  const { firebase } = useServices();
   return useAction(async (file: ListFile): Promise<PreviewedList> => ({
     id: newId(),
     file,
-    preview: await run({ file, language }),
+    preview: await callFileCommand(firebase, 'previewImport', { ...file, language }),
   }));
 }
 
 export function useImportList({ id, file, preview }: PreviewedList) {
-  const confirm = useCommand('confirmImport', []);
+  const { firebase } = useServices();
   const write = useLongCommand('runImport', IMPORTED);
   const action = useAction(async (siblingPhones: string[]) => {
-    if (!write.progress)
-      await confirm.run({ id, file, fingerprint: preview.fingerprint, sibling_phones: siblingPhones });
-    await write.run({ id, file_name: file.name });
+    const confirmation = { id, ...file, fingerprint: preview.fingerprint, sibling_phones: siblingPhones };
+    if (!write.progress) await callFileCommand(firebase, 'confirmImport', confirmation);
+    await write.run({ id, file_name: file.file_name });
   });
   return { ...action, progress: write.progress };
 }

@@ -1,9 +1,8 @@
 import { MEGABYTE, Problem, STUDENT_LIST_LIMITS, type CommandInput } from '@rehal/domain';
-import { fromByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { readBytes } from '../files/device';
+import { readBlob } from '../files/device';
 
-export type ListFile = CommandInput<'previewImport'>['file'];
+export type ListFile = Pick<CommandInput<'previewImport'>, 'file' | 'file_name'>;
 
 /** Null when the user backs out. */
 export async function pickListFile(): Promise<ListFile | null> {
@@ -12,5 +11,5 @@ export async function pickListFile(): Promise<ListFile | null> {
   if (!picked) return null;
   const { megabytes } = STUDENT_LIST_LIMITS;
   if ((picked.size ?? 0) > megabytes * MEGABYTE) throw new Problem('file-too-large', { megabytes });
-  return { name: picked.name, base64: fromByteArray(await readBytes(picked.uri)) };
+  return { file: await readBlob(picked.uri), file_name: picked.name };
 }

@@ -7,6 +7,9 @@ const keptFile = (name: string) => new File(keptFolder(), name);
 
 export const readBytes = async (uri: string): Promise<Uint8Array<ArrayBuffer>> => new File(uri).bytes();
 
+/** For a multipart body. React Native cannot construct a Blob from bytes, but Expo's `fetch` accepts a File. */
+export const readBlob = async (uri: string): Promise<Blob> => new File(uri);
+
 export async function keepBytes(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   keptFolder().create({ idempotent: true });
   keptFile(name).write(bytes);

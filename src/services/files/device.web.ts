@@ -7,6 +7,9 @@ const addresses = new Map<string, string>();
 
 export const readBytes: typeof Native.readBytes = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
+// Copied into memory, because a picked file becomes unreadable when it changes on disk.
+export const readBlob: typeof Native.readBlob = async (uri) => new Blob([await readBytes(uri)]);
+
 export const keepBytes: typeof Native.keepBytes = set;
 
 export const keptUri: typeof Native.keptUri = async (name) => {
