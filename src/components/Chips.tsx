@@ -42,8 +42,24 @@ interface FilterProps<Value> {
   onDark?: boolean;
 }
 
+export const renderChoiceChips = <Value,>({
+  choices,
+  value,
+  onChange,
+  onDark,
+}: Omit<FilterProps<Value>, 'label' | 'value'> & { value: unknown }) =>
+  choices.map((choice) => (
+    <ChoiceChip
+      key={String(choice.value)}
+      label={choice.label}
+      chosen={choice.value === value}
+      onPress={() => onChange(choice.value)}
+      onDark={onDark}
+    />
+  ));
+
 /** One row of chips that scrolls sideways. */
-export function FilterChips<Value>({ label, choices, value, onChange, onDark }: FilterProps<Value>) {
+export function FilterChips<Value>({ label, ...chips }: FilterProps<Value>) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -55,17 +71,7 @@ export function FilterChips<Value>({ label, choices, value, onChange, onDark }: 
       style={styles.strip}
       contentContainerStyle={[styles.chips, useIsDesktop() && styles.wrapped]}
     >
-      <DeferredList initialCount={8}>
-        {choices.map((choice) => (
-          <ChoiceChip
-            key={String(choice.value)}
-            label={choice.label}
-            chosen={choice.value === value}
-            onPress={() => onChange(choice.value)}
-            onDark={onDark}
-          />
-        ))}
-      </DeferredList>
+      <DeferredList initialCount={8}>{renderChoiceChips<Value>(chips)}</DeferredList>
     </ScrollView>
   );
 }

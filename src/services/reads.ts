@@ -135,6 +135,9 @@ export function useCache() {
         void client.prefetchQuery(listOptions(firebase, shape, values)),
       prefetchPagedList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
         void client.prefetchInfiniteQuery(pagedListOptions(firebase, shape, values)),
+      /** Like `prefetchList`, but reads nothing when stale data is cached. */
+      ensureList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
+        void client.prefetchQuery({ ...listOptions(firebase, shape, values), staleTime: 'static' }),
       putRecord<Name extends CollectionName>(name: Name, id: string, record: Collections[Name] | null) {
         // A reply already on its way is older than this.
         void client.cancelQueries({ queryKey: [name, id] });

@@ -6,6 +6,8 @@ export type Role = (typeof EVERY_ROLE)[number];
 /** One account may hold several of these. A student's holds no other role. */
 export const ADULT_ROLES = ['staff', 'teacher', 'parent'] as const;
 
+export const isEmployeeRole = (role: Role): boolean => role === 'staff' || role === 'teacher';
+
 export interface Account {
   id: string;
   name: string;

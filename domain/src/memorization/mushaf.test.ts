@@ -5,6 +5,8 @@ import {
   everyJuz,
   findSurahs,
   juzStretch,
+  MAX_AYAHS_PER_PAGE,
+  MUSHAF,
   pageOfAyah,
   pageStretch,
   portionBetween,
@@ -19,6 +21,11 @@ import {
 } from '.';
 
 const covering = (from: AyahPlace, to: AyahPlace) => quranCoverage(portionBetween(from, to).map(rangeOfStretch));
+
+test('MAX_AYAHS_PER_PAGE is the ayah count of the fullest page', () => {
+  const counts = Array.from({ length: MUSHAF.pages }, (_, index) => countInStretches([pageStretch(index + 1)]));
+  expect(Math.max(...counts)).toBe(MAX_AYAHS_PER_PAGE);
+});
 
 describe('quranCoverage', () => {
   test('78:1–114:6 is 564 ayahs, 23 pages and juz 30', () => {

@@ -6,6 +6,7 @@ import { countInStretches, mergeStretches, stretchesCover, stretchesInside } fro
 import { surahName } from './surahNames';
 
 export const MUSHAF = { surahs: 114, ayahs: 6236, pages: 604, juz: 30 } as const;
+export const MAX_AYAHS_PER_PAGE = 42;
 
 /** The seven juz that begin elsewhere in Kemenag's mushaf than in the Madinah one. */
 const KEMENAG_STARTS: Record<number, AyahPlace> = {

@@ -1,5 +1,5 @@
 import { juzReadyForTasmi, revisedLongestAgo, type Holdings } from './holdings';
-import { exactPagesIn, juzStretch } from './mushaf';
+import { exactPagesIn, juzStretch, MAX_AYAHS_PER_PAGE } from './mushaf';
 import { endsAlong, inLearningOrder, pathAfter, splitPath, startOfPath } from './portions';
 import type { JuzDivision, RecitalKind, Stretch } from './records';
 import { countInStretches, stretchesCover, stretchesOutside } from './stretches';
@@ -12,8 +12,6 @@ const PORTION_PAGES: Record<RecitalKind, { first: number; least: number; most: n
 };
 /** How much longer or shorter a portion may be, to stop at the end of a surah or page. */
 const LEEWAY = 0.35;
-/** No portion of the most pages holds more. */
-const MOST_AYAHS = 800;
 
 function ayahsFilling(path: readonly Stretch[], pages: number): number {
   let [count, left] = [0, pages];
@@ -31,13 +29,13 @@ function usualStartOf(path: readonly Stretch[], holdings: Holdings, kind: Recita
   if (!holdings.isQuran) return startOfPath(path, last ? countInStretches(last) : kind === 'ziyadah' ? 1 : 5);
 
   const { first, least, most } = PORTION_PAGES[kind];
-  const near = startOfPath(path, MOST_AYAHS);
-  const count = ayahsFilling(near, last ? Math.max(least, Math.min(most, exactPagesIn(last))) : first);
+  const pages = last ? Math.max(least, Math.min(most, exactPagesIn(last))) : first;
+  const count = ayahsFilling(startOfPath(path, Math.ceil(pages * MAX_AYAHS_PER_PAGE)), pages);
   const closestEnd = (unit: 'surah' | 'page') =>
-    endsAlong(startOfPath(near, 2 * count), unit)
+    endsAlong(startOfPath(path, 2 * count), unit)
       .filter((end) => Math.abs(end - count) <= count * LEEWAY)
       .sort((a, b) => Math.abs(a - count) - Math.abs(b - count))[0];
-  return startOfPath(near, closestEnd('surah') ?? closestEnd('page') ?? count);
+  return startOfPath(path, closestEnd('surah') ?? closestEnd('page') ?? count);
 }
 
 /** The suggested murojaah: a usual portion that begins with what was revised longest ago. */

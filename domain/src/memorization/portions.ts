@@ -7,6 +7,7 @@ import {
   pageStretch,
   stretchOfRange,
   surahAround,
+  surahStretch,
   wholeJuzIn,
 } from './mushaf';
 import type { AyahPlace, JuzDivision, LearningOrder, Stretch } from './records';
@@ -39,10 +40,15 @@ export function endsAlong(path: readonly Stretch[], unit: keyof typeof UNIT_AROU
 export function inLearningOrder(stretches: readonly Stretch[], order: LearningOrder): Stretch[] {
   const merged = mergeStretches(stretches);
   if (order === 'forward') return merged;
-  return splitPath(merged, 'surah')
-    .map((piece) => ({ piece, surah: ayahPlace(piece.from)[0] }))
-    .sort((a, b) => b.surah - a.surah || a.piece.from - b.piece.from)
-    .map(({ piece }) => piece);
+  const piecesBySurah: Stretch[][] = [];
+  for (const { from, to } of merged) {
+    const [[firstSurah], [lastSurah]] = [ayahPlace(from), ayahPlace(to)];
+    for (let surah = firstSurah; surah <= lastSurah; surah++) {
+      const bounds = surahStretch(surah);
+      (piecesBySurah[surah] ??= []).push({ from: Math.max(from, bounds.from), to: Math.min(to, bounds.to) });
+    }
+  }
+  return piecesBySurah.reverse().flat();
 }
 
 /** The part of `stretches` that comes after an ayah, in that order. */

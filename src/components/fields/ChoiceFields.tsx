@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { usePalette } from '../../theme';
-import { ChoiceChip, type Choice } from '../Chips';
+import { ChoiceChip, renderChoiceChips, type Choice } from '../Chips';
 import { Line } from '../layout';
 import { Rows, TickRow } from '../Rows';
 import { FieldFrame, useFieldStyles, type Editable } from './FieldFrame';
@@ -14,14 +14,7 @@ export function ChoiceField<Value>({ choices, value, onChange, ...frame }: OneOf
   return (
     <FieldFrame {...frame}>
       <Line wrap role="radiogroup" aria-label={frame.label}>
-        {choices.map((choice) => (
-          <ChoiceChip
-            key={String(choice.value)}
-            label={choice.label}
-            chosen={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
+        {renderChoiceChips<Value>({ choices, value, onChange })}
       </Line>
     </FieldFrame>
   );

@@ -12,7 +12,6 @@ import { usePreloadRoute } from '../../navigation/usePreloadRoute';
 import { useClockTeacher, useOwnCheckIn } from '../../services/attendance/checkIns';
 import { useLearningDay, useRecordingProgress, useTeachingDay } from '../../services/attendance/lessons';
 import { useAttendanceMonth } from '../../services/attendance/months';
-import { useRegisterClassesAhead } from '../../services/attendance/registers';
 import { useDayVerdict, useLessonSummary, whyNoLessons } from './lessonParts';
 import { usePreloadRoster } from './usePreloadRoster';
 
@@ -76,7 +75,6 @@ function LessonToRecordLine() {
 }
 
 export function TeacherNowLines() {
-  useRegisterClassesAhead();
   return (
     <>
       <OwnCheckInLine />
@@ -88,7 +86,6 @@ export function TeacherNowLines() {
 export function UnrecordedLessonsLine() {
   const { t } = useWords('attendance');
   const navigation = useNavigator();
-  useRegisterClassesAhead();
   const onPress = () => navigation.navigate('SchoolToday');
   return (
     <HeaderLine

@@ -6,6 +6,7 @@ import {
   Button,
   ChoiceField,
   ClockField,
+  Deferred,
   FormPage,
   Line,
   TextField,
@@ -93,20 +94,22 @@ function ClubEditor({ club }: { club: Club | null }) {
         choices={DAYS_OF_WEEK.map((value) => ({ value, label: show.weekday(value) }))}
         {...form.field('weekday')}
       />
-      <Line gap="md">
-        <ClockField grow label={t('club.start')} {...form.field('start')} />
-        <ClockField grow label={t('club.end')} {...form.field('end')} />
-      </Line>
-      <TextField label={t('club.place')} {...form.field('place')} />
-      <TextField label={t('club.capacity')} hint={t('club.capacityHint')} kind="number" {...form.field('capacity')} />
-      <TickField label={t('club.open')} {...form.field('open')} />
-      <OneFileField
-        label={t('club.picture')}
-        collection="clubs"
-        record={form.values.id}
-        {...form.field('picture_url')}
-      />
-      {isStaff && club && !club.archived && <RemoveClubButton club={club} />}
+      <Deferred>
+        <Line gap="md">
+          <ClockField grow label={t('club.start')} {...form.field('start')} />
+          <ClockField grow label={t('club.end')} {...form.field('end')} />
+        </Line>
+        <TextField label={t('club.place')} {...form.field('place')} />
+        <TextField label={t('club.capacity')} hint={t('club.capacityHint')} kind="number" {...form.field('capacity')} />
+        <TickField label={t('club.open')} {...form.field('open')} />
+        <OneFileField
+          label={t('club.picture')}
+          collection="clubs"
+          record={form.values.id}
+          {...form.field('picture_url')}
+        />
+        {isStaff && club && !club.archived && <RemoveClubButton club={club} />}
+      </Deferred>
     </FormPage>
   );
 }

@@ -5,7 +5,6 @@ import { ScrollView } from 'react-native';
 import { Deferred, HeaderLine, Stack, usePageScrolling } from '../../components';
 import { useSession } from '../../context/session';
 import { useWords } from '../../hooks/useWords';
-import { usePrefetchOwnCircles } from '../../services/memorization/circles';
 import { ready } from '../../utils/loadable';
 import { UnsentAgenda } from '../agenda/UnsentAgenda';
 import { LatestAnnouncements } from '../announcements/LatestAnnouncements';
@@ -17,6 +16,7 @@ import { SetupSteps } from '../school/SetupSteps';
 import { CutRuns } from './CutRuns';
 import { HomeHeader, homeStyles } from './HomeHeader';
 import { HomeGroups, HomeTiles } from './HomeMenu';
+import { HomePrefetch } from './HomePrefetch';
 
 function NoStudentLine() {
   const { t } = useWords('common');
@@ -73,7 +73,6 @@ function cardsFor(role: Role, studentId: string | null): { now: ReactNode; first
 export function HomePage() {
   const { role, studentId } = useSession();
   const { refreshControl } = usePageScrolling();
-  usePrefetchOwnCircles();
   const { now, first } = cardsFor(role, studentId);
   return (
     <ScrollView refreshControl={refreshControl}>
@@ -84,6 +83,7 @@ export function HomePage() {
         <Deferred>
           <HomeGroups />
           <LatestAnnouncements />
+          <HomePrefetch />
         </Deferred>
       </Stack>
     </ScrollView>

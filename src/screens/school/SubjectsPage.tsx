@@ -6,6 +6,8 @@ import { useState } from 'react';
 import {
   Blank,
   Button,
+  Deferred,
+  DeferredList,
   FormSheet,
   Group,
   Line,
@@ -115,17 +117,21 @@ export function SubjectsPage() {
       )}
       {matches.length > 0 && (
         <Rows>
-          {matches.map((name) => (
-            <RowItem key={name} icon={BookOpen} title={name} onPress={() => setEdited(name)} />
-          ))}
+          <DeferredList initialCount={11}>
+            {matches.map((name) => (
+              <RowItem key={name} icon={BookOpen} title={name} onPress={() => setEdited(name)} />
+            ))}
+          </DeferredList>
         </Rows>
       )}
       {suggestions.length > 0 && (
         <Group label={t('subjects.usual')}>
           <Line wrap>
-            {suggestions.map((name) => (
-              <UsualSubject key={name} name={name} />
-            ))}
+            <Deferred>
+              {suggestions.map((name) => (
+                <UsualSubject key={name} name={name} />
+              ))}
+            </Deferred>
           </Line>
         </Group>
       )}

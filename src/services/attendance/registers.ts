@@ -2,6 +2,7 @@ import {
   byName,
   classesSharedWith,
   classRegisterId,
+  monthOf,
   monthSpan,
   monthsTouched,
   registerLines,
@@ -28,15 +29,16 @@ export function useRegisterClasses(academic_year: string) {
   );
 }
 
-/** With the classes known from Home, a register opens in one round trip. */
-export function useRegisterClassesAhead() {
-  const { account, role } = useSession();
-  const { academic_year } = useSchool();
+/** Caches this month's register of the user's first class, so that it opens without waiting for a request. */
+export function usePrefetchClassMonth() {
+  const classId = useRegisterClasses(useSchool().academic_year).data?.[0]?.id;
+  const month = monthOf(useToday());
   const cache = useCache();
   useEffect(() => {
-    if (role === 'staff') cache.prefetchList(classesOfYear, { academic_year });
-    else cache.prefetchList(homeroomClasses, { homeroom_teacher_id: account.id, academic_year });
-  }, [cache, role, account.id, academic_year]);
+    if (!classId) return;
+    cache.ensureList(studentsEverInClass, { class_ids: classId });
+    cache.prefetchRecord('attendance_registers', classRegisterId(classId, month));
+  }, [cache, classId, month]);
 }
 
 const useEverInClass = (classId: string | undefined) =>

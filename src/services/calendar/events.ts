@@ -1,4 +1,4 @@
-import { byName, eventReaches, monthsTouched, type Month, type SchoolEvent } from '@rehal/domain';
+import { byName, eventReaches, isEmployeeRole, monthsTouched, type Month, type SchoolEvent } from '@rehal/domain';
 import { useSession } from '../../context/session';
 import { derive } from '../../utils/loadable';
 import { useCommand } from '../commands';
@@ -15,7 +15,7 @@ const earliestFirst = (a: SchoolEvent, b: SchoolEvent) => (a.start + a.title < b
 /** Teachers and staff see every event; a family sees the school's and those of its children's classes. */
 export function useOwnEvents(month: Month) {
   const { account } = useSession();
-  const seesAll = account.roles.includes('staff') || account.roles.includes('teacher');
+  const seesAll = account.roles.some(isEmployeeRole);
   return derive(useMonthEvents(month), (events) =>
     events.filter((event) => seesAll || eventReaches(event, account)).sort(earliestFirst),
   );

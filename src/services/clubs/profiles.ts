@@ -1,4 +1,4 @@
-import { byName, holidayOn, monthOf, nextClubDay, plusDays, type Club } from '@rehal/domain';
+import { byName, holidayOn, isEmployeeRole, monthOf, nextClubDay, plusDays, type Club } from '@rehal/domain';
 import { useTimeOfDay, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive } from '../../utils/loadable';
@@ -16,7 +16,7 @@ export const useRemoveClub = () => useCommand('removeClub', ['clubs', 'club_rost
 export function useClubRights(club: Club | undefined) {
   const { account, role } = useSession();
   return {
-    isEmployee: role === 'staff' || role === 'teacher',
+    isEmployee: isEmployeeRole(role),
     mayRun: role === 'staff' || (role === 'teacher' && Boolean(club?.advisor_ids.includes(account.id))),
   };
 }

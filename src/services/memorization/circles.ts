@@ -1,4 +1,4 @@
-import { byName, holdingsOf, type HifzProgress, type Holdings, type Student, type StudyCircle } from '@rehal/domain';
+import { byName, type HifzProgress, type Student, type StudyCircle } from '@rehal/domain';
 import { useEffect, useMemo } from 'react';
 import { useSession } from '../../context/session';
 import { derive, together, type Loadable } from '../../utils/loadable';
@@ -11,7 +11,6 @@ export interface CircleMember {
   id: string;
   student: Student;
   progress: HifzProgress;
-  holdings: Holdings;
 }
 
 const inNameOrder = (circles: StudyCircle[]) => [...circles].sort(byName);
@@ -27,13 +26,17 @@ export function useOwnCircles() {
   );
 }
 
-/** Prefetches a teacher's circles, so that a circle opens from Home in one round trip. */
+/** Caches the members of a teacher's circles, so that even the first visit waits for no request. */
 export function usePrefetchOwnCircles() {
-  const { account, role } = useSession();
+  const { account } = useSession();
   const cache = useCache();
+  const circles = useList(circlesOfTeacher, { teacher_ids: account.id, archived: false }).data;
   useEffect(() => {
-    if (role === 'teacher') cache.prefetchList(circlesOfTeacher, { teacher_ids: account.id, archived: false });
-  }, [cache, role, account.id]);
+    for (const { id, student_ids } of circles ?? []) {
+      cache.ensureList(studentsById, { id: student_ids });
+      cache.ensureList(progressOfCircle, { circle_id: id });
+    }
+  }, [cache, circles]);
 }
 
 /** A teacher's own circles; for staff, all of them. */
@@ -48,16 +51,7 @@ export function useCircles() {
 export function useCircle(id: string): Loadable<StudyCircle> {
   const record = useRecord('circles', id);
   const ownCircle = useOwnCircles().data?.find((circle) => circle.id === id);
-  return { ...record, data: record.data ?? ownCircle };
-}
-
-// The query cache keeps an unchanged record's identity, so saving one entry recomputes one student.
-const holdingsByProgress = new WeakMap<HifzProgress, Holdings>();
-
-export function getHoldings(progress: HifzProgress): Holdings {
-  const holdings = holdingsByProgress.get(progress) ?? holdingsOf(progress);
-  holdingsByProgress.set(progress, holdings);
-  return holdings;
+  return record.data || record.error?.reason === 'not-found' ? record : { ...record, data: ownCircle };
 }
 
 const getActiveByName = (students: Student[]) => students.filter(({ active }) => active).sort(byName);
@@ -77,7 +71,7 @@ export function useCircleMembers(circle: StudyCircle): Loadable<CircleMember[]> 
       students &&
       getActiveByName(students).flatMap((student) => {
         const progress = progresses?.find(({ id }) => id === student.id);
-        return progress ? [{ id: student.id, student, progress, holdings: getHoldings(progress) }] : [];
+        return progress ? [{ id: student.id, student, progress }] : [];
       }),
     [students, progresses],
   );

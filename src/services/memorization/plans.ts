@@ -1,4 +1,4 @@
-import { byName, hifzPace, targetPagesOf, termKey, type Student } from '@rehal/domain';
+import { byName, hifzPace, isEmployeeRole, targetPagesOf, termKey, type Student } from '@rehal/domain';
 import { useSchool, useToday } from '../../context/school';
 import { useSession } from '../../context/session';
 import { derive, together } from '../../utils/loadable';
@@ -6,6 +6,7 @@ import { useCommand } from '../commands';
 import { useList, useOptionalRecord } from '../reads';
 import { classesOfYear } from '../school/queries';
 import type { CircleMember } from './circles';
+import { getHoldings } from './holdings';
 import { classesAmong, everyOtherMaterial } from './queries';
 
 export const useOtherMaterials = () => derive(useList(everyOtherMaterial, {}), (all) => [...all].sort(byName));
@@ -19,7 +20,7 @@ export const useSaveHifzTargets = () => useCommand('saveHifzTargets', ['memoriza
 function useStudentClasses(students: readonly Student[]) {
   const { academic_year } = useSchool();
   const { role } = useSession();
-  const isEmployee = role === 'staff' || role === 'teacher';
+  const isEmployee = isEmployeeRole(role);
   const yearClasses = useList(classesOfYear, isEmployee ? { academic_year } : null);
   const ownClasses = useList(classesAmong, isEmployee ? null : { id: students.map(({ class_id }) => class_id) });
   return isEmployee ? yearClasses : ownClasses;
@@ -30,9 +31,9 @@ export function usePaceOf(students: readonly Student[]) {
   const school = useSchool();
   const today = useToday();
   const read = together({ targets: useHifzTargets(), classes: useStudentClasses(students) });
-  return derive(read, ({ targets, classes }) => ({ student, progress, holdings }: Omit<CircleMember, 'id'>) => {
+  return derive(read, ({ targets, classes }) => ({ student, progress }: Omit<CircleMember, 'id'>) => {
     const grade = classes.find(({ id }) => id === student.class_id)?.grade_level;
     const pages = student.active ? targetPagesOf(progress, school, targets, grade) : null;
-    return hifzPace(holdings, { pages, dueOn: targets?.due_on }, school, today);
+    return hifzPace(getHoldings(progress), { pages, dueOn: targets?.due_on }, school, today);
   });
 }

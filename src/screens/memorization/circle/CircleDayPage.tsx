@@ -98,11 +98,10 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
           hint: t('members.noneHint'),
           action: isStaff ? addMembers : null,
         }}
-        row={({ student, progress, holdings }) => (
+        row={({ student, progress }) => (
           <ReciterRow
             student={student}
             progress={progress}
-            holdings={holdings}
             today={today}
             round={round}
             onListen={mayListen ? setRecitingId : undefined}

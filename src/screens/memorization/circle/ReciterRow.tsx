@@ -5,20 +5,19 @@ import {
   usualRecitalKind,
   type Day,
   type HifzProgress,
-  type Holdings,
   type RecitalKind,
   type Student,
 } from '@rehal/domain';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { memo } from 'react';
 import { dotted, Line, Pill, RoundButton, Text, Touch } from '../../../components';
+import { getHoldings } from '../../../services/memorization/holdings';
 import { CORNER, LIFT, SPACE, themed } from '../../../theme';
 import { useHifzWords } from '../useHifzWords';
 
 interface Props {
   student: Student;
   progress: HifzProgress;
-  holdings: Holdings;
   today: Day;
   round?: RecitalKind;
   /** Keep these stable, so that an entry redraws one row. */
@@ -27,17 +26,10 @@ interface Props {
 }
 
 /** Where a student stopped, what comes next, and whether they were heard today. */
-export const ReciterRow = memo(function ReciterRow({
-  student,
-  progress,
-  holdings,
-  today,
-  round,
-  onListen,
-  onOpen,
-}: Props) {
+export const ReciterRow = memo(function ReciterRow({ student, progress, today, round, onListen, onOpen }: Props) {
   const { t, show, division, portion, outcome } = useHifzWords();
   const styles = useStyles();
+  const holdings = getHoldings(progress);
   const kind = round ?? usualRecitalKind(holdings);
   const last = holdings.latest(kind);
   const stopped = last?.portion.at(-1)?.to;

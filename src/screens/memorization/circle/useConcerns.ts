@@ -8,6 +8,7 @@ import {
 } from '@rehal/domain';
 import { useToday } from '../../../context/school';
 import type { CircleMember } from '../../../services/memorization/circles';
+import { getHoldings } from '../../../services/memorization/holdings';
 import { usePaceOf } from '../../../services/memorization/plans';
 import { derive, ready, type Loadable } from '../../../utils/loadable';
 import { useHifzWords } from '../useHifzWords';
@@ -43,11 +44,12 @@ export function useConcerns(members: readonly CircleMember[]) {
       const days = last ? daysApart(last.date, today) : Number.MAX_SAFE_INTEGER;
       return { text: last ? t('followUp.silentFor', { days }) : t('followUp.never'), urgency: days };
     }),
-    ready: ready(({ holdings }) => {
-      const juz = juzReadyForTasmi(holdings, division);
+    ready: ready(({ progress }) => {
+      const juz = juzReadyForTasmi(getHoldings(progress), division);
       return juz.length > 0 ? { text: t('juz', { juz: juz.join(', ') }), urgency: juz.length } : null;
     }),
-    revision: ready(({ holdings }) => {
+    revision: ready(({ progress }) => {
+      const holdings = getHoldings(progress);
       const oldest = revisedLongestAgo(holdings);
       if (!oldest) return null;
       const text = t('followUp.revisedOn', { portion: portion(portionToRevise(holdings)), day: show.day(oldest.day) });

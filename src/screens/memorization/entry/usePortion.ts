@@ -11,6 +11,7 @@ import {
 } from '@rehal/domain';
 import { useMemo, useState } from 'react';
 import { useSchool } from '../../../context/school';
+import { getHoldings } from '../../../services/memorization/holdings';
 
 /** The entry's portion. It is recomputed from `progress` until the teacher edits it or `freezePortion` is called. */
 export function usePortion(
@@ -20,7 +21,10 @@ export function usePortion(
   storedPortion?: Stretch[],
 ) {
   const { juz_division } = useSchool();
-  const holdings = useMemo(() => holdingsOf(progress, material), [progress, material]);
+  const holdings = useMemo(
+    () => (material ? holdingsOf(progress, material) : getHoldings(progress)),
+    [progress, material],
+  );
   const createSelection = (portion: Stretch[]) => ({
     path: pathThrough(portion, holdings, kind),
     count: countInStretches(portion),

@@ -2,7 +2,6 @@ import {
   portionOfRecital,
   rangeOfStretch,
   usualRecitalKind,
-  holdingsOf,
   type HifzProgress,
   type OtherMaterial,
   type Recital,
@@ -15,6 +14,7 @@ import { confirmDiscard, toast } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useSavingForm } from '../../../hooks/useSavingForm';
+import { getHoldings } from '../../../services/memorization/holdings';
 import { useSaveRecital } from '../../../services/memorization/progress';
 import { newId } from '../../../utils/newId';
 import { useHifzWords } from '../useHifzWords';
@@ -51,7 +51,7 @@ export function useRecitalForm({ student, progress, materials, stored, kind, onC
       revision: stored?.revision ?? 0,
       student_id: student.id,
       date: stored?.date ?? today,
-      kind: stored?.kind ?? kind ?? usualRecitalKind(holdingsOf(progress)),
+      kind: stored?.kind ?? kind ?? usualRecitalKind(getHoldings(progress)),
       material_id: stored?.material_id ?? null,
       ranges: [],
       items: [],

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { Card, Deferred, Group, Meter } from '../../../components';
 import { useSchool, useToday } from '../../../context/school';
 import { useWords } from '../../../hooks/useWords';
-import { getHoldings } from '../../../services/memorization/circles';
+import { getHoldings } from '../../../services/memorization/holdings';
 import { useOtherMaterials } from '../../../services/memorization/plans';
 import { JuzMap } from './JuzMap';
 import { JuzSheet } from './JuzSheet';
@@ -51,7 +51,7 @@ export const HifzOverview = memo(function HifzOverview({ student, progress, mayC
         <JuzMap partOf={partOf} onOpen={setOpenJuz} />
       </Group>
       <Group label={show.term(school)}>
-        <PaceCard student={student} progress={progress} holdings={holdings} />
+        <PaceCard student={student} progress={progress} />
       </Group>
       <Deferred>
         <Group label={t('weeks.title')}>

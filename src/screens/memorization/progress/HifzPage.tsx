@@ -27,7 +27,7 @@ export function HifzPage({ studentId, student, mayCertify = false, pressOf, ...p
   return (
     <ListPage
       {...page}
-      initialRowCount={1}
+      initialRowCount={0}
       above={subject.data && <HifzOverview {...subject.data} mayCertify={mayCertify} />}
       read={subject.data ? logs : derive(subject, () => [])}
       empty={{ icon: BookOpenText, title: t('log.none'), hint: t('log.noneHint') }}

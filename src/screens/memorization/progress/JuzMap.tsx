@@ -1,56 +1,10 @@
-import { everyJuz, exactPagesIn, juzStretch, percentOfPages, type HifzMapPart, type Stretch } from '@rehal/domain';
-import Svg, { Circle, Path } from 'react-native-svg';
-import { Card, dotted, Line, Text, Touch } from '../../../components';
-import { CORNER, SPACE, themed } from '../../../theme';
+import { everyJuz, juzStretch, percentOfPages, type HifzMapPart, type Stretch } from '@rehal/domain';
+import { Text as NativeText, Pressable, View } from 'react-native';
+import { Card, dotted } from '../../../components';
+import { CORNER, LETTERING, SPACE, themed } from '../../../theme';
 import { useHifzWords } from '../useHifzWords';
-import { ClockShape, ShadeLegend, STAR, useMarksOf, useShadeColors } from './shades';
-
-const SIDE = 48;
-const RING = 4;
-/** How far the clock extends past the ring's top and right. */
-const OVERHANG = 3;
-const SVG_SIDE = SIDE + 2 * OVERHANG;
-const CENTRE = { cx: SIDE / 2, cy: SIDE / 2, r: (SIDE - RING) / 2 };
-const AROUND = 2 * Math.PI * CENTRE.r;
-
-/** Fills clockwise from the top, one arc per shade. */
-function Ring({ part }: { part: HifzMapPart }) {
-  const colors = useShadeColors();
-  const lengthOf = (...shades: string[]) =>
-    (AROUND * exactPagesIn(part.shaded.filter(({ shade }) => shades.includes(shade)))) / exactPagesIn([part.bounds]);
-  // Each arc is drawn over the start of the one before.
-  const arcs = [
-    [colors.unrevised, part.needsRevision ? lengthOf('tested', 'memorized', 'unrevised') : 0],
-    [colors.memorized, lengthOf('memorized') && lengthOf('tested', 'memorized')],
-    [colors.tested, lengthOf('tested')],
-  ] as const;
-  return (
-    <Svg
-      width={SVG_SIDE}
-      height={SVG_SIDE}
-      viewBox={`${-OVERHANG} ${-OVERHANG} ${SVG_SIDE} ${SVG_SIDE}`}
-      aria-hidden
-      style={useStyles().overlay}
-    >
-      {arcs.map(
-        ([color, length]) =>
-          length > 0 && (
-            <Circle
-              key={color}
-              {...CENTRE}
-              fill="none"
-              stroke={color}
-              strokeWidth={RING}
-              strokeDasharray={`${length} ${Math.max(0, AROUND - length)}`}
-              strokeDashoffset={AROUND / 4}
-            />
-          ),
-      )}
-      {part.isTested && <Path d={STAR} fill={colors.tested} />}
-      {part.needsRevision && <ClockShape cx={SIDE - 5.5} cy={5.5} />}
-    </Svg>
-  );
-}
+import { CELL_SIZE, COLUMN_COUNT, JuzRings } from './JuzRings';
+import { ShadeLegend, useMarksOf } from './shades';
 
 export function JuzMap({
   partOf,
@@ -62,32 +16,32 @@ export function JuzMap({
   const { t, division } = useHifzWords();
   const styles = useStyles();
   const marksOf = useMarksOf();
+  const parts = everyJuz().map((juz) => partOf(juzStretch(juz, division)));
   return (
     <Card style={styles.card}>
-      <Line wrap gap="none" style={styles.grid}>
-        {everyJuz().map((juz) => {
-          const part = partOf(juzStretch(juz, division));
+      <View style={styles.grid}>
+        <JuzRings parts={parts} />
+        {parts.map((part, index) => {
+          const juz = index + 1;
           const percent = percentOfPages(part.shaded, part.bounds);
           return (
-            <Touch
+            <Pressable
               key={juz}
+              role="button"
               aria-label={dotted(t('map.cell', { juz, percent }), ...marksOf(part))}
               onPress={() => onOpen(juz)}
-              style={[styles.cell, part.isKnown && styles.known]}
+              style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
             >
-              {percent > 0 && <Ring part={part} />}
-              <Text
-                kind="label"
-                ink={percent > 0 ? 'text' : 'muted'}
+              <NativeText
                 maxFontSizeMultiplier={1.2}
-                style={[percent > 0 && styles.begun, part.isTested && styles.onStar]}
+                style={[styles.number, percent > 0 && styles.begun, part.isTested && styles.onStar]}
               >
                 {juz}
-              </Text>
-            </Touch>
+              </NativeText>
+            </Pressable>
           );
         })}
-      </Line>
+      </View>
       <ShadeLegend />
     </Card>
   );
@@ -95,26 +49,22 @@ export function JuzMap({
 
 const useStyles = themed((palette) => ({
   card: { paddingHorizontal: SPACE.sm },
-  // `maxWidth` fits six across, and the narrowest phones fit five. Both divide thirty.
   grid: {
     width: '100%',
-    maxWidth: 336,
+    maxWidth: COLUMN_COUNT * CELL_SIZE,
     alignSelf: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.xs,
-    rowGap: SPACE.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
   },
   cell: {
-    width: SIDE,
-    height: SIDE,
+    // Rounded down, so that a rounding error cannot wrap a row's last cell.
+    width: `${Math.floor(10_000 / COLUMN_COUNT) / 100}%`,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: CORNER.pill,
-    borderWidth: RING,
-    borderColor: palette.tones.plain.ground,
   },
-  known: { backgroundColor: palette.tones.good.ground },
-  overlay: { position: 'absolute', top: -RING - OVERHANG, left: -RING - OVERHANG },
-  begun: { fontWeight: '800' },
+  pressed: { borderRadius: CORNER.pill, borderWidth: 2, borderColor: palette.accent },
+  number: { ...LETTERING.label, color: palette.muted },
+  begun: { fontWeight: '800', color: palette.text },
   onStar: { color: palette.card },
 }));

@@ -4,9 +4,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { Line, Text } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
 import { NIGHT, SPACE, usePalette } from '../../../theme';
+import { createArcPath, createClockHandsPath, createStarPath, type Point } from './shapePaths';
 
-/** The eight-pointed star that marks a mushaf's divisions, in a box of 48. */
-export const STAR = 'M24 6l5.3 5.3h7.4v7.4L42 24l-5.3 5.3v7.4h-7.4L24 42l-5.3-5.3h-7.4v-7.4L6 24l5.3-5.3v-7.4h7.4z';
+const CLOCK_RADIUS = 8.5;
+const ORIGIN = { x: 0, y: 0 };
 
 export const useShadeColors = (): Record<HifzShade, string> => ({
   memorized: NIGHT.glows[0],
@@ -23,11 +24,17 @@ export function useMarksOf() {
   ];
 }
 
-/** Marks what needs revision. It is drawn inside an existing `Svg`, since the map can show 30 of them. */
-export const ClockShape = ({ cx, cy }: { cx: number; cy: number }) => (
+/** Marks what needs revision, inside an existing `Svg`. */
+export const ClockShapes = ({ centers }: { centers: Point[] }) => (
   <>
-    <Circle cx={cx} cy={cy} r={8.5} fill={NIGHT.gold} />
-    <Path d={`M${cx} ${cy - 4.5}v4.5l3.2 2`} fill="none" stroke={NIGHT.black} strokeWidth={1.8} strokeLinecap="round" />
+    <Path d={centers.map((center) => createArcPath(center, CLOCK_RADIUS)).join('')} fill={NIGHT.gold} />
+    <Path
+      d={centers.map(createClockHandsPath).join('')}
+      fill="none"
+      stroke={NIGHT.black}
+      strokeWidth={1.8}
+      strokeLinecap="round"
+    />
   </>
 );
 
@@ -39,12 +46,10 @@ export function ShadeLegend() {
     <Line wrap style={styles.legend}>
       {HIFZ_SHADES.map((shade) => (
         <Line key={shade} gap="xs">
-          <Svg width={18} height={18} viewBox={shade === 'unrevised' ? '0 0 18 18' : '6 6 36 36'} aria-hidden>
-            {shade === 'memorized' && (
-              <Circle cx={24} cy={24} r={13} fill="none" stroke={colors.memorized} strokeWidth={7} />
-            )}
-            {shade === 'tested' && <Path d={STAR} fill={colors.tested} />}
-            {shade === 'unrevised' && <ClockShape cx={9} cy={9} />}
+          <Svg width={18} height={18} viewBox={shade === 'unrevised' ? '-9 -9 18 18' : '-18 -18 36 36'} aria-hidden>
+            {shade === 'memorized' && <Circle r={13} fill="none" stroke={colors.memorized} strokeWidth={7} />}
+            {shade === 'tested' && <Path d={createStarPath(ORIGIN)} fill={colors.tested} />}
+            {shade === 'unrevised' && <ClockShapes centers={[ORIGIN]} />}
           </Svg>
           <Text kind="small" ink="muted">
             {t(`map.shades.${shade}`)}

@@ -1,0 +1,25 @@
+import { isEmployeeRole } from '@rehal/domain';
+import { useSession } from '../../context/session';
+import { usePrefetchClassMonth } from '../../services/attendance/registers';
+import { usePrefetchOwnCircles } from '../../services/memorization/circles';
+
+function ClassMonthPrefetch() {
+  usePrefetchClassMonth();
+  return null;
+}
+
+function CirclesPrefetch() {
+  usePrefetchOwnCircles();
+  return null;
+}
+
+/** Caches the data of the role's daily screens. It renders nothing, so the responses do not re-render Home. */
+export function HomePrefetch() {
+  const { role } = useSession();
+  return (
+    <>
+      {isEmployeeRole(role) && <ClassMonthPrefetch />}
+      {role === 'teacher' && <CirclesPrefetch />}
+    </>
+  );
+}
