@@ -11,7 +11,7 @@ import { Blank, Loaded, type BlankProps } from './states';
 interface Props<Item> extends PageProps {
   read: Loadable<readonly Item[]>;
   row: (item: Item, index: number) => ReactElement | null;
-  empty: BlankProps;
+  empty: BlankProps | null;
   /** Scrolls with the list, above its first row. */
   above?: ReactNode;
   /** Rows touch, as on a roster. */
@@ -57,7 +57,7 @@ export function ListPage<Item extends { id: string }>({
         }
         ListEmptyComponent={
           <View>
-            <Loaded read={read}>{() => !loadMore && <Blank {...empty} />}</Loaded>
+            <Loaded read={read}>{() => !loadMore && empty && <Blank {...empty} />}</Loaded>
           </View>
         }
         ListFooterComponent={loadMore ? <Button kind="quiet" label={t('more')} onPress={loadMore} /> : null}

@@ -10,6 +10,7 @@ import { FirstPasswordPage } from '../screens/accounts/PasswordForms';
 import { CrashPage } from '../screens/home/CrashPage';
 import { usePalette } from '../theme';
 import type { Loadable } from '../utils/loadable';
+import { DeferredWhilePreloaded } from './DeferredWhilePreloaded';
 import { getScreenComponent } from './screenLoader';
 import { RoleTabs } from './RoleTabs';
 import { ROUTE_TABLE, type RouteName } from './routes';
@@ -55,7 +56,11 @@ const stack = (
         key={name}
         name={name}
         getComponent={() => getScreenComponent(name)}
-        layout={({ children }) => <RoleGate roles={roles}>{children}</RoleGate>}
+        layout={({ children }) => (
+          <RoleGate roles={roles}>
+            <DeferredWhilePreloaded>{children}</DeferredWhilePreloaded>
+          </RoleGate>
+        )}
       />
     ))}
   </Screens.Navigator>

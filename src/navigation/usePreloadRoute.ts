@@ -1,5 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useNavigator } from './types';
 
 /** Longer than the transition back to the calling screen, which a mount would stutter. */
 const PRELOAD_DELAY_MS = 400;
@@ -12,4 +13,11 @@ export function usePreloadRoute(preload: () => void) {
       return () => clearTimeout(timer);
     }, [preload]),
   );
+}
+
+/** True while a stack screen is mounted hidden and has not been opened yet. */
+export function useIsPreloaded(): boolean {
+  const { key } = useRoute();
+  const navigation = useNavigator();
+  return !useIsFocused() && navigation.getState().preloadedRoutes.some((route) => route.key === key);
 }

@@ -133,9 +133,9 @@ export function useCache() {
         void client.prefetchQuery(recordOptions(firebase, name, id)),
       prefetchList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
         void client.prefetchQuery(listOptions(firebase, shape, values)),
-      prefetchPagedList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
-        void client.prefetchInfiniteQuery(pagedListOptions(firebase, shape, values)),
-      /** Like `prefetchList`, but reads nothing when stale data is cached. */
+      /** Unlike a prefetch, these two read nothing when stale data is cached. */
+      ensureRecord: (name: CollectionName, id: string) =>
+        void client.prefetchQuery({ ...recordOptions(firebase, name, id), staleTime: 'static' }),
       ensureList: <Shape extends ListShape>(shape: Shape, values: ListValues<Shape>) =>
         void client.prefetchQuery({ ...listOptions(firebase, shape, values), staleTime: 'static' }),
       putRecord<Name extends CollectionName>(name: Name, id: string, record: Collections[Name] | null) {

@@ -1,9 +1,9 @@
 import { byName, type HifzProgress, type Student, type StudyCircle } from '@rehal/domain';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useSession } from '../../context/session';
 import { derive, together, type Loadable } from '../../utils/loadable';
 import { useCommand, useReport } from '../commands';
-import { useCache, useList, useRecord } from '../reads';
+import { useList, useRecord } from '../reads';
 import { studentsById } from '../school/queries';
 import { circlesOfTeacher, everyCircle, progressOfCircle } from './queries';
 
@@ -24,19 +24,6 @@ export function useOwnCircles() {
     useList(circlesOfTeacher, roles.includes('teacher') ? { teacher_ids: id, archived: false } : null),
     inNameOrder,
   );
-}
-
-/** Caches the members of a teacher's circles, so that even the first visit waits for no request. */
-export function usePrefetchOwnCircles() {
-  const { account } = useSession();
-  const cache = useCache();
-  const circles = useList(circlesOfTeacher, { teacher_ids: account.id, archived: false }).data;
-  useEffect(() => {
-    for (const { id, student_ids } of circles ?? []) {
-      cache.ensureList(studentsById, { id: student_ids });
-      cache.ensureList(progressOfCircle, { circle_id: id });
-    }
-  }, [cache, circles]);
 }
 
 /** A teacher's own circles; for staff, all of them. */

@@ -13,13 +13,13 @@ import { progressOfCircle, recitalLogsOf } from './queries';
 export const useHifzProgress = (studentId: string) =>
   derive(useOptionalRecord('memorization_progress', studentId), (stored) => stored ?? blankHifzProgress(studentId));
 
-export const useRecitalLogs = (studentId: string) => usePagedList(recitalLogsOf, { student_id: studentId });
+export const useRecitalLogs = (studentId: string | null) =>
+  usePagedList(recitalLogsOf, studentId ? { student_id: studentId } : null);
 
-/** Caches a circle member's records and prefetches their logs, for the student's page. */
-export function prepareStudentPage(cache: Cache, student: Student, progress: HifzProgress) {
+/** Caches a circle member's records, for the student's page. */
+export function seedStudentPage(cache: Cache, student: Student, progress: HifzProgress) {
   cache.putRecord('students', student.id, student);
   cache.previewRecord('memorization_progress', progress);
-  cache.prefetchPagedList(recitalLogsOf, { student_id: student.id });
 }
 
 function showProgress(cache: Cache, progress: HifzProgress) {

@@ -1,7 +1,7 @@
-import { hearingToday, type HifzProgress, type RecitalKind, type Student, type StudyCircle } from '@rehal/domain';
+import { hearingToday, type RecitalKind, type StudyCircle } from '@rehal/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { dotted, ListPage, Meter, RoundButton, Stack } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
@@ -9,13 +9,12 @@ import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
 import { useOtherMaterials } from '../../../services/memorization/plans';
-import { prepareStudentPage } from '../../../services/memorization/progress';
-import { useCache } from '../../../services/reads';
 import { RecitalSheet } from '../entry/RecitalSheet';
 import { Segments } from '../Segments';
 import { CircleMenu } from './CircleMenu';
 import { ConcernCounts } from './ConcernCounts';
 import { ReciterRow } from './ReciterRow';
+import { useOpenStudent } from './useOpenStudent';
 import { WithCircle } from './WithCircle';
 
 const ROUNDS = ['all', 'ziyadah', 'murojaah'] as const;
@@ -46,16 +45,8 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   // When `round` is set, entries default to that kind and only logs of that kind count as heard.
   const [round, setRound] = useState<RecitalKind>();
   const [showsMenu, setShowsMenu] = useState(false);
-  const cache = useCache();
-  const openStudent = useCallback(
-    (student: Student, progress: HifzProgress) => {
-      prepareStudentPage(cache, student, progress);
-      // Yields, so that the request for the logs is sent before the page's long first render.
-      setTimeout(() => navigation.navigate('StudentMemorization', { id: student.id }));
-    },
-    [cache, navigation],
-  );
   const members = read.data?.length ? read.data : null;
+  const openStudent = useOpenStudent(members?.[0]);
   const reciting = members?.find(({ id }) => id === recitingId);
   const isStaff = account.roles.includes('staff');
   const mayListen = isStaff || circle.teacher_ids.includes(account.id);
