@@ -2,7 +2,7 @@ import { hearingToday, type RecitalKind, type StudyCircle } from '@rehal/domain'
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { dotted, ListPage, Meter, RoundButton, Stack } from '../../../components';
+import { Blank, DeferredList, dotted, Loaded, Meter, Page, RoundButton, Stack } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
 import { useWords } from '../../../hooks/useWords';
@@ -18,6 +18,7 @@ import { useOpenStudent } from './useOpenStudent';
 import { WithCircle } from './WithCircle';
 
 const ROUNDS = ['all', 'ziyadah', 'murojaah'] as const;
+const FIRST_FRAME_ROW_COUNT = 6;
 
 function HeardMeter({ members, round }: { members: CircleMember[]; round?: RecitalKind }) {
   const { t } = useWords('memorization');
@@ -57,49 +58,50 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
 
   return (
     <>
-      <ListPage
-        dense
-        initialRowCount={6}
+      <Page
         title={circle.name}
         subtitle={show.fullDay(today)}
         actions={
           mayListen && <RoundButton icon={Ellipsis} label={t('circle.menu')} onPress={() => setShowsMenu(true)} />
         }
         toolbar={members && <HeardMeter members={members} round={round} />}
-        above={
-          members && (
-            <Stack gap="sm">
-              <ConcernCounts circleId={circle.id} members={members} />
-              <Segments
-                label={t('day.round')}
-                choices={ROUNDS.map((value) => ({
-                  value,
-                  label: t(value === 'all' ? 'common:all' : `kinds.${value}`),
-                }))}
-                value={round ?? 'all'}
-                onChange={(value) => setRound(value === 'all' ? undefined : value)}
+      >
+        {members ? (
+          <Stack gap="sm">
+            <ConcernCounts circleId={circle.id} members={members} />
+            <Segments
+              label={t('day.round')}
+              choices={ROUNDS.map((value) => ({ value, label: t(value === 'all' ? 'common:all' : `kinds.${value}`) }))}
+              value={round ?? 'all'}
+              onChange={(value) => setRound(value === 'all' ? undefined : value)}
+            />
+            <DeferredList initialCount={FIRST_FRAME_ROW_COUNT}>
+              {members.map(({ id, student, progress }) => (
+                <ReciterRow
+                  key={id}
+                  student={student}
+                  progress={progress}
+                  today={today}
+                  round={round}
+                  onListen={mayListen ? setRecitingId : undefined}
+                  onOpen={openStudent}
+                />
+              ))}
+            </DeferredList>
+          </Stack>
+        ) : (
+          <Loaded read={read}>
+            {() => (
+              <Blank
+                icon={Users}
+                title={t('members.none')}
+                hint={t('members.noneHint')}
+                action={isStaff ? addMembers : null}
               />
-            </Stack>
-          )
-        }
-        read={read}
-        empty={{
-          icon: Users,
-          title: t('members.none'),
-          hint: t('members.noneHint'),
-          action: isStaff ? addMembers : null,
-        }}
-        row={({ student, progress }) => (
-          <ReciterRow
-            student={student}
-            progress={progress}
-            today={today}
-            round={round}
-            onListen={mayListen ? setRecitingId : undefined}
-            onOpen={openStudent}
-          />
+            )}
+          </Loaded>
         )}
-      />
+      </Page>
       {reciting && (
         <RecitalSheet
           {...reciting}

@@ -66,7 +66,6 @@ export const ReciterRow = memo(function ReciterRow({ student, progress, today, r
 
 const useStyles = themed((palette) => ({
   row: {
-    marginBottom: SPACE.sm,
     paddingRight: SPACE.xs,
     borderRadius: CORNER.card,
     borderWidth: 1,
