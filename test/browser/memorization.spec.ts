@@ -166,3 +166,28 @@ test('staff make a class a circle in one step, move a student, and export the mo
   await expect(text(page, '0 dari 29 disimak')).toBeVisible();
   expect((await need(school.db.ref('memorization_progress', AISYAH))).circle_id).toBe('ashim');
 });
+
+test('a circle that was never opened is available offline once Home has loaded', async ({ openAs, school }) => {
+  await formCircle(school);
+  const page = await openAs('teacher', '/');
+  await page.waitForFunction(
+    () => Object.values(localStorage).some((value: string) => value.includes('own_targets')) && !rehal.isFetching(),
+  );
+  await page.route(/:(runQuery|batchGet)/, (route) => route.abort());
+  await button(page, 'Tahfidz').click();
+  await expect(button(page, /^Aisyah Putri Hakim/)).toContainText('Berikutnya');
+});
+
+test("the progress page preloaded with the first member shows the selected member's map and log", async ({
+  openAs,
+  school,
+  today,
+}) => {
+  await formCircle(school);
+  await recite(school, { id: 'juz-30', date: today, ranges: JUZ_30 });
+  const page = await openAs('teacher', '/halaqah');
+  await expect(page.getByLabel('Juz 30 · 0% hafal')).toBeAttached();
+  await button(page, 'Capaian Aisyah Putri Hakim').click();
+  await expect(button(page, 'Juz 30 · 100% hafal')).toBeVisible();
+  await expect(button(page, /^Juz 30.*Ziyadah/)).toBeVisible();
+});

@@ -33,7 +33,7 @@ export function usePrefetchChildProgress() {
   const child = useFamilyStudents().data?.find(({ id }) => id === studentId);
   useEffect(() => {
     if (!child) return;
-    cache.ensureRecord('memorization_progress', child.id);
+    cache.prefetchRecord('memorization_progress', child.id);
     cache.ensureList(classesAmong, { id: [child.class_id] });
     cache.ensureRecord('memorization_targets', termKey(school));
   }, [cache, child, school]);
