@@ -97,7 +97,7 @@ export const signatures =
       below,
     }));
     const linesAbove = Math.max(...wrappedSigners.map(({ above }) => above.length));
-    const nameLineCount = Math.max(2, ...wrappedSigners.map(({ nameLines }) => nameLines.length));
+    const nameLineCount = Math.max(...wrappedSigners.map(({ nameLines }) => nameLines.length));
     const nameOffset = linesAbove * lineHeight() + 48;
     const height = nameOffset + (nameLineCount + 1) * lineHeight();
     makeRoom(pdf, height);
