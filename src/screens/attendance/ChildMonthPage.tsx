@@ -1,5 +1,6 @@
-import { isDay, MARKS, monthOf, type MarkTally, type Month } from '@rehal/domain';
+import { isDay, MARKS, monthOf, type MarkTally, type Month, type summarizeAttendance } from '@rehal/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { memo } from 'react';
 import { Card, dotted, Figures, ItemCard, ListPage, MARK_TONES, MonthStepper, Stack, Text } from '../../components';
 import { useToday } from '../../context/school';
 import { useWords } from '../../hooks/useWords';
@@ -10,7 +11,8 @@ import { derive } from '../../utils/loadable';
 import { ChildPicker, ForChosenChild } from '../students/ChildPicker';
 import { useDayVerdict } from './lessonParts';
 
-function RateCard({ rate, tally, total }: { rate: number; tally: MarkTally; total: number }) {
+// The cards are memoized, because showing the preloaded page re-renders it.
+const RateCard = memo(function RateCard({ rate, tally, total }: { rate: number; tally: MarkTally; total: number }) {
   const { t, show } = useWords('attendance');
   return (
     <Card>
@@ -27,7 +29,13 @@ function RateCard({ rate, tally, total }: { rate: number; tally: MarkTally; tota
       />
     </Card>
   );
-}
+});
+
+const DayCard = memo(function DayCard({ id: day, lessons }: ReturnType<typeof summarizeAttendance>['days'][number]) {
+  const { show } = useWords('attendance');
+  const { status, attended, missed } = useDayVerdict()(lessons);
+  return <ItemCard title={show.fullDay(day)} status={status} facts={[attended, ...missed].join('\n')} />;
+});
 
 function MonthOfChild({ studentId, month }: { studentId: string; month: Month }) {
   const { t, show } = useWords('attendance');
@@ -35,7 +43,6 @@ function MonthOfChild({ studentId, month }: { studentId: string; month: Month })
   const thisMonth = monthOf(useToday());
   const student = useFamilyStudents().data?.find(({ id }) => id === studentId);
   const read = useAttendanceMonth(studentId, month);
-  const verdictOf = useDayVerdict();
   const summary = read.data;
   return (
     <ListPage
@@ -51,10 +58,7 @@ function MonthOfChild({ studentId, month }: { studentId: string; month: Month })
       initialRowCount={5}
       read={derive(read, ({ days }) => days)}
       empty={{ icon: CalendarCheck, title: t('child.none'), hint: t('child.noneHint') }}
-      row={({ id: day, lessons }) => {
-        const { status, attended, missed } = verdictOf(lessons);
-        return <ItemCard title={show.fullDay(day)} status={status} facts={[attended, ...missed].join('\n')} />;
-      }}
+      row={(day) => <DayCard {...day} />}
     />
   );
 }

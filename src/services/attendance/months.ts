@@ -1,7 +1,10 @@
 import { attendanceMonthId, summarizeAttendance, type Month } from '@rehal/domain';
-import { derive } from '../../utils/loadable';
+import { useMemo } from 'react';
 import { useOptionalRecord } from '../reads';
 
 /** One document. Home reads it too, so the month opens without waiting. */
-export const useAttendanceMonth = (studentId: string, month: Month) =>
-  derive(useOptionalRecord('attendance_months', attendanceMonthId(studentId, month)), summarizeAttendance);
+export function useAttendanceMonth(studentId: string, month: Month) {
+  const { data: record, ...read } = useOptionalRecord('attendance_months', attendanceMonthId(studentId, month));
+  const data = useMemo(() => (record === undefined ? undefined : summarizeAttendance(record)), [record]);
+  return { ...read, data };
+}
