@@ -45,28 +45,26 @@ export const recordAttendance: Handler<'recordAttendance'> = ({ session_id, date
   const sheetRef = db.ref('attendance_sheets', attendanceSheetId(session_id, date));
 
   return db.transaction(async (tx) => {
-    const [lesson, before, events] = await Promise.all([
-      need(db.ref('sessions', session_id)),
-      read(sheetRef, tx),
-      list(db.all('events').where('months', 'array-contains', month)),
-    ]);
+    const [lesson, before] = await Promise.all([need(db.ref('sessions', session_id)), read(sheetRef, tx)]);
     allowIf(isStaff || lesson.teacher_id === caller.id);
 
     const changed = Object.keys(marks).filter((id) => marks[id] !== before?.marks[id]);
     if (before && changed.length === 0) return before;
+
+    const missing = changed.filter((id) => isMissed(marks[id]) || isMissed(before?.marks[id]));
+    const monthRef = (id: string) => db.ref('attendance_months', attendanceMonthId(id, month));
+    const registerRef = db.ref('attendance_registers', classRegisterId(lesson.class_id, month));
+    const [students, events, months, storedRegister] = await Promise.all([
+      list(db.query(everInClass, { class_ids: lesson.class_id })),
+      before ? [] : list(db.all('events').where('months', 'array-contains', month)),
+      readMany(missing.map(monthRef), tx),
+      read(registerRef, tx),
+    ]);
     if (!before) checkHeld(lesson, events, date);
     const lock = sheetLock(date, today, isStaff);
     if (lock) throw new Problem(lock);
     if (revision !== (before?.revision ?? 0)) throw new Problem('stale');
 
-    const missing = changed.filter((id) => isMissed(marks[id]) || isMissed(before?.marks[id]));
-    const monthRef = (id: string) => db.ref('attendance_months', attendanceMonthId(id, month));
-    const registerRef = db.ref('attendance_registers', classRegisterId(lesson.class_id, month));
-    const [students, months, storedRegister] = await Promise.all([
-      list(db.query(everInClass, { class_ids: lesson.class_id })),
-      readMany(missing.map(monthRef), tx),
-      read(registerRef, tx),
-    ]);
     const unlisted = await readMany(unlistedOnSheet(students, before).map((id) => db.ref('students', id)));
     const roster = rosterOfSheet([...students, ...unlisted], lesson.class_id, date, before);
     const enrolled = new Set(roster.map(({ id }) => id));
