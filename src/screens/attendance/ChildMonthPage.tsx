@@ -38,7 +38,7 @@ const DayCard = memo(function DayCard({ id: day, lessons }: ReturnType<typeof su
 });
 
 function MonthOfChild({ studentId, month }: { studentId: string; month: Month }) {
-  const { t, show } = useWords('attendance');
+  const { t } = useWords('attendance');
   const navigation = useNavigator();
   const thisMonth = monthOf(useToday());
   const student = useFamilyStudents().data?.find(({ id }) => id === studentId);
