@@ -3,12 +3,16 @@ import { httpsCallable } from 'firebase/functions';
 import type { Firebase } from './firebase';
 import { timeLimitFor, withinLimit } from './requests';
 
+export async function requireIdToken({ auth }: Firebase): Promise<string> {
+  await auth.authStateReady();
+  if (!auth.currentUser) throw new Problem('signed-out');
+  return auth.currentUser.getIdToken();
+}
+
 /** A request as the signed-in user. The token comes first, so that a failed refresh reads as a lost signal. */
-export const asUser = <T>({ auth }: Firebase, request: () => Promise<T>, limitMs?: number): Promise<T> =>
+export const asUser = <T>(firebase: Firebase, request: () => Promise<T>, limitMs?: number): Promise<T> =>
   withinLimit(async () => {
-    await auth.authStateReady();
-    if (!auth.currentUser) throw new Problem('signed-out');
-    await auth.currentUser.getIdToken();
+    await requireIdToken(firebase);
     return request();
   }, limitMs);
 

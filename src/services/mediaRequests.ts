@@ -1,4 +1,5 @@
-import { Problem, type CommandInput, type CommandName, type CommandResult } from '@rehal/domain';
+import type { CommandInput, CommandName, CommandResult } from '@rehal/domain';
+import { requireIdToken } from './calls';
 import type { Firebase } from './firebase';
 import { fetchReply, timeLimitFor, withinLimit } from './requests';
 
@@ -14,11 +15,8 @@ export const getMediaUrl = ({ functionsUrl }: Firebase, query: Record<string, st
 
 /** Calls the media function as the signed-in user, and returns its JSON response. */
 export function requestMedia<Result>(firebase: Firebase, { query, headers, byteCount = 0, ...init }: MediaRequest) {
-  const { auth } = firebase;
   return withinLimit(async (signal) => {
-    await auth.authStateReady();
-    if (!auth.currentUser) throw new Problem('signed-out');
-    const authorization = `Bearer ${await auth.currentUser.getIdToken()}`;
+    const authorization = `Bearer ${await requireIdToken(firebase)}`;
     const url = getMediaUrl(firebase, query);
     const response = await fetchReply(url, { ...init, headers: { ...headers, authorization }, signal });
     return (await response.json()) as Result;
