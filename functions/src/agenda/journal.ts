@@ -27,7 +27,6 @@ import {
 } from '../print';
 import { teacherAgendaBetween } from './queries';
 
-const ROOM_TO_SIGN = 180;
 const COLUMNS: TableColumn[] = [
   { header: 'No', width: 4, align: 'center' },
   { header: 'Waktu', width: 11 },
@@ -67,7 +66,7 @@ export const printAgendaJournal: Handler<'printAgendaJournal'> = async ({ teache
     landscape: true,
     blocks: [
       heading('JURNAL MENGAJAR', `${teacher.name} · ${monthText(month)}`),
-      table({ columns: COLUMNS, rows }, 8.5, ROOM_TO_SIGN),
+      table({ columns: COLUMNS, rows }, 8.5),
       paragraph('H: hadir, S: sakit, I: izin, A: alpa. Kosong: presensi belum dicatat.', {
         size: 8.5,
         color: PRINT_COLORS.faint,

@@ -26,7 +26,6 @@ interface Report {
 }
 
 const MOST_UPRIGHT_COLUMNS = 10;
-const KEY_AND_SIGNATURES_HEIGHT = 160;
 
 /** The same signed tables as a PDF or as a spreadsheet. */
 export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', report: Report): Promise<GeneratedFile> {
@@ -42,7 +41,7 @@ export function signedReport(context: ServerContext, format: 'pdf' | 'xlsx', rep
       landscape: isWide,
       blocks: [
         heading(title.toUpperCase(), about),
-        table(main, isWide ? 7.5 : 9, KEY_AND_SIGNATURES_HEIGHT),
+        table(main, isWide ? 7.5 : 9),
         paragraph(key, { size: 8.5, color: PRINT_COLORS.faint }),
         signatures(head, writer),
         ...appendices

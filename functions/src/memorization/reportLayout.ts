@@ -16,8 +16,6 @@ import {
   facts,
   heading,
   headSigner,
-  keepRoom,
-  lineHeight,
   makeRoom,
   placeAndDate,
   PRINT_COLORS,
@@ -49,7 +47,6 @@ export interface ReportFacts {
 
 const JUZ_PER_ROW = 15;
 const JUZ_BOX_HEIGHT = 29;
-const SUBHEADING_AND_SIGNATURES_HEIGHT = 141;
 
 const juzBoxes =
   (percents: number[]): Block =>
@@ -129,29 +126,24 @@ export const reportLayout: LayoutOf<Dated<ReportFacts>> = (document) => {
       ...ifAny(
         tests,
         subheading("Tasmi'"),
-        table(
-          {
-            columns: [
-              { header: 'Tanggal', width: 10 },
-              { header: 'Hafalan', width: 30 },
-              { header: 'Penguji', width: 26 },
-              ...['Nilai', 'Skor'].map(figure),
-            ],
-            rows: tests.map((test) => [
-              shortDayText(test.date),
-              test.portion,
-              test.examiner,
-              gradeWord(test.grade),
-              test.score,
-            ]),
-          },
-          9.5,
-          notes.length > 0 ? 0 : SUBHEADING_AND_SIGNATURES_HEIGHT,
-        ),
+        table({
+          columns: [
+            { header: 'Tanggal', width: 10 },
+            { header: 'Hafalan', width: 30 },
+            { header: 'Penguji', width: 26 },
+            ...['Nilai', 'Skor'].map(figure),
+          ],
+          rows: tests.map((test) => [
+            shortDayText(test.date),
+            test.portion,
+            test.examiner,
+            gradeWord(test.grade),
+            test.score,
+          ]),
+        }),
       ),
       ...ifAny(
         notes,
-        keepRoom(notes.length * (lineHeight() + 1) + SUBHEADING_AND_SIGNATURES_HEIGHT),
         subheading('Catatan guru'),
         facts(
           notes.map(({ date, note }) => [shortDayText(date), note]),

@@ -2,7 +2,11 @@ import { chunk } from 'es-toolkit';
 import { drawLines, lineHeight, PRINT_COLORS, textWidth, wrapText, type Lettering, type Pdf } from './text';
 
 /** Draws at the page's current position and moves it down. */
-export type Block = (pdf: Pdf) => void;
+export interface Block {
+  (pdf: Pdf): void;
+  /** True if the block must share its page with some of the content before it. */
+  keepsWithPrevious?: boolean;
+}
 
 export const contentBox = ({ page }: Pdf) => ({
   x: page.margins.left,
@@ -82,9 +86,8 @@ export interface Signer {
   below?: string;
 }
 
-/** Side by side, with room to sign. A single signer stands at the right. */
-export const signatures =
-  (...signers: Signer[]): Block =>
+const drawSignatures =
+  (signers: Signer[]): Block =>
   (pdf) => {
     const content = contentBox(pdf);
     const columns = Math.max(2, signers.length);
@@ -111,6 +114,10 @@ export const signatures =
     });
     pdf.y += height;
   };
+
+/** Side by side, with room to sign, and never alone on a page. A single signer stands at the right. */
+export const signatures = (...signers: Signer[]): Block =>
+  Object.assign(drawSignatures(signers), { keepsWithPrevious: true });
 
 /** JPEG or PNG pictures in rows. */
 export const pictures =

@@ -3,6 +3,7 @@ import type { GeneratedFile, Letterhead } from '@rehal/domain';
 import type { ServerContext } from '../core/context';
 import { contentBox, type Block } from './blocks';
 import { generatedFile } from './generatedFile';
+import { drawBlocks, type PageBreak } from './pagination';
 import { shrinkForPrint } from './pictures';
 import {
   drawLines,
@@ -98,17 +99,23 @@ export async function renderPdf({ blobs, school }: ServerContext, plan: PdfPlan)
   // Loaded on demand, so that a cold start for attendance does not pay for it.
   const { default: PdfDocument } = await import('pdfkit');
   const logo = letterhead?.logo_url ? await shrinkForPrint(await blobs.get(letterhead.logo_url)) : null;
-  const pdf = new PdfDocument({
-    size: 'A4',
-    layout: landscape ? 'landscape' : 'portrait',
-    margin: landscape ? 36 : 48,
-    bufferPages: true,
-    lang: 'id',
-    info: { Title: title, Creator: 'Rehal' },
-  });
-  registerFonts(pdf);
-  if (letterhead) drawLetterhead(pdf, letterhead, logo);
-  for (const block of blocks) block(pdf);
+
+  function layOutDocument(forcedBreak?: PageBreak) {
+    const pdf = new PdfDocument({
+      size: 'A4',
+      layout: landscape ? 'landscape' : 'portrait',
+      margin: landscape ? 36 : 48,
+      bufferPages: true,
+      lang: 'id',
+      info: { Title: title, Creator: 'Rehal' },
+    });
+    registerFonts(pdf);
+    if (letterhead) drawLetterhead(pdf, letterhead, logo);
+    return { pdf, neededBreak: drawBlocks(pdf, blocks, forcedBreak) };
+  }
+
+  const firstPass = layOutDocument();
+  const { pdf } = firstPass.neededBreak ? layOutDocument(firstPass.neededBreak) : firstPass;
   finishPages(pdf, plan);
   pdf.end();
   return buffer(pdf);

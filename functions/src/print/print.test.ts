@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit';
+import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 import { pdfText, workbookOf } from '../../../test/support/files';
 import type { ServerContext } from '../core/context';
-import { renderPdf, shrinkForPrint, spreadsheetFile, table, type Table } from '.';
+import { paragraph, renderPdf, shrinkForPrint, signatures, spreadsheetFile, table, type Block, type Table } from '.';
 
 const names = ["Muḥammad Ma'ruf", 'Ṣāliḥ Muṣṭafā', 'فاطمة الزهراء', 'محمد عبد الله', '=1+1', '00123', '<b>&amp;'];
 const tableOf = (cells: string[]): Table => ({
@@ -24,4 +26,25 @@ test('a cell taller than a page loses no word, and the header repeats', async ()
 
 test('a damaged picture is left out of print', async () => {
   expect(await shrinkForPrint(Buffer.from('\x89PNG broken', 'latin1'))).toBeNull();
+});
+
+const SIGNATURES = signatures({ above: ['Kepala Madrasah'], name: 'Zainal' });
+
+async function renderPages(blocks: Block[]) {
+  const pdf = await renderPdf({} as ServerContext, { title: 'Uji', letterhead: null, blocks });
+  return (await extractText(new Uint8Array(pdf))).text;
+}
+
+// A page holds 37 rows or 48 lines, so these counts end the content at each position near a page's bottom.
+test.each([
+  ['table', range(27, 40), (lines: string[]) => table(tableOf(lines))],
+  ['table of two pages', range(64, 77), (lines: string[]) => table(tableOf(lines))],
+  ['paragraph', range(38, 51), (lines: string[]) => paragraph(lines.join('\n'))],
+])('signatures share their page with the end of a %s', async (_name, lineCounts, createBlock) => {
+  for (const lineCount of lineCounts) {
+    const lines = range(lineCount).map((index) => `baris${index}`);
+    const pages = await renderPages([createBlock(lines), paragraph('Keterangan'), SIGNATURES]);
+    expect(pages.join(' ').match(/baris\d+/g), `${lineCount} lines`).toEqual(lines);
+    expect(pages.at(-1), `${lineCount} lines`).toMatch(/baris.*Keterangan.*Zainal/s);
+  }
 });

@@ -25,9 +25,9 @@ const cellText = (cell: TableRow[number] | undefined) =>
 // A row up to this tall moves to the next page whole; a taller one is split.
 const LINES_KEPT_TOGETHER = 8;
 
-/** Cells wrap, and the header repeats on every page. `roomAfter` keeps signatures from standing alone on a page. */
+/** Cells wrap, and the header repeats on every page. */
 export const table =
-  ({ columns, rows, total }: Table, size = 9.5, roomAfter = 0): Block =>
+  ({ columns, rows, total }: Table, size = 9.5): Block =>
   (pdf) => {
     const content = contentBox(pdf);
     const scale = content.width / sumBy(columns, (column) => column.width);
@@ -66,10 +66,7 @@ export const table =
 
     makeRoom(pdf, 4 * step);
     drawHeader();
-    rows.forEach((row, index) => {
-      if (roomAfter > 0 && index === rows.length - 2 && makeRoom(pdf, 4 * step + roomAfter)) drawHeader();
-      drawRow(row, 'body');
-    });
+    for (const row of rows) drawRow(row, 'body');
     if (total) drawRow(total, 'total');
     pdf.y += 12;
   };
