@@ -54,12 +54,20 @@ function subscribeToLanguage(onChange: () => void) {
 
 const getLanguage = () => i18n.language as Language;
 
+/** Per topic. Interpolated names and dates would otherwise grow the cache for as long as the app runs. */
+const MAX_CACHED_TEXTS = 1000;
+
 /** i18next resolves a key anew on every call, which is a tenth of a list's render time. Results are cached. */
 function createTranslator(language: Language, topic: Topic) {
   const translate = i18n.getFixedT(language, [topic, 'common']) as (key: string, options?: object) => string;
-  const textByKey: Record<string, string> = {};
-  return (key: string, options?: object) =>
-    (textByKey[options ? key + JSON.stringify(options) : key] ??= translate(key, options));
+  const textByKey = new Map<string, string>();
+  return (key: string, options?: object) => {
+    const cacheKey = options ? key + JSON.stringify(options) : key;
+    const text = textByKey.get(cacheKey) ?? translate(key, options);
+    if (textByKey.size >= MAX_CACHED_TEXTS) textByKey.clear();
+    textByKey.set(cacheKey, text);
+    return text;
+  };
 }
 
 const translators: Record<string, ReturnType<typeof createTranslator>> = {};
