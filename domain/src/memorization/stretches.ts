@@ -27,8 +27,11 @@ export function stretchesOutside<T extends Stretch>(stretches: readonly T[], cut
   });
 }
 
-export const stretchesInside = <T extends Stretch>(stretches: readonly T[], bounds: readonly Stretch[]): T[] =>
-  stretchesOutside(stretches, stretchesOutside([{ from: 0, to: Number.MAX_SAFE_INTEGER }], bounds));
+export function stretchesInside<T extends Stretch>(stretches: readonly T[], bounds: readonly Stretch[]): T[] {
+  // The juz map calls this for each juz with hundreds of stretches, of which few overlap it.
+  const overlapping = stretches.filter(({ from, to }) => bounds.some((bound) => bound.from <= to && from <= bound.to));
+  return stretchesOutside(overlapping, stretchesOutside([{ from: 0, to: Number.MAX_SAFE_INTEGER }], bounds));
+}
 
 export const stretchesCover = (stretches: readonly Stretch[], wanted: readonly Stretch[]): boolean =>
   stretchesOutside(wanted, stretches).length === 0;

@@ -39,7 +39,7 @@ export function EventsView({ toolbar, startOn }: { toolbar: ReactNode; startOn: 
             <MonthStepper value={month} onChange={(next) => setShown({ month: next, day: null })} />
             <WallCalendar
               month={month}
-              events={events.data ?? []}
+              events={events.data}
               chosen={day}
               onChoose={(next) => setShown({ month, day: next === day ? null : next })}
             />

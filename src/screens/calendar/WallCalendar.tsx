@@ -10,7 +10,7 @@ import {
   type Month,
   type SchoolEvent,
 } from '@rehal/domain';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Card, Line, Text, Touch, type Ink } from '../../components';
 import { useSchool, useToday } from '../../context/school';
@@ -21,7 +21,8 @@ import { EVENT_TONES } from './kinds';
 
 interface Props {
   month: Month;
-  events: readonly SchoolEvent[];
+  /** Undefined while they load. */
+  events: readonly SchoolEvent[] | undefined;
   chosen: Day | null;
   onChoose: (day: Day) => void;
 }
@@ -66,12 +67,16 @@ const DayCell = memo(function DayCell({ day, label, ink, kinds, isToday, isChose
 });
 
 /** A month's days, with a dot for each kind of event and holidays in red. */
-export function WallCalendar({ month, events, chosen, onChoose }: Props) {
+export function WallCalendar({ month, events: loadedEvents, chosen, onChoose }: Props) {
   const styles = useStyles();
   const { t, show } = useWords('common');
   const { school_days } = useSchool();
   const today = useToday();
   const chooseDay = useStableCallback(onChoose);
+  // A request starts only after the first commit, so uncached events load while the days render.
+  const isLoaded = loadedEvents !== undefined;
+  const showsDays = useDeferredValue(true, isLoaded) || isLoaded;
+  const events = loadedEvents ?? [];
 
   function inkOf(day: Day): Ink {
     if (day === chosen) return 'onSolid';
@@ -109,7 +114,7 @@ export function WallCalendar({ month, events, chosen, onChoose }: Props) {
       </Line>
       {weeksOfMonth(month).map((week) => (
         <Line key={week[0]} gap="none" style={styles.week}>
-          {week.map(renderDay)}
+          {showsDays && week.map(renderDay)}
         </Line>
       ))}
     </Card>
@@ -127,7 +132,7 @@ const useStyles = themed((palette) => ({
     paddingBottom: SPACE.sm,
   },
   weekdays: { paddingBottom: SPACE.xs },
-  week: { justifyContent: 'space-around' },
+  week: { minHeight: THUMB, justifyContent: 'space-around' },
   square: {
     width: THUMB,
     height: THUMB,

@@ -10,7 +10,7 @@ import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClubAwards } from '../../services/clubs/achievements';
 import { useClubMeetings, useRosterAhead } from '../../services/clubs/log';
-import { useClubMembership, useCurrentMemberships } from '../../services/clubs/members';
+import { useClubMembership, useCurrentMemberships, useOwnClubRequest } from '../../services/clubs/members';
 import { useClub, useClubRights } from '../../services/clubs/profiles';
 import { ChildPicker } from '../students/ChildPicker';
 import { AwardCard } from './AwardCard';
@@ -38,6 +38,8 @@ export function ClubPage() {
   const meetings = useClubMeetings(shown === 'log' ? id : null);
   const awards = useClubAwards(shown === 'award' ? id : null);
   useRosterAhead(mayRun ? id : null);
+  // Starts `JoinBar`'s query in parallel with the club's, which saves a round trip.
+  useOwnClubRequest(id, isEmployee ? null : studentId);
 
   if (!club)
     return (

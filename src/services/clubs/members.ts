@@ -26,8 +26,8 @@ export const useClubMembership = (clubId: string, studentId: string | null) =>
 export const useCurrentMemberships = (studentId: string | null) =>
   useList(currentMemberships, studentId ? { student_id: studentId, current: true } : null);
 
-export const useOwnClubRequest = (clubId: string, studentId: string) =>
-  useOptionalRecord('club_requests', clubMemberId(clubId, studentId));
+export const useOwnClubRequest = (clubId: string, studentId: string | null) =>
+  useOptionalRecord('club_requests', studentId && clubMemberId(clubId, studentId));
 
 /** First come, first. */
 export const usePendingClubRequests = (clubId: string) =>

@@ -14,7 +14,7 @@ import { Segments } from '../Segments';
 import { CircleMenu } from './CircleMenu';
 import { ConcernCounts } from './ConcernCounts';
 import { ReciterRow } from './ReciterRow';
-import { useOpenStudent } from './useOpenStudent';
+import { useOpenStudent, usePreloadStudent } from './useOpenStudent';
 import { WithCircle } from './WithCircle';
 
 const ROUNDS = ['all', 'ziyadah', 'murojaah'] as const;
@@ -47,7 +47,8 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const [round, setRound] = useState<RecitalKind>();
   const [showsMenu, setShowsMenu] = useState(false);
   const members = read.data?.length ? read.data : null;
-  const openStudent = useOpenStudent(members?.[0]);
+  const openStudent = useOpenStudent();
+  usePreloadStudent(members?.[0]);
   const reciting = members?.find(({ id }) => id === recitingId);
   const isStaff = account.roles.includes('staff');
   const mayListen = isStaff || circle.teacher_ids.includes(account.id);

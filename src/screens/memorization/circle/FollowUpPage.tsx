@@ -3,12 +3,13 @@ import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useState } from 'react';
 import { Blank, Button, DeferredList, Group, Loaded, Notice, Page, RowItem, Rows, Text } from '../../../components';
 import { useWords } from '../../../hooks/useWords';
-import { useNavigator, useParams } from '../../../navigation/types';
+import { useParams } from '../../../navigation/types';
 import { useCircleMembers, useCircles, type CircleMember } from '../../../services/memorization/circles';
 import { usePaceOf } from '../../../services/memorization/plans';
 import { ready, type Loadable } from '../../../utils/loadable';
 import { Segments } from '../Segments';
 import { CONCERNS, useConcerns, type Concern } from './useConcerns';
+import { useOpenStudent } from './useOpenStudent';
 import { WithCircle } from './WithCircle';
 
 /** Each circle costs a read per member, so a large school's are loaded on request, doubling each time. */
@@ -16,7 +17,7 @@ const FIRST_CIRCLES = 3;
 
 function Findings({ members, concern }: { members: CircleMember[]; concern: Concern }) {
   const { t } = useWords('memorization');
-  const navigation = useNavigator();
+  const openStudent = useOpenStudent();
   return (
     <Loaded read={useConcerns(members)(concern)} small>
       {(findings) =>
@@ -25,13 +26,8 @@ function Findings({ members, concern }: { members: CircleMember[]; concern: Conc
         ) : (
           <Rows>
             <DeferredList initialCount={6}>
-              {findings.map(({ member: { id, student }, text }) => (
-                <RowItem
-                  key={id}
-                  title={student.name}
-                  facts={text}
-                  onPress={() => navigation.navigate('StudentMemorization', { id })}
-                />
+              {findings.map(({ member: { id, student, progress }, text }) => (
+                <RowItem key={id} title={student.name} facts={text} onPress={() => openStudent(student, progress)} />
               ))}
             </DeferredList>
           </Rows>

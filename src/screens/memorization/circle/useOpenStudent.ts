@@ -7,11 +7,8 @@ import type { CircleMember } from '../../../services/memorization/circles';
 import { seedStudentPage } from '../../../services/memorization/progress';
 import { useCache } from '../../../services/reads';
 
-/**
- * Returns a function that opens a member's progress. The page is preloaded with `firstMember`,
- * because updating its views for another student is much faster than creating them.
- */
-export function useOpenStudent(firstMember: CircleMember | undefined) {
+/** Preloads the progress page with `firstMember`: updating its views for another student is faster than creating them. */
+export function usePreloadStudent(firstMember: CircleMember | undefined) {
   const navigation = useNavigator();
   const cache = useCache();
   const seedFirstMember = useStableCallback(
@@ -25,7 +22,12 @@ export function useOpenStudent(firstMember: CircleMember | undefined) {
       navigation.preload('StudentMemorization', { id: firstId });
     }, [navigation, seedFirstMember, firstId]),
   );
+}
 
+/** Returns a function that opens a member's progress without waiting for a request. */
+export function useOpenStudent() {
+  const navigation = useNavigator();
+  const cache = useCache();
   return useCallback(
     (student: Student, progress: HifzProgress) => {
       seedStudentPage(cache, student, progress);
