@@ -1,4 +1,5 @@
 import type { ClubAchievement, ClubMeeting } from '@rehal/domain';
+import { clubsCommands } from '@rehal/domain/clubs/commands';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Tent from 'lucide-react-native/icons/tent';
@@ -6,6 +7,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { Button, FilterChips, Group, ListPage, Loaded, Page, RoundButton } from '../../components';
 import { useSession } from '../../context/session';
+import { usePreloadForm } from '../../hooks/usePreloadForm';
 import { useWords } from '../../hooks/useWords';
 import { useNavigator, useParams } from '../../navigation/types';
 import { useClubAwards } from '../../services/clubs/achievements';
@@ -20,6 +22,8 @@ import { JoinBar } from './JoinBar';
 import { findLatestPhotoMeetingId, MeetingCard, MeetingLink } from './meetingCards';
 
 const CLUB_LISTS = ['log', 'award'] as const;
+
+const getMeetingSchema = () => clubsCommands.saveClubMeeting.input;
 
 export function ClubPage() {
   const { id } = useParams<'Club'>();
@@ -38,6 +42,7 @@ export function ClubPage() {
   const meetings = useClubMeetings(shown === 'log' ? id : null);
   const awards = useClubAwards(shown === 'award' ? id : null);
   useRosterAhead(mayRun ? id : null);
+  usePreloadForm(mayRun ? getMeetingSchema : null);
   // Starts `JoinBar`'s query in parallel with the club's, which saves a round trip.
   useOwnClubRequest(id, isEmployee ? null : studentId);
 

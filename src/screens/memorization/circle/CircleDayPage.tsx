@@ -1,10 +1,12 @@
 import { hearingToday, type RecitalKind, type StudyCircle } from '@rehal/domain';
+import { memorizationCommands } from '@rehal/domain/memorization/commands';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Blank, DeferredList, dotted, Loaded, Meter, Page, RoundButton, Stack } from '../../../components';
 import { useToday } from '../../../context/school';
 import { useSession } from '../../../context/session';
+import { usePreloadForm } from '../../../hooks/usePreloadForm';
 import { useWords } from '../../../hooks/useWords';
 import { useNavigator, useParams } from '../../../navigation/types';
 import { useCircleMembers, type CircleMember } from '../../../services/memorization/circles';
@@ -19,6 +21,8 @@ import { WithCircle } from './WithCircle';
 
 const ROUNDS = ['all', 'ziyadah', 'murojaah'] as const;
 const FIRST_FRAME_ROW_COUNT = 6;
+
+const getRecitalSchema = () => memorizationCommands.saveRecital.input;
 
 function HeardMeter({ members, round }: { members: CircleMember[]; round?: RecitalKind }) {
   const { t } = useWords('memorization');
@@ -52,6 +56,7 @@ export function CircleDay({ circle }: { circle: StudyCircle }) {
   const reciting = members?.find(({ id }) => id === recitingId);
   const isStaff = account.roles.includes('staff');
   const mayListen = isStaff || circle.teacher_ids.includes(account.id);
+  usePreloadForm(mayListen ? getRecitalSchema : null);
   const addMembers = {
     label: t('members.add'),
     onPress: () => navigation.navigate('CircleAddMembers', { id: circle.id }),
