@@ -178,6 +178,17 @@ test('a circle that was never opened is available offline once Home has loaded',
   await expect(button(page, /^Aisyah Putri Hakim/)).toContainText('Berikutnya');
 });
 
+test("a student's progress opens offline from the follow-up list", async ({ openAs, school, today }) => {
+  await formCircle(school);
+  await recite(school, { id: 'juz-30', date: today, ranges: JUZ_30 });
+  const page = await openAs('teacher', '/tahfidz/pantauan?concern=ready');
+  const aisyah = button(page, /^Aisyah Putri Hakim/);
+  await expect(aisyah).toContainText('Juz 30');
+  await page.route(/:(runQuery|batchGet)/, (route) => route.abort());
+  await aisyah.click();
+  await expect(button(page, 'Juz 30 · 100% hafal')).toBeVisible();
+});
+
 test("the progress page preloaded with the first member shows the selected member's map and log", async ({
   openAs,
   school,
