@@ -63,8 +63,10 @@ function createTranslator(language: Language, topic: Topic) {
   const textByKey = new Map<string, string>();
   return (key: string, options?: object) => {
     const cacheKey = options ? key + JSON.stringify(options) : key;
-    const text = textByKey.get(cacheKey) ?? translate(key, options);
+    const cachedText = textByKey.get(cacheKey);
+    if (cachedText !== undefined) return cachedText;
     if (textByKey.size >= MAX_CACHED_TEXTS) textByKey.clear();
+    const text = translate(key, options);
     textByKey.set(cacheKey, text);
     return text;
   };
