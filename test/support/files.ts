@@ -11,4 +11,7 @@ export async function pdfText(file: GeneratedFile | Uint8Array): Promise<string>
   return text.replace(/\s+/g, ' ');
 }
 
+export const getPdfPageTexts = async (file: GeneratedFile | Uint8Array): Promise<string[]> =>
+  (await extractText(new Uint8Array(bytesOf(file)))).text;
+
 export const workbookOf = (file: GeneratedFile | Uint8Array) => readExcelFile(bytesOf(file));

@@ -1,6 +1,6 @@
 import { blankSchool, letterheadOf } from '@rehal/domain';
-import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
+import { getPdfPageTexts } from '../../../test/support/files';
 import type { ServerContext } from '../core/context';
 import { renderPdf } from '../print';
 import { reportLayout, type ReportFacts } from './reportLayout';
@@ -34,7 +34,7 @@ async function renderLastPage(testCount: number, noteCount: number) {
   const document = { student_name: 'Aisyah', number: '1', letterhead, facts: { ...facts, issued_on: date } };
   const layout = reportLayout(document as Parameters<typeof reportLayout>[0]);
   const pdf = await renderPdf({} as ServerContext, { ...layout, title: 'Laporan', letterhead });
-  return (await extractText(new Uint8Array(pdf))).text.at(-1);
+  return (await getPdfPageTexts(pdf)).at(-1);
 }
 
 test.each([0, 3])('with %i notes, the signatures are never alone on the last page', async (noteCount) => {

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
-import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
-import { pdfText, workbookOf } from '../../../test/support/files';
+import { getPdfPageTexts, pdfText, workbookOf } from '../../../test/support/files';
 import type { ServerContext } from '../core/context';
 import { paragraph, renderPdf, shrinkForPrint, signatures, spreadsheetFile, table, type Block, type Table } from '.';
 
@@ -10,8 +9,8 @@ const tableOf = (cells: string[]): Table => ({
   columns: [{ header: 'Nama', width: 30 }],
   rows: cells.map((cell) => [cell]),
 });
-const printed = async (cells: string[]) =>
-  pdfText(await renderPdf({} as ServerContext, { title: 'Uji', letterhead: null, blocks: [table(tableOf(cells))] }));
+const renderBlocks = (...blocks: Block[]) => renderPdf({} as ServerContext, { title: 'Uji', letterhead: null, blocks });
+const printed = async (cells: string[]) => pdfText(await renderBlocks(table(tableOf(cells))));
 
 test('names stay text in a PDF and in a spreadsheet', async () => {
   expect(await printed(names)).toBe(['Nama', ...names].join(' '));
@@ -30,11 +29,6 @@ test('a damaged picture is left out of print', async () => {
 
 const SIGNATURES = signatures({ above: ['Kepala Madrasah'], name: 'Zainal' });
 
-async function renderPages(blocks: Block[]) {
-  const pdf = await renderPdf({} as ServerContext, { title: 'Uji', letterhead: null, blocks });
-  return (await extractText(new Uint8Array(pdf))).text;
-}
-
 // A page holds 37 rows or 48 lines, so these counts end the content at each position near a page's bottom.
 test.each([
   ['table', range(27, 40), (lines: string[]) => table(tableOf(lines))],
@@ -43,7 +37,7 @@ test.each([
 ])('signatures share their page with the end of a %s', async (_name, lineCounts, createBlock) => {
   for (const lineCount of lineCounts) {
     const lines = range(lineCount).map((index) => `baris${index}`);
-    const pages = await renderPages([createBlock(lines), paragraph('Keterangan'), SIGNATURES]);
+    const pages = await getPdfPageTexts(await renderBlocks(createBlock(lines), paragraph('Keterangan'), SIGNATURES));
     expect(pages.join(' ').match(/baris\d+/g), `${lineCount} lines`).toEqual(lines);
     expect(pages.at(-1), `${lineCount} lines`).toMatch(/baris.*Keterangan.*Zainal/s);
   }
